@@ -1,0 +1,37 @@
+import type { Book } from './books';
+
+/** The toc node at the top of each book. Every id in the book starts with it. */
+export const ROOT_TOC_IDS: Record<Book, string> = { REG: '14CFR', AIM: 'AIM', GLOSSARY: 'PCG' };
+
+export function foldDashes(text: string): string {
+  return text.replace(/[\u2010-\u2015\u2212]/g, '-');
+}
+
+export const sectionIds = {
+  /** `91.103`, or a reserved range such as `91.27-91.99`. */
+  rule: (number: string) => `14CFR-${number}`,
+  /** Anything numbered only within its part: `AppA`, `SFAR50-2`, `TableB`, part 241's `Sec1-1`. */
+  inPart: (part: string, name: string) => `14CFR-${part}-${name}`,
+  /** `5-1-1`, `App3` or `Changes`. */
+  manual: (number: string) => `AIM-${number}`,
+  glossary: (term: string) => `PCG:${foldDashes(term).toUpperCase()}`,
+};
+
+export const tocIds = {
+  ruleChapter: (chapter: string) => `14CFR-Chapter-${chapter}`,
+  subchapter: (chapter: string, letter: string) => `14CFR-Chapter-${chapter}-${letter}`,
+  part: (part: string) => `14CFR-Part-${part}`,
+  subpart: (part: string, label: string) => `14CFR-Part-${part}-${label}`,
+  manualChapter: (chapter: number | string) => `AIM-Chapter-${chapter}`,
+  manualSection: (chapter: number | string, section: number | string) =>
+    `AIM-Section-${chapter}-${section}`,
+  glossaryLetter: (letter: string) => `PCG-Letter-${letter}`,
+};
+
+/** § 1.1, which defines the terms of the regulations. */
+export const DEFINITIONS_SECTION_ID = sectionIds.rule('1.1');
+
+export function bookOf(id: string): Book {
+  if (id.startsWith(ROOT_TOC_IDS.REG)) return 'REG';
+  return id.startsWith(ROOT_TOC_IDS.AIM) ? 'AIM' : 'GLOSSARY';
+}

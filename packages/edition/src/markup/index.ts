@@ -1,0 +1,5 @@
+export * from './entities';
+export * from './links';
+export * from './plainText';
+export * from './readBlocks';
+export * from './vocabulary';

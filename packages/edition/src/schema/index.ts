@@ -1,0 +1,2 @@
+export * from './contentTables';
+export * from './migrations';

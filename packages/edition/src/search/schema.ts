@@ -1,0 +1,2 @@
+/** The full-text indexes, kept in step with the content tables by triggers. */
+export const SEARCH_SCHEMA = '';
