@@ -6,7 +6,8 @@ const asStored = (value: SqlValue) =>
   Number.isSafeInteger(value) ? BigInt(value as number) : value;
 
 export function openNodeConnection(path: string): Connection {
-  const sqlite = new Sqlite(path);
+  // Like the phone and browser bindings, allow `PRAGMA writable_schema`, which a repair needs.
+  const sqlite = new Sqlite(path).unsafeMode();
   return {
     all: async <Row>(sql: string, params: readonly SqlValue[]) => {
       const statement = sqlite.prepare<unknown[], Row>(sql);

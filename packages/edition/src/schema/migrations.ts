@@ -4,7 +4,13 @@ import { HISTORY_TABLES } from './historyTables';
 import { USER_TABLES } from './userTables';
 
 /** Step n takes `PRAGMA user_version` from n to n + 1. Released steps never change. */
-const STEPS = [[USER_TABLES, HISTORY_TABLES, CONTENT_SCHEMA].join('\n')];
+const STEPS = [[USER_TABLES, HISTORY_TABLES].join('\n')];
+
+/** Content tables are missing on first launch, and after a repair that was cut short. */
+export async function ensureContentTables(database: Database): Promise<void> {
+  if (await database.get(`SELECT 1 FROM sqlite_schema WHERE name = 'body'`)) return;
+  await database.transaction((tx) => tx.exec(CONTENT_SCHEMA));
+}
 
 export async function upgradeSchema(database: Database): Promise<void> {
   const stored = await database.get<{ user_version: number }>('PRAGMA user_version');
@@ -18,4 +24,5 @@ export async function upgradeSchema(database: Database): Promise<void> {
     if (index < version) continue;
     await database.transaction((tx) => tx.exec(`${step}\nPRAGMA user_version = ${index + 1};`));
   }
+  await ensureContentTables(database);
 }

@@ -1,3 +1,5 @@
+import { createQueue, type Queue } from './queue';
+
 export type SqlValue = string | number | null | Uint8Array;
 
 /** What each SQLite binding provides. Parameters are plain `?`, bound in order. */
@@ -21,9 +23,7 @@ export interface Database extends Sql {
   close(): Promise<void>;
 }
 
-type Scheduler = <Result>(job: () => Promise<Result>) => Promise<Result>;
-
-function sqlOver(connection: Connection, schedule: Scheduler): Sql {
+function sqlOver(connection: Connection, schedule: Queue): Sql {
   const all = <Row>(sql: string, params: readonly SqlValue[] = []) =>
     schedule(() => connection.all<Row>(sql, params));
   return {
@@ -39,12 +39,7 @@ function sqlOver(connection: Connection, schedule: Scheduler): Sql {
  * never rolled back with somebody else's.
  */
 export function queuedDatabase(connection: Connection): Database {
-  let last: Promise<unknown> = Promise.resolve();
-  const enqueue: Scheduler = (job) => {
-    const result = last.then(job);
-    last = result.catch(() => undefined);
-    return result;
-  };
+  const enqueue = createQueue();
   const direct = sqlOver(connection, (job) => job());
 
   return {

@@ -1,1 +1,3 @@
+export * from './batches';
 export * from './database';
+export * from './queue';

@@ -1,0 +1,2 @@
+export * from './installStore';
+export * from './openDevice';

@@ -1,0 +1,41 @@
+import {
+  compareEditions,
+  EDITION_FORMAT,
+  OFFICIAL_SOURCE,
+  type EditionFile,
+  type ManifestEntry,
+} from '../format';
+import { findEdition, type Edition } from './editions';
+
+const SAMPLE_SOURCE = 'sample';
+
+/** Official content outranks any test content, and the sample is outranked by all. */
+export function sourceRank({ sourceId }: { sourceId: string }): number {
+  if (sourceId === OFFICIAL_SOURCE) return 2;
+  return sourceId === SAMPLE_SOURCE ? 0 : 1;
+}
+
+function replaces(entry: ManifestEntry, held: Edition): boolean {
+  if (entry.id === held.id) return false;
+  return (sourceRank(entry) - sourceRank(held) || compareEditions(entry, held)) > 0;
+}
+
+/** The one rule for bundled and downloaded editions alike. */
+export function wantsEdition(entry: ManifestEntry, editions: readonly Edition[]): boolean {
+  return (
+    entry.format === EDITION_FORMAT &&
+    editions
+      .filter(({ book, status }) => book === entry.book && ['active', 'ready'].includes(status))
+      .every((held) => replaces(entry, held))
+  );
+}
+
+/** The files that would give this device the edition, in the order to try them. */
+export function filesFor(
+  entry: ManifestEntry,
+  editions: readonly Edition[],
+): [EditionFile, ...EditionFile[]] {
+  const activeId = findEdition(editions, entry.book, 'active')?.id;
+  const delta = entry.deltas.find(({ baseId }) => baseId === activeId);
+  return delta ? [delta, entry] : [entry];
+}
