@@ -1,0 +1,27 @@
+import { formFinder, prefixFinder } from './formFinder';
+import { joinedForms, keyWords, ownForms, parseQuery } from './parseQuery';
+import { mergeRanges, type TextRange } from './ranges';
+import { ASKING_WORDS, type Form } from './words';
+
+/** From this length, words that stand together in the text are marked as one, stop words and all. */
+const SENTENCE_WORDS = 4;
+
+/** The places in `plainText` that a search for `query` shows in bold, in order. */
+export function findHits(plainText: string, query: string): TextRange[] {
+  const parsed = parseQuery(query);
+  const find = (forms: Form[]) => [...new Set(forms)].flatMap((f) => formFinder(f)(plainText));
+
+  if (parsed.phrases.length === 0 && parsed.words.length >= SENTENCE_WORDS) {
+    const sentence = find(parseQuery(`"${query}"`).phrases.flat());
+    if (sentence.length > 0) return mergeRanges(plainText, sentence);
+  }
+
+  const words = keyWords(parsed);
+  const subjects = words.filter((word) => !ASKING_WORDS.has(word.text));
+  const wordHits = (subjects.length > 0 ? subjects : words).flatMap((word) => {
+    const hits = find([...ownForms(word, parsed.words), ...joinedForms(word, parsed.words)]);
+    const isHalfTyped = hits.length === 0 && word === parsed.openWord && word.text.length > 1;
+    return isHalfTyped ? prefixFinder(word.text)(plainText) : hits;
+  });
+  return mergeRanges(plainText, [...find(parsed.phrases.flat()), ...wordHits]);
+}

@@ -1,0 +1,91 @@
+import { foldCase, STOP_WORDS, tokenize, type Form } from './words';
+
+export interface QueryWord {
+  /** Lower case, without a possessive or thousands separators: `pilot`, `14500`, `29 92`. */
+  text: Form;
+  start: number;
+  end: number;
+  quoted: boolean;
+  stop: boolean;
+}
+
+export interface ParsedQuery {
+  words: QueryWord[];
+  /** Each quoted phrase, in the ways that the text may write it. */
+  phrases: Form[][];
+  /** The last word, unless a space or punctuation shows that it is finished. */
+  openWord?: QueryWord;
+}
+
+const WORD = /\d+(?:[.,:/\u2010-\u2015-]\d+)+|[\p{L}\p{N}\p{M}]+(?:['’][a-z]{1,2}\b)?/giu;
+const QUOTED = /["“”„«»]([^"“”„«»]*)["“”„«»]/g;
+const GROUPED_NUMBER = /\b\d{1,3}(?:,\d{3})+\b/g;
+/** After these, `a` and `i` are names and not words. */
+const TAKES_A_LETTER = /^(?:class|appendix|category|cat|subpart|mode|type|group|level|stage)$/;
+
+const ungroup = (text: string) => text.replace(GROUPED_NUMBER, (n) => n.replaceAll(',', ''));
+const group = (text: string) =>
+  text.replace(/\b\d{4,9}\b/g, (n) => n.replace(/\B(?=(?:\d{3})+$)/g, ','));
+const toForm = (text: string): Form => tokenize(text).join(' ');
+
+/** The ways that the text may write these words: `14500` as `14,500`, `fl180` as `FL 180`. */
+export function spellings(text: string): Form[] {
+  const spaced = text.replace(/([a-z])(?=\d)|(\d)(?=[a-z])/gi, '$1$2 ');
+  return [...new Set([text, ungroup(text), group(text), spaced].map(toForm))].filter(Boolean);
+}
+
+export function parseQuery(query: string): ParsedQuery {
+  const quotes = [...query.matchAll(QUOTED)];
+  const words: QueryWord[] = [];
+  for (const { 0: typed, index: start } of query.matchAll(WORD)) {
+    const text = toForm(ungroup(foldCase(typed)).replace(/['’].*/, ''));
+    if (text === '') continue;
+    const end = start + typed.length;
+    const isName =
+      text.length === 1 &&
+      (TAKES_A_LETTER.test(words.at(-1)?.text ?? '') || /[&/-]/.test(query.charAt(end)));
+    const quoted = quotes.some(({ 0: quote, index }) => index < end && end < index + quote.length);
+    words.push({ text, start, end, quoted, stop: STOP_WORDS.has(text) && !isName });
+  }
+  const last = words.at(-1);
+  return {
+    words,
+    phrases: quotes.map((quote) => spellings(quote[1] ?? '')).filter((forms) => forms.length > 0),
+    openWord: last?.end === query.length && /[a-z]$/.test(last.text) ? last : undefined,
+  };
+}
+
+/** The unquoted words that carry the query. With nothing else to go on, stop words do. */
+export function keyWords({ words, phrases }: ParsedQuery): QueryWord[] {
+  const loose = words.filter((word) => !word.quoted);
+  const meaningful = loose.filter((word) => !word.stop);
+  return meaningful.length > 0 || phrases.length > 0 ? meaningful : loose;
+}
+
+/** The forms in which a word stands by itself. A lone letter counts only beside its neighbour. */
+export function ownForms(word: QueryWord, words: QueryWord[]): Form[] {
+  if (!/^[a-z]$/.test(word.text) || words.length === 1) return spellings(word.text);
+  return pairsAround(word, words).map((pair) => pair.join(' '));
+}
+
+/** The word with the one before it, and with the one after it. */
+export function pairsAround(word: QueryWord, words: QueryWord[]): [Form, Form][] {
+  const index = words.indexOf(word);
+  const [before, after] = [words[index - 1], words[index + 1]];
+  const pairs: [Form, Form][] = [];
+  if (before) pairs.push([before.text, word.text]);
+  if (after) pairs.push([word.text, after.text]);
+  return pairs;
+}
+
+/** `take off` as `takeoff`, unless one half is a word like the `a` of `a way`. */
+export function joinedForms(word: QueryWord, words: QueryWord[]): Form[] {
+  return pairsAround(word, words)
+    .filter(([first, second]) => /^[a-z]+$/.test(first + second) && canJoin(first, second))
+    .map((pair) => pair.join(''));
+}
+
+export function canJoin(first: string, second: string): boolean {
+  const isPrefix = first === 'in' || first === 'on' || !STOP_WORDS.has(first);
+  return isPrefix && (second === 'in' || !STOP_WORDS.has(second));
+}

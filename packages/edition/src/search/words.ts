@@ -1,0 +1,31 @@
+export { stemmer as stem } from 'stemmer';
+
+const wordSet = (words: string) => new Set(words.split(/\s+/));
+
+/** Words that say nothing about the subject. They count only inside a phrase. */
+export const STOP_WORDS = wordSet(`
+  a about actually also am an and any anyone anything are aren as at be been being by can cannot
+  could couldn did didn do does doesn doing don for from get gets getting got had has have having he
+  her his i if in into is isn it its just may me might must my of ok okay on or our please really
+  shall she should shouldn so some someone something still such than that the their them then there
+  these they this those to too was wasn we were what whats which will with won would you your`);
+
+/** Words that shape a question. They help to pick an index term but mean little in a rule's text. */
+export const ASKING_WORDS = wordSet(`
+  allowed far how legal legally long many much need needed needs often regulation regulations reg
+  regs rule rules when where while who why`);
+
+export function foldCase(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
+/** Splits text as the full-text index does, so `ADS-B` is two tokens and `14,500` is two. */
+export function tokenize(text: string): string[] {
+  return foldCase(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Tokens that follow one another in the text, separated by single spaces. */
+export type Form = string;
