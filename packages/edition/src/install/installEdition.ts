@@ -1,3 +1,4 @@
+import { recordChanges } from '../changes/recordChanges';
 import type { ManifestEntry } from '../format';
 import type { Database } from '../sql';
 import { contentSteps } from './copyContent';
@@ -6,7 +7,7 @@ import { confirmCurrent, findEdition, listEditions, markAttempt, type Edition } 
 import { inTurn } from './inTurn';
 import { clearStage, listingSteps } from './stageListings';
 import { runSteps } from './steps';
-import { wantsEdition } from './wantsEdition';
+import { sourceRank, wantsEdition } from './wantsEdition';
 
 type OnProgress = (fraction: number) => void;
 
@@ -19,6 +20,10 @@ async function stageEdition(
   const { isDelta } = await checkHeader(db, entry, active);
   const stage = { book: entry.book, generation: (active?.generation ?? 0) + 1 };
   const finish = async () => {
+    // How test content differs from a better source is no change in the rules.
+    if (active && sourceRank(active) === sourceRank(entry)) {
+      await recordChanges(db, stage, active, entry);
+    }
     await db.run(`UPDATE edition SET status = 'ready', generation = ? WHERE id = ?`, [
       stage.generation,
       entry.id,

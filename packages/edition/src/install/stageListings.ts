@@ -1,3 +1,4 @@
+import { deletePairs } from '../changes/recordChanges';
 import { columnNames, deletionsOf, LISTING_TABLES, type Book, type TableSpec } from '../format';
 import { rowsOf, STILL_CURRENT } from '../schema';
 import type { Sql, SqlValue } from '../sql';
@@ -86,6 +87,7 @@ export function listingSteps(sql: Sql, stage: Stage, isDelta: boolean): Promise<
 /** Undoes whatever an earlier install, finished or not, left in the stage. */
 export async function clearStage(sql: Sql, { book, generation }: Stage): Promise<void> {
   await sql.run(`DELETE FROM edition WHERE book = ? AND status = 'ready'`, [book]);
+  await deletePairs(sql, 'book = ? AND applied_at IS NULL', [book]);
   for (const table of LISTING_TABLES.map(rowsOf)) {
     await sql.run(`DELETE FROM ${table} WHERE +book = ? AND since = ?`, [book, generation]);
     await sql.run(`UPDATE ${table} SET until = ${STILL_CURRENT} WHERE +book = ? AND until = ?`, [

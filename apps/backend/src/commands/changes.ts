@@ -1,0 +1,27 @@
+import { BOOKS } from '@avregs/edition/format';
+
+import { installEntries, openDevice } from '../device';
+import { publishedEditions } from '../publish/store';
+
+interface ChangeLine {
+  sectionId: string;
+  kind: string;
+  movedFrom: string | null;
+}
+
+/** Updates a blank device from each book's previous edition to its newest, as the app would. */
+export async function runChanges(storeDir: string): Promise<void> {
+  const books = BOOKS.map((book) => publishedEditions(storeDir, book).slice(0, 2).reverse());
+  const pairs = books.filter((editions) => editions.length === 2);
+  if (books.flat().length === 0) throw new Error(`${storeDir} holds no edition. Build one first.`);
+  const db = await openDevice(':memory:');
+  for (const entry of pairs.flat()) await installEntries(db, storeDir, [entry]);
+  const changes = await db.all<ChangeLine>(
+    `SELECT section_id AS sectionId, kind, moved_from AS movedFrom FROM change_record
+     ORDER BY pair_id, order_key`,
+  );
+  await db.close();
+  for (const { movedFrom, ...change } of changes) {
+    console.log(JSON.stringify({ ...change, movedFrom: movedFrom ?? undefined }));
+  }
+}

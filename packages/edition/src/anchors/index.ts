@@ -1,0 +1,1 @@
+export { anchorAt, type Anchor } from './anchorAt';

@@ -1,0 +1,4 @@
+export * from './diffLines';
+export * from './diffWords';
+export type { ChangeExtent, ChangeKind } from './findChanges';
+export type { Line } from './lines';
