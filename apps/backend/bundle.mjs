@@ -1,0 +1,19 @@
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+import { build } from 'esbuild';
+
+const { dependencies } = createRequire(import.meta.url)('./package.json');
+
+// The shared package is unpublished TypeScript, so it goes inside. Chunks keep commands lazy.
+await build({
+  absWorkingDir: fileURLToPath(new URL('.', import.meta.url)),
+  entryPoints: ['src/cli.ts'],
+  outdir: process.argv[2] ?? 'dist',
+  bundle: true,
+  splitting: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(dependencies),
+});

@@ -1,0 +1,45 @@
+import type { EditionRows } from '@avregs/edition/format';
+import { toPlainText } from '@avregs/edition/markup';
+
+import { toBodyHtml } from '../markup/toBodyHtml';
+import { searchBodyColumns, searchListings } from '../search/searchRows';
+import type { BookDraft, Reporter } from '../sources/draft';
+import { trackRows } from '../tracks/trackRows';
+import { sha256 } from './hashing';
+import { outlineRows } from './outline';
+
+const BODY_HASH_DIGITS = 32;
+
+function bodyRow(html: string): EditionRows['body'][number] {
+  const columns = { ...searchBodyColumns(html), plain: toPlainText(html), html };
+  return { hash: sha256(JSON.stringify(columns)).slice(0, BODY_HASH_DIGITS), ...columns };
+}
+
+const uniqueByHash = <Row extends { hash: string }>(rows: Row[]) => [
+  ...new Map(rows.map((row) => [row.hash, row])).values(),
+];
+
+/** Every row of an edition, from a draft whose links and figures are already in place. */
+export function editionRows(
+  draft: BookDraft,
+  { figure, reference }: Pick<EditionRows, 'figure' | 'reference'>,
+  report: Reporter,
+): EditionRows {
+  const bodies: EditionRows['body'] = [];
+  const outline = outlineRows(draft.root, (section) => {
+    const body = bodyRow(toBodyHtml(section.blocks));
+    bodies.push(body);
+    return body.hash;
+  });
+  const text = { ...outline, body: uniqueByHash(bodies) };
+  const figures = uniqueByHash(figure).sort((a, b) => (a.hash < b.hash ? -1 : 1));
+
+  return {
+    ...text,
+    figure: figures,
+    figure_use: figures.map(({ hash }) => ({ figure_hash: hash })),
+    reference,
+    track_section: trackRows(draft.book, text.section, report),
+    ...searchListings(draft.book, text, report),
+  };
+}
