@@ -7,6 +7,8 @@ export interface TextRun {
   text: string;
   marks?: readonly Mark[];
   link?: LinkTarget;
+  /** Not in the source's text, such as a list label that its style sheet draws. */
+  supplied?: boolean;
 }
 
 export interface StoredFigure {
@@ -44,6 +46,8 @@ export type Block = Placement &
     | { kind: 'table'; caption: Run[]; head: Cell[][]; body: Cell[][]; foot: Cell[][] }
     | { kind: 'figure'; caption: Run[]; picture: Picture }
   );
+
+export type Paragraph = Extract<Block, { kind: 'paragraph' }>;
 
 export const isText = (run: Run): run is TextRun => 'text' in run;
 
