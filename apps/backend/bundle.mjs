@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
@@ -5,11 +6,13 @@ import { build } from 'esbuild';
 
 const { dependencies } = createRequire(import.meta.url)('./package.json');
 
+rmSync(new URL('dist', import.meta.url), { recursive: true, force: true });
+
 // The shared package is unpublished TypeScript, so it goes inside. Chunks keep commands lazy.
 await build({
   absWorkingDir: fileURLToPath(new URL('.', import.meta.url)),
   entryPoints: ['src/cli.ts'],
-  outdir: process.argv[2] ?? 'dist',
+  outdir: 'dist',
   bundle: true,
   splitting: true,
   platform: 'node',

@@ -1,4 +1,5 @@
 import {
+  BOOKS,
   OFFICIAL_SOURCE,
   type Book,
   type EditionRows,
@@ -41,7 +42,6 @@ export interface BuildPlan {
 export interface FetchedBook {
   book: Book;
   issue: Issue;
-  input: string;
   /** What a new edition would follow, newest first. */
   editions: ManifestEntry[];
   /** Absent when there was nothing new to download. */
@@ -59,6 +59,14 @@ function editionsToFollow(plan: BuildPlan, ledger: Ledger, book: Book, issue: Is
   );
 }
 
+/** A book needs building again once any of these differs. */
+export const inputsOf = ({ source, builder }: BuildPlan, ledger: Ledger, issue: Issue) => ({
+  sourceId: source.id,
+  issueDate: issue.effectiveDate,
+  builder,
+  books: BOOKS.filter((book) => ledger.editions.some((entry) => entry.book === book)),
+});
+
 /** Downloads a book and puts it through every guard. Writes nothing. */
 export async function fetchBook(
   plan: BuildPlan,
@@ -72,12 +80,15 @@ export async function fetchBook(
   const issue = await reader.findIssue(source);
   const editions = editionsToFollow(plan, ledger, book, issue);
   const [held] = editions;
-  if (held) refuseOlderDate(held, issue);
+  if (held) refuseOlderDate(held.effectiveDate, issue);
+  const lastIssue = ledger.inputs[book]?.issueDate;
+  if (held && lastIssue && lastIssue <= plan.today) refuseOlderDate(lastIssue, issue);
 
-  const input = [source.id, issue.effectiveDate, plan.builder].join(' ');
+  const isAsBuilt =
+    JSON.stringify(ledger.inputs[book]) === JSON.stringify(inputsOf(plan, ledger, issue));
   const base = editions.find((entry) => isUsable(storeDir, entry));
-  if (plan.ifNew && base && base === held && ledger.inputs[book] === input) {
-    return { book, issue, input, editions };
+  if (plan.ifNew && base && base === held && isAsBuilt) {
+    return { book, issue, editions };
   }
 
   plan.onProgress(book, `reading the edition of ${issue.effectiveDate}`);
@@ -89,7 +100,7 @@ export async function fetchBook(
   }
   plan.onProgress(book, 'preparing figures');
   const figure = await storeFigures(draft, source, report);
-  return { book, issue, input, editions, text: { draft, figure } };
+  return { book, issue, editions, text: { draft, figure } };
 }
 
 /** Moves `currentThrough` on, for the edition in force and any that wait behind it. */

@@ -2,7 +2,7 @@ import { BOOKS, type Book, type ManifestEntry } from '@avregs/edition/format';
 
 import { createLinker } from '../links';
 import { isUsable } from './addEdition';
-import { fetchBook, writeBook, type BuildPlan, type FetchedBook } from './bookBuild';
+import { fetchBook, inputsOf, writeBook, type BuildPlan, type FetchedBook } from './bookBuild';
 import { joinLinkables, linkableOfDraft, linkableOfEdition } from './linkable';
 import { editionsAsOf, readLedger, type Ledger } from './store';
 import { commitLedger } from './storeFiles';
@@ -57,8 +57,12 @@ export async function buildStore(plan: BuildPlan): Promise<BookOutcome[]> {
     const listed = await writeBook(plan, one, link).catch(fail(one.book));
     if (!listed[0]) continue;
     ledger.editions = [...ledger.editions.filter(({ book }) => book !== one.book), ...listed];
-    ledger.inputs[one.book] = one.input;
     outcomes[one.book] = outcomeOf(plan, one, listed[0]);
+  }
+
+  for (const { book, issue, text } of fetched) {
+    if (text && outcomes[book]?.status !== 'failed')
+      ledger.inputs[book] = inputsOf(plan, ledger, issue);
   }
 
   const results = BOOKS.flatMap((book) => outcomes[book] ?? []);

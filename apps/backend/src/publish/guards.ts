@@ -19,10 +19,10 @@ export function refuseTestOverOfficial(held: ManifestEntry[], sourceId: string):
   }
 }
 
-export function refuseOlderDate(held: ManifestEntry, issue: Issue): void {
-  if (issue.effectiveDate < held.effectiveDate) {
+export function refuseOlderDate(heldDate: string, issue: Issue): void {
+  if (issue.effectiveDate < heldDate) {
     throw new Error(
-      `the source's edition of ${issue.effectiveDate} is older than the store's of ${held.effectiveDate}`,
+      `the source's edition of ${issue.effectiveDate} is older than the store's of ${heldDate}`,
     );
   }
 }

@@ -17,12 +17,21 @@ export const EDITIONS_FOLDER = 'editions';
 
 const checkSchema = z.object({ checkedAt: z.iso.datetime(), error: z.optional(z.string()) });
 
+const inputsSchema = z.object({
+  sourceId: z.string(),
+  /** Later than the edition's own date after a reissue that changed nothing. */
+  issueDate: z.iso.date(),
+  builder: z.string(),
+  /** The books that were there to be linked to. */
+  books: z.array(z.enum(BOOKS)),
+});
+
 const ledgerSchema = z.object({
   /** Every edition whose file is kept, withheld ones too; newest first within a book. */
   editions: z.array(manifestEntrySchema),
   checks: z._default(z.partialRecord(z.enum(BOOKS), checkSchema), () => ({})),
   /** What each book was last built from, so that a check need not download it again. */
-  inputs: z._default(z.partialRecord(z.enum(BOOKS), z.string()), () => ({})),
+  inputs: z._default(z.partialRecord(z.enum(BOOKS), inputsSchema), () => ({})),
 });
 
 /** The store's own record. The manifest is derived from it and the date. */
