@@ -8,7 +8,7 @@ import { REPO_ROOT } from './shared';
 /** Node's arguments for running a TypeScript file of this repo. */
 export const typeScript = (file) => ['--import', 'tsx', path.join(REPO_ROOT, file)];
 
-const CLI = typeScript('apps/backend/src/cli.ts');
+export const CLI = typeScript('apps/backend/src/cli.ts');
 
 /** Starts the `content` command. `output` fills as it runs, and `ended` gives it with the code. */
 export function startContent(args, { program = CLI, env = {} } = {}) {
