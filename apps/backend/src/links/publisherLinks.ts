@@ -1,0 +1,35 @@
+import { coverOf, type Place, type Span } from './spans';
+import type { Targets } from './targets';
+
+/**
+ * Checks the links that the publisher's own markup gave. Their target is trusted over their words,
+ * but only the words can name a subparagraph.
+ */
+export function checkPublisherLinks(
+  given: Span[],
+  found: Span[],
+  text: string,
+  place: Place,
+  targets: Targets,
+): Span[] {
+  if (given.length === 0) return [];
+  const foundAt = coverOf(text.length, found);
+  return given.flatMap((span): Span | [] => {
+    const { link, start, end } = span;
+    if (link.kind === 'toc') return targets.toc(link.id) ? span : [];
+    if (link.kind === 'term') return targets.section(link.id) ? span : [];
+    const inWords = foundAt.slice(start, end).find((other) => other?.link.id === link.id);
+    if (inWords) return inWords;
+    const checked = targets.section(
+      link.id,
+      link.path ??
+        text
+          .slice(start, end)
+          .trim()
+          .match(/^[a-z]\d*(?:\(\w\))*$/)?.[0],
+    );
+    // The FAA's links to figures lead only to the top of the paragraph that holds them.
+    if (!checked || (checked.id === place.id && !checked.path)) return [];
+    return { start, end, link: checked };
+  });
+}
