@@ -1,17 +1,36 @@
-import type { Book, EditionRows } from '@avregs/edition/format';
+import { bookOf, type Book } from '@avregs/edition/format';
+import { readBlocks } from '@avregs/edition/markup';
+import { tokenize } from '@avregs/edition/search';
 
 import type { Reporter } from '../sources/draft';
+import { sectionTexts, type BookRows } from './bookText';
+import { englishRows } from './englishRows';
+import { glossaryEntries, textEntries } from './entries';
+import { entryRows } from './entryRows';
+import { equivalentRows } from './equivalentRows';
+import { passagesOf } from './passages';
+import { readEquivalents, readIndexTerms } from './searchData';
+import { wordRows } from './wordRows';
 
 /** The values of `SEARCH_BODY_COLUMNS` for one body. */
-export function searchBodyColumns(_bodyHtml: string) {
-  return {};
+export function searchBodyColumns(bodyHtml: string) {
+  return { passages: JSON.stringify(passagesOf(readBlocks(bodyHtml))) };
 }
 
-/** The rows of `SEARCH_LISTINGS` for one book. */
-export function searchListings(
-  _book: Book,
-  _rows: Pick<EditionRows, 'section' | 'toc' | 'body'>,
-  _report: Reporter,
-) {
-  return {};
+/** The rows of `SEARCH_LISTINGS` for one book. The glossary carries what belongs to no book. */
+export function searchListings(book: Book, rows: BookRows, report: Reporter) {
+  const isGlossary = book === 'GLOSSARY';
+  const sections = sectionTexts(rows);
+  const written = readIndexTerms();
+  const own = written.filter(({ id }) => bookOf(id) === book);
+  const entries = isGlossary
+    ? glossaryEntries(sections)
+    : textEntries(sections, rows.toc, own, report);
+  const general = isGlossary ? readEquivalents() : [];
+  return {
+    search_entry: entryRows(entries, written),
+    search_word: wordRows(entries, tokenize(general.map(([source]) => source).join(' '))),
+    search_equivalent: equivalentRows(book, sections, general),
+    search_english: isGlossary ? englishRows() : [],
+  };
 }

@@ -4,7 +4,7 @@ import { mergeRanges, type TextRange } from './ranges';
 import { ASKING_WORDS, type Form } from './words';
 
 /** From this length, words that stand together in the text are marked as one, stop words and all. */
-const SENTENCE_WORDS = 4;
+export const SENTENCE_WORDS = 4;
 
 /** The places in `plainText` that a search for `query` shows in bold, in order. */
 export function findHits(plainText: string, query: string): TextRange[] {

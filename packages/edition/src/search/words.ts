@@ -1,4 +1,6 @@
-export { stemmer as stem } from 'stemmer';
+import { stemmer as stem } from 'stemmer';
+
+export { stem };
 
 const wordSet = (words: string) => new Set(words.split(/\s+/));
 
@@ -29,3 +31,17 @@ export function tokenize(text: string): string[] {
 
 /** Tokens that follow one another in the text, separated by single spaces. */
 export type Form = string;
+
+/** What an equivalent is filed under: the stems of a phrase, without its stop words. */
+export function stemsOf(tokens: string[]): string {
+  const named = (token: string, index: number) => token.length === 1 && index === tokens.length - 1;
+  return tokens
+    .filter((token, index) => !STOP_WORDS.has(token) || named(token, index))
+    .map(stem)
+    .join(' ');
+}
+
+/** How much a word tells, from how many entries hold it: near 1 for `aircraft`, 9 for `wilco`. */
+export function rarity(entries: number): number {
+  return Math.log(1 + 8000 / (entries + 1));
+}

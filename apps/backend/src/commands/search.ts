@@ -1,0 +1,33 @@
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream/promises';
+
+import { escapeHtml } from '@avregs/edition/markup';
+import { search, snippetRuns, type Snippet } from '@avregs/edition/search';
+import type { Sql } from '@avregs/edition/sql';
+
+import { installStore, openDevice } from '../device';
+
+const toHtml = (snippet: Snippet) =>
+  snippetRuns(snippet)
+    .map(({ text, bold }) => (bold ? `<b>${escapeHtml(text)}</b>` : escapeHtml(text)))
+    .join('');
+
+async function* answerLines(sql: Sql) {
+  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    const query = line.replace(/^\uFEFF/, '');
+    const started = performance.now();
+    const answer = await search(sql, query);
+    const ms = Number((performance.now() - started).toFixed(2));
+    const results = answer.results.map(({ id, book, citation, heading, path, snippet }) => {
+      return { id, book, citation, heading, path, snippet: toHtml(snippet) };
+    });
+    yield `${JSON.stringify({ query, ms, ...answer, results })}\n`;
+  }
+}
+
+export async function runSearch(storeDir: string): Promise<void> {
+  const db = await openDevice(':memory:');
+  await installStore(db, storeDir);
+  await pipeline(answerLines(db), process.stdout, { end: false });
+  await db.close();
+}

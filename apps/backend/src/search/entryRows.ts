@@ -1,0 +1,46 @@
+import { PHRASE_CODE, type EditionRows, type Phrase } from '@avregs/edition/format';
+import { rarity, stem, STOP_WORDS, tokenize } from '@avregs/edition/search';
+
+import type { Entry } from './entries';
+import type { IndexTerms } from './searchData';
+
+const MAX_PHRASES = 2 ** (PHRASE_CODE.bits - PHRASE_CODE.slotShift);
+/** The text adds headings and subjects to the entries that the index terms alone would count. */
+const ENTRIES_PER_INDEXED = 1.5;
+
+const stemsIn = (text: string) =>
+  new Set(
+    tokenize(text)
+      .filter((token) => !STOP_WORDS.has(token))
+      .map(stem),
+  );
+
+/** Weighs phrases by our own data alone, so that an amendment elsewhere changes no entry. */
+function massBy(written: IndexTerms[]): (text: string) => number {
+  const counts = new Map<string, number>();
+  for (const { heading, terms, paragraphs } of written) {
+    for (const one of stemsIn([heading, terms, Object.values(paragraphs)].join(' '))) {
+      counts.set(one, (counts.get(one) ?? 0) + ENTRIES_PER_INDEXED);
+    }
+  }
+  return (text) => {
+    const mass = [...stemsIn(text)].reduce((sum, one) => sum + rarity(counts.get(one) ?? 0), 0);
+    return Math.max(1, Math.min(PHRASE_CODE.maxMass, Math.round(mass)));
+  };
+}
+
+export function entryRows(entries: Entry[], written: IndexTerms[]): EditionRows['search_entry'] {
+  const massOf = massBy(written);
+  return entries.map(({ section, use, niche, phrases }) => {
+    const coded = phrases
+      .filter(({ text }) => text.trim() !== '')
+      .slice(0, MAX_PHRASES)
+      .map(({ kind, text, place }, slot): Phrase => {
+        const code =
+          (slot << PHRASE_CODE.slotShift) + (kind << PHRASE_CODE.kindShift) + massOf(text);
+        return place ? [code, text, place] : [code, text];
+      });
+    const { id, body_hash, division_id } = section;
+    return { section_id: id, body_hash, division_id, use, niche, phrases: JSON.stringify(coded) };
+  });
+}

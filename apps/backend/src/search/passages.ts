@@ -1,0 +1,49 @@
+import type { Passage } from '@avregs/edition/format';
+import type { BodyBlock } from '@avregs/edition/markup';
+
+/** A passage ends at the next top-level paragraph once it has this many characters. */
+const SHORTEST = 250;
+const LONGEST = 900;
+
+interface Piece {
+  text: string;
+  start: number;
+  path: string;
+  opensTopic: boolean;
+}
+
+/** A block whole, or a long one by its rows and sentences, so that no sentence is ever cut. */
+function piecesOf(block: BodyBlock, path: string): Piece[] {
+  const whole = `${block.text}\n`;
+  const texts = whole.length > LONGEST ? whole.split(/(?<=\n)|(?<=[a-z]{3}\. )(?=[A-Z])/) : [whole];
+  const opensTopic = block.depth === 0 && !block.box;
+  let end = block.start;
+  return texts.map((text, index) => {
+    end += text.length;
+    return { text, start: end - text.length, path, opensTopic: opensTopic && index === 0 };
+  });
+}
+
+export function passagesOf(blocks: BodyBlock[]): Passage[] {
+  const passages: Passage[] = [];
+  let byte = 0;
+  let path = '';
+  for (const block of blocks) {
+    path = block.apparatus || block.tag === 'h3' ? '' : path;
+    path = block.path ?? path;
+    for (const piece of piecesOf(block, path)) {
+      let passage = passages.at(-1);
+      const length = piece.start - (passage?.[2] ?? 0);
+      const isFull = piece.opensTopic || length + piece.text.length > LONGEST;
+      if (!passage || (isFull && length >= SHORTEST)) {
+        passage = [byte, 0, piece.start, []];
+        passages.push(passage);
+      }
+      const [firstByte, , start, paragraphs] = passage;
+      byte += Buffer.byteLength(piece.text);
+      passage[1] = byte - firstByte;
+      if (path !== (paragraphs.at(-1)?.[1] ?? '')) paragraphs.push([piece.start - start, path]);
+    }
+  }
+  return passages;
+}

@@ -1,0 +1,2 @@
+export * from './parseCitation';
+export * from './paragraphPaths';

@@ -1,0 +1,56 @@
+import { parseCitation } from '../citations';
+import { tocIds, type Book } from '../format';
+import { keyWords, type ParsedQuery, type QueryWord } from './parseQuery';
+
+/** What a query says about where its answer is, apart from its subject. */
+export interface Intent {
+  wantsDefinition: boolean;
+  book?: Book;
+  divisionIds: string[];
+  /** Sections cited among the words. */
+  sectionIds: string[];
+  /** The words that are left to look for. */
+  subject: QueryWord[];
+  /** Those of them that name a part. */
+  partNumbers: QueryWord[];
+}
+
+/** The parts that people call by their bare number. Others need the word "part". */
+const KNOWN_PARTS = /^(?:43|61|91|103|107|117|119|121|125|133|135|137|139|141|142|145|147)$/;
+const UNITS = /^(?:days?|degrees?|feet|foot|ft|hours?|knots?|kts|miles?|minutes?|pounds?|lbs)$/;
+const BEFORE_A_NUMBER = /^(?:part|far|cfr|section|sec|aim)$/;
+const DEFINING = /^(?:define|defined|definition|meaning|means?|stands?)$/;
+const ASKS_FOR_DEFINITION =
+  /^\s*(?:what(?:['’]?s| is| are)|define|definition of|meaning of)\b|\b(?:means?|meaning|defined|definition|stands? for)\W*$/i;
+const CITED = /\b\d{1,4}\.\d{1,4}|\baim \d{1,2}\W\d{1,2}\W\d{1,2}/gi;
+
+export function intentOf(query: string, parsed: ParsedQuery): Intent {
+  const { words } = parsed;
+  const beside = (word: QueryWord, step: number) => words[words.indexOf(word) + step]?.text ?? '';
+  const wantsDefinition = ASKS_FOR_DEFINITION.test(query);
+
+  const partNumbers = words.filter(
+    (word) =>
+      (/^\d+$/.test(word.text) && /^(?:part|far|cfr)$/.test(beside(word, -1))) ||
+      (KNOWN_PARTS.test(word.text) && !UNITS.test(beside(word, 1))),
+  );
+  const namesManual = (word: QueryWord) => word.text === 'aim' && !/^point/.test(beside(word, 1));
+  const isFraming = (word: QueryWord) =>
+    (wantsDefinition && DEFINING.test(word.text)) ||
+    (BEFORE_A_NUMBER.test(word.text) && /^\d/.test(beside(word, 1))) ||
+    (word.text === '14' && beside(word, 1) === 'cfr') ||
+    namesManual(word);
+
+  const all = keyWords(parsed);
+  const subject = all.filter((word) => !isFraming(word));
+  return {
+    wantsDefinition,
+    book: subject.length > 0 && all.some(namesManual) ? 'AIM' : undefined,
+    divisionIds: partNumbers.map((word) => tocIds.part(word.text)),
+    sectionIds: (query.match(CITED) ?? []).flatMap(
+      (cited) => parseCitation(cited)[0]?.sections.map(({ id }) => id) ?? [],
+    ),
+    subject: subject.length > 0 ? subject : all,
+    partNumbers,
+  };
+}

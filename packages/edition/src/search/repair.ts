@@ -1,0 +1,80 @@
+import { distance } from 'fastest-levenshtein';
+
+import type { Sql } from '../sql';
+import type { QueryWord } from './parseQuery';
+import { isEnglish, lookUpWords, wordsStartingWith, type Usage } from './vocabulary';
+import { STOP_WORDS } from './words';
+
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+const MAX_REPAIRS = 4;
+
+/** A repair and how far it is from what was typed. A slip of one key is 1. */
+type Candidate = [text: string, cost: number];
+
+const sortedLetters = (word: string) => [...word].sort().join('');
+const outline = (word: string) => word.replace(/(.)\1/g, '$1').replace(/(?!^)[aeiouy]+/g, '_');
+
+/** Swapped letters, wrong vowels and single-for-double letters are the usual slips, and cost less. */
+export function slipCost(typed: string, word: string): number {
+  const edits = distance(typed, word);
+  if (edits > 2) return edits;
+  if (edits === 2 && sortedLetters(typed) === sortedLetters(word)) return 0.9;
+  return outline(typed) === outline(word) ? edits * 0.8 : edits;
+}
+
+function firstLetterSlips(typed: string): string[] {
+  const rest = typed.slice(1);
+  const swapped = rest.charAt(0) + typed.charAt(0) + rest.slice(1);
+  return [rest, swapped, ...ALPHABET.flatMap((letter) => [letter + rest, letter + typed])];
+}
+
+async function candidatesFor(sql: Sql, typed: string, isOpen: boolean): Promise<Candidate[]> {
+  const allowed = typed.length > 6 ? 2 : typed.length > 4 ? 1.6 : 1;
+  const candidates: Candidate[] = [];
+  for (const word of new Set(await wordsStartingWith(sql, typed.charAt(0)))) {
+    const isClose = Math.abs(word.length - typed.length) <= 2;
+    const cost = isClose ? slipCost(typed, word) : Infinity;
+    if (cost <= allowed) candidates.push([word, cost]);
+    else if (isOpen && word.length > typed.length && word[1] === typed[1]) {
+      if (slipCost(typed, word.slice(0, typed.length)) < 1) candidates.push([word, 2]);
+    }
+  }
+  if (typed.length > 4) for (const word of firstLetterSlips(typed)) candidates.push([word, 1.3]);
+  for (let cut = 2; cut < typed.length; cut++) {
+    const [first, second] = [typed.slice(0, cut), typed.slice(cut)];
+    const isWord = (half: string) => half.length > 3 || STOP_WORDS.has(half);
+    if (isWord(first) && (second.length > 2 || first === 'class')) {
+      candidates.push([`${first} ${second}`, 1.4]);
+    }
+  }
+  return candidates;
+}
+
+async function repairOf(sql: Sql, typed: string, isOpen: boolean): Promise<string | undefined> {
+  if (!/^[a-z]{4,30}$/.test(typed) || (await isEnglish(sql, typed))) return undefined;
+  const candidates = await candidatesFor(sql, typed, isOpen);
+  const usageOf = await lookUpWords(
+    sql,
+    candidates.flatMap(([text]) => text.split(' ')),
+  );
+  const popularity = (word: string, usage: Usage | undefined) =>
+    usage?.words.includes(word) ? Math.log(1 + usage.entries + usage.passages / 50) : -Infinity;
+  const scored = candidates.map(([text, cost]) => {
+    const least = Math.min(...text.split(' ').map((word) => popularity(word, usageOf(word))));
+    // Only a word that people look for is worth a guess from far off or from few letters.
+    const isGuess = cost > 1 || typed.length === 4;
+    return { text, score: isGuess && least < 1 ? -Infinity : least / 8 - cost };
+  });
+  const [best] = scored.sort((a, b) => b.score - a.score);
+  return best && best.score > -Infinity ? best.text : undefined;
+}
+
+/** Replaces those of the `unknown` words that are neither English nor far from a known word. */
+export async function repairQuery(sql: Sql, query: string, unknown: QueryWord[]): Promise<string> {
+  let repaired = query;
+  for (const { text, start, end } of unknown.slice(0, MAX_REPAIRS).reverse()) {
+    const repair = await repairOf(sql, text, end === query.length);
+    if (repair) repaired = repaired.slice(0, start) + repair + repaired.slice(end);
+  }
+  return repaired;
+}

@@ -1,0 +1,61 @@
+import { parseCitation } from '../citations';
+import type { Sql } from '../sql';
+import { citationResults } from './citationResults';
+import { planQuery } from './plan';
+import { rankSections } from './rankSql';
+import { repairQuery } from './repair';
+import {
+  MAX_QUERY_LENGTH,
+  MAX_RESULTS,
+  MIN_QUERY_LENGTH,
+  type SearchAnswer,
+  type SearchFilter,
+  type SearchResult,
+} from './results';
+import { suggestTerms } from './suggestions';
+import { textResults } from './textResults';
+
+const refusal = (message: string): SearchAnswer => ({ results: [], suggestions: [], message });
+
+async function searchText(sql: Sql, query: string, filter: SearchFilter) {
+  let plan = await planQuery(sql, query);
+  const repaired = await repairQuery(sql, query, plan.unknown);
+  if (repaired !== query) plan = await planQuery(sql, repaired);
+  const rows = plan.terms.length > 0 ? await rankSections(sql, plan, filter) : [];
+  return {
+    results: textResults(rows, plan),
+    isExact: rows[0]?.exact === 1,
+    repairedQuery: repaired === query ? undefined : repaired.trim(),
+  };
+}
+
+function firstOfEach(results: SearchResult[]): SearchResult[] {
+  const isFirst = ({ id }: SearchResult, index: number) =>
+    results.findIndex((result) => result.id === id) === index;
+  return results.filter(isFirst).slice(0, MAX_RESULTS);
+}
+
+/** Searches the active editions. A space at the end of `query` says that its last word is whole. */
+export async function search(
+  sql: Sql,
+  query: string,
+  filter: SearchFilter = 'ALL',
+): Promise<SearchAnswer> {
+  const { length } = query.trim();
+  if (length < MIN_QUERY_LENGTH) return refusal(`Type at least ${MIN_QUERY_LENGTH} characters.`);
+  if (length > MAX_QUERY_LENGTH) {
+    return refusal(`That is too long to search. Use ${MAX_QUERY_LENGTH} characters or fewer.`);
+  }
+
+  const typed = query.replace(/\s+/g, ' ');
+  const { named, near } = await citationResults(sql, parseCitation(typed), filter);
+  const text = await searchText(sql, typed, filter);
+  // 121.5 is the start of a citation, but to a pilot it is first of all a frequency.
+  const lead = named.length === 0 && text.isExact ? text.results.slice(0, 1) : named;
+  const results = firstOfEach([...lead, ...near, ...text.results]);
+  return {
+    results,
+    repairedQuery: named.length + near.length > 0 ? undefined : text.repairedQuery,
+    suggestions: results.length > 0 ? [] : await suggestTerms(sql, typed),
+  };
+}

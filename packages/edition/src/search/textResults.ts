@@ -1,0 +1,78 @@
+import type { Passage, PhrasePlace } from '../format';
+import { SENTENCE_WORDS } from './findHits';
+import { formFinder, type Finder } from './formFinder';
+import type { Plan } from './plan';
+import type { RankedRow } from './rankSql';
+import type { SearchResult } from './results';
+import { cutSnippet, pathAt, type Hit } from './snippet';
+import { TUNING } from './weights';
+import { STOP_WORDS, tokenize, type Form } from './words';
+
+interface Sought {
+  form: Form;
+  term: number;
+  weight: number;
+}
+
+/** Finders are compiled once for all the results. */
+function hitFinder() {
+  const finders = new Map<Form, Finder>();
+  return (text: string, sought: Sought[]) =>
+    sought.flatMap((one) => {
+      const find = finders.get(one.form) ?? formFinder(one.form);
+      finders.set(one.form, find);
+      return find(text).map((range): Hit & Sought => ({ ...range, ...one }));
+    });
+}
+
+const asQuery = (forms: Form[]) =>
+  [...new Set(forms)].map((form) => (/^\w\w+$/.test(form) ? form : `"${form}"`)).join(' ');
+
+export function textResults(rows: RankedRow[], plan: Plan): SearchResult[] {
+  const find = hitFinder();
+  const terms = plan.terms.filter((term) => term.inText);
+  const exact = terms.flatMap(({ exact: forms, weight }, term) =>
+    forms.map((form) => ({ form, term, weight })),
+  );
+  const loose = terms.flatMap(({ loose: forms, weight }, term) =>
+    forms.map((form) => ({ form, term, weight: weight * TUNING.looseMatch })),
+  );
+  const sentence = plan.sentence
+    .filter((form) => form.split(' ').length >= SENTENCE_WORDS)
+    .map((form) => ({ form, term: 0, weight: 1 }));
+
+  function hitsIn(text: string, heading: string) {
+    const asTyped = find(text, sentence);
+    if (asTyped.length > 0) return asTyped;
+    const hits = find(text, exact);
+    const missing = loose.filter(({ term }) => !hits.some((hit) => hit.term === term));
+    hits.push(...find(text, missing));
+    if (hits.length > 0) return hits;
+    // Slang found the section through an index term, so its subject stands in for the query.
+    const subject = tokenize(heading).filter((word) => word.length > 2 && !STOP_WORDS.has(word));
+    return find(
+      text,
+      subject.map((form, term) => ({ form, term, weight: 1 })),
+    );
+  }
+
+  return rows.map(({ id, book, citation, heading, ...row }) => {
+    const passage = JSON.parse(row.passage ?? '[0,0,0,[]]') as Passage;
+    const base = passage[2];
+    const [from = 0, to = Infinity] = JSON.parse(row.place ?? '[]') as Partial<PhrasePlace>;
+    const floor = Math.max(0, from - base);
+    const text = (row.text ?? '').slice(0, to - base);
+    const hits = hitsIn(text.slice(floor), heading).map((hit) => ({
+      ...hit,
+      start: hit.start + floor,
+      end: hit.end + floor,
+    }));
+    const { snippet, at } = cutSnippet(text, hits, floor);
+    const typed = terms.flatMap((term) => term.exact.slice(0, 1));
+    const found = hits.map((hit) => hit.form);
+    const isSentence = sentence.some(({ form }) => form === found[0]);
+    const hitQuery = asQuery(isSentence ? found : [...typed, ...found]);
+    const place = { path: pathAt(passage, at), offset: base + at };
+    return { kind: 'section', id, book, citation, heading, ...place, snippet, hitQuery };
+  });
+}
