@@ -14,8 +14,11 @@ const FIRST_NASA_PART = 1200;
 const FIRST_UNMISTAKABLE_PART = 11;
 const AS_IT_ONCE_STOOD =
   /^(?: of this \w+)?,? \(?(?:as )?(?:in effect|effective) (?:on |prior to |before |as of )?[A-Z]/;
+/** A letter that can't be a roman numeral opens a path at the section's first level. */
+const FROM_THE_TOP = /^[a-hj-uwyz]$/;
 const IS_RULE_SECTION = /^14CFR-\w+\./;
-const PART_OR_RULE = /\b(?:[Pp]arts? \d|CFR)|§/;
+const SECTION_OR_APPENDIX = /§|\b(?:[Ss]ections?|[Aa]ppendix) [\dA-Z]/;
+const PART_NAMED = /(?:\b[Pp]arts?|[Ss]ections?|§|CFR) ?(\d+[a-z]?)/g;
 
 interface Citing extends Place {
   text: string;
@@ -69,16 +72,14 @@ function sectionIdOf(item: Item, clause: Clause, scope: Scope, citing: Citing) {
 }
 
 /** With no owner named, a reference means what is at hand, unless its sentence is about another. */
-function meansWhatIsAtHand(clause: Clause, { text }: Citing): boolean {
+function meansWhatIsAtHand(clause: Clause, { id, text }: Citing): boolean {
   if (/^,? (?:above|below|of this)/.test(textAfter(text, clause.end))) return true;
   const before = sentenceBefore(text, clause.start);
   if (/\b[Tt]his $/.test(before)) return true;
-  const others =
-    clause.kind === 'paragraph' ? /§|\b(?:[Ss]ections?|[Aa]ppendix) [\dA-Z]/ : PART_OR_RULE;
-  return (
-    !others.test(before.replace(/§§? \S+ of this (?:sub)?part/g, '')) &&
-    !OTHER_DOCUMENT.test(before)
-  );
+  if (OTHER_DOCUMENT.test(before)) return false;
+  if (clause.kind === 'paragraph') return !SECTION_OR_APPENDIX.test(before);
+  const named = Array.from(before.matchAll(PART_NAMED), (match) => match[1]);
+  return named.every((part) => part === partOf(id));
 }
 
 function ownParagraphLinks(clause: Clause, { within }: Scope, citing: Citing) {
@@ -90,7 +91,7 @@ function ownParagraphLinks(clause: Clause, { within }: Scope, citing: Citing) {
     within === 'definition' || (within === 'unsaid' && meansWhatIsAtHand(clause, citing));
   if (!isNear) return [];
   const stem = toPath(clause.items[0]?.labels ?? []);
-  const fromTop = /^\([a-hj-uw-z]\)/.test(stem) && within !== 'definition';
+  const fromTop = FROM_THE_TOP.test(clause.items[0]?.labels[0] ?? '') && within !== 'definition';
   const bases = fromTop ? [''] : [...lineageOf(path), ''];
   const base = bases.find((ancestor) => targets.pathsOf(id).has(ancestor + stem));
   if (base === undefined) return [];
@@ -131,7 +132,9 @@ function linksOf(
   if (clause.kind === 'paragraph') {
     if (!outer) return ownParagraphLinks(clause, scope, citing);
     const owner = outer.start > clause.start ? outer.items[0] : outer.items.at(-1);
-    if (outer.kind !== 'section' || !owner || owner.labels.length > 0) return [];
+    const isFromTop =
+      owner?.labels.length === 0 || FROM_THE_TOP.test(clause.items[0]?.labels[0] ?? '');
+    if (outer.kind !== 'section' || !owner || !isFromTop) return [];
     const id = sectionIdOf(owner, outer, scopes.get(outer) as Scope, citing);
     return paragraphLinks(clause, citing, () => id, id);
   }

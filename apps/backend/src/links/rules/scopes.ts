@@ -41,7 +41,7 @@ const AFTER_A_NAMED_DOCUMENT = new RegExp(
   `(?:${OTHER_DOCUMENT.source}(?<!Act)\\.?\\)?(?: [\\w./-]*\\d[\\w./-]*)?|[Tt]itle (?!14)\\d+),? \\(?$`,
 );
 const INNER_TO_OUTER = /^(?:,? inclusive)?,? (?:of|to|in) $/;
-const OUTER_TO_INNER = /^,? \(?$/;
+const OUTER_TO_INNER = /^,? \(?(?:except (?:for )?)?$/;
 const SIDE_BY_SIDE = /^(?:,? (?:and\/or|and|or|through|to)|,) $/;
 
 function ownWords(clause: Clause, text: string): Scope['within'] {

@@ -28,7 +28,11 @@ const ABBREVIATIONS_SECTION_ID = sectionIds.rule('1.2');
 const ICAO = ' [ICAO]';
 const NAME_AND_ABBREVIATION = /^(.+?)(?: \(([A-Z][A-Z\d/-]+)\))?$/;
 const DEFINED_NAME = /^(?:\(\w{1,4}\))*\((.{5,})\)$/;
-const ORDINARY_WORDS = new Set([10, 20, 35].flatMap((level) => wordlist[`english/${level}`] ?? []));
+const ORDINARY_WORDS = new Set(
+  [10, 20, 35].flatMap((level) =>
+    ['english', 'english/american'].flatMap((list) => wordlist[`${list}/${level}`] ?? []),
+  ),
+);
 /** A glossary heading is all capitals, so only its length tells VORTAC from STOPWAY. */
 const MAX_ABBREVIATION = 6;
 

@@ -13,14 +13,14 @@ export interface Mention extends Stretch {
   isAbbreviation: boolean;
 }
 
-/** `ADS-B` and `VOR/DME` are one word each, so that no term is found in half of one. */
-const WORD = /[\p{L}\d]+(?:[-/][\p{L}\d]+)*/gu;
+/** `ADS-B` and `non-radar` are one word each, so that no term is found in half of one. */
+const WORD = /[\p{L}\d]+(?:-[\p{L}\d]+)*/gu;
 const SHOUTED = /^[A-Z]{2,}$/;
 
 export function openingsOf(phrases: Map<string, Term>): Set<string> {
   return new Set(
     [...phrases.keys()].flatMap((key) =>
-      Array.from(key.matchAll(/ /g), ({ index }) => key.slice(0, index)),
+      Array.from(key.matchAll(/[ /]/g), ({ index }) => key.slice(0, index)),
     ),
   );
 }
@@ -51,9 +51,8 @@ export function matchTerms(
       const term =
         phrases.get(key) ?? (key.endsWith('s') ? phrases.get(key.slice(0, -1)) : undefined);
       if (term) longest = { start, end: word.end, term, isAbbreviation: false };
-      if (!openings.has(key) || words[at + 1]?.start !== word.end + 1 || text[word.end] !== ' ')
-        break;
-      key += ' ';
+      if (!openings.has(key)) break;
+      key += text.slice(word.end, words[at + 1]?.start);
     }
     if (longest) mentions.push(longest);
   }
