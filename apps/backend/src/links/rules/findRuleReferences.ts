@@ -6,7 +6,7 @@ import type { Place, Span } from '../spans';
 import { lineageOf, partOf, type Targets } from '../targets';
 import { readClauses, type Clause, type Item } from './clauses';
 import { completeLabels, toPath } from './labelLists';
-import { scopesOf, type Scope } from './scopes';
+import { withScopes, type Scoped } from './scopes';
 
 /** NASA's chapter cites the acquisition and grant rules as plain "part 31" or "FAR 31.205". */
 const FIRST_NASA_PART = 1200;
@@ -29,7 +29,8 @@ interface Citing extends Place {
 
 const partNumberOf = ({ number }: Item) => number.split('.')[0] ?? '';
 
-function isOurs(item: Item, clause: Clause, { within }: Scope, citing: Citing): boolean {
+function isOurs(item: Item, clause: Scoped, citing: Citing): boolean {
+  const { within } = clause;
   if (within !== 'unsaid') return within !== 'elsewhere';
   const part = partNumberOf(item);
   const homePart = partOf(citing.id);
@@ -65,9 +66,9 @@ function paragraphLinks(
   });
 }
 
-function sectionIdOf(item: Item, clause: Clause, scope: Scope, citing: Citing) {
-  const isInAppendix = scope.outer && !['part', 'subpart'].includes(scope.outer.kind);
-  if (isInAppendix || !isOurs(item, clause, scope, citing)) return undefined;
+function sectionIdOf(item: Item, clause: Scoped, citing: Citing) {
+  const isInAppendix = clause.outer && !['part', 'subpart'].includes(clause.outer.kind);
+  if (isInAppendix || !isOurs(item, clause, citing)) return undefined;
   return citing.targets.ruleId(item.number);
 }
 
@@ -82,7 +83,8 @@ function meansWhatIsAtHand(clause: Clause, { id, text }: Citing): boolean {
   return named.every((part) => part === partOf(id));
 }
 
-function ownParagraphLinks(clause: Clause, { within }: Scope, citing: Citing) {
+function ownParagraphLinks(clause: Scoped, citing: Citing) {
+  const { within } = clause;
   const { id, path, targets } = citing;
   // An appendix numbers freely and restarts, so its "this section" names no one paragraph.
   if (!IS_RULE_SECTION.test(id)) return [];
@@ -100,51 +102,41 @@ function ownParagraphLinks(clause: Clause, { within }: Scope, citing: Citing) {
 }
 
 /** The part that holds a subpart, appendix or table. */
-function holdingPart(
-  clause: Clause,
-  scopes: Map<Clause, Scope>,
-  citing: Citing,
-): string | undefined {
-  const { within, outer } = scopes.get(clause) as Scope;
+function holdingPart(clause: Scoped, citing: Citing): string | undefined {
+  const { within, outer } = clause;
   if (outer?.kind === 'part') {
     const [only, ...others] = outer.items;
-    const isSure =
-      only && others.length === 0 && isOurs(only, outer, scopes.get(outer) as Scope, citing);
+    const isSure = only && others.length === 0 && isOurs(only, outer, citing);
     return isSure ? only.number : undefined;
   }
-  if (outer) return outer.kind === 'subpart' ? holdingPart(outer, scopes, citing) : undefined;
+  if (outer) return outer.kind === 'subpart' ? holdingPart(outer, citing) : undefined;
   const isHome = within === 'part' || (within === 'unsaid' && meansWhatIsAtHand(clause, citing));
   return isHome ? partOf(citing.id) : undefined;
 }
 
-function linksOf(
-  clause: Clause,
-  scopes: Map<Clause, Scope>,
-  citing: Citing,
-): (LinkTarget | undefined)[] {
+function linksOf(clause: Scoped, citing: Citing): (LinkTarget | undefined)[] {
   const { targets } = citing;
-  const scope = scopes.get(clause) as Scope;
-  const { outer } = scope;
-  if (scope.within === 'elsewhere') return [];
+  const { within, outer } = clause;
+  if (within === 'elsewhere') return [];
   if (clause.kind === 'section') {
-    return paragraphLinks(clause, citing, (item) => sectionIdOf(item, clause, scope, citing));
+    return paragraphLinks(clause, citing, (item) => sectionIdOf(item, clause, citing));
   }
   if (clause.kind === 'paragraph') {
-    if (!outer) return ownParagraphLinks(clause, scope, citing);
+    if (!outer) return ownParagraphLinks(clause, citing);
     const owner = outer.start > clause.start ? outer.items[0] : outer.items.at(-1);
     const isFromTop =
       owner?.labels.length === 0 || FROM_THE_TOP.test(clause.items[0]?.labels[0] ?? '');
     if (outer.kind !== 'section' || !owner || !isFromTop) return [];
-    const id = sectionIdOf(owner, outer, scopes.get(outer) as Scope, citing);
+    const id = sectionIdOf(owner, outer, citing);
     return paragraphLinks(clause, citing, () => id, id);
   }
   if (clause.kind === 'part') {
-    const isLinked = (item: Item) => !outer && isOurs(item, clause, scope, citing);
+    const isLinked = (item: Item) => !outer && isOurs(item, clause, citing);
     return clause.items.map((item) =>
       isLinked(item) ? targets.toc(tocIds.part(item.number)) : undefined,
     );
   }
-  const part = holdingPart(clause, scopes, citing);
+  const part = holdingPart(clause, citing);
   const inPart = (name: string) =>
     part ? targets.section(sectionIds.inPart(part, name)) : undefined;
   return clause.items.map(({ number }) => {
@@ -166,14 +158,13 @@ function linksOf(
 export function ruleReferenceFinder(targets: Targets) {
   const foreignParts = new Set<string>();
   return (text: string, place: Place): Span[] => {
-    const clauses = readClauses(text);
-    const scopes = scopesOf(clauses, text);
+    const clauses = withScopes(readClauses(text), text);
     const citing = { ...place, text, targets, foreignParts };
     return clauses.flatMap((clause) => {
       if (clause.title && clause.title !== '14') {
         for (const item of clause.items) foreignParts.add(partNumberOf(item));
       }
-      const links = linksOf(clause, scopes, citing);
+      const links = linksOf(clause, citing);
       return clause.items.flatMap(({ start, end }, index) => {
         const link = links[index];
         return link ? { start, end, link } : [];

@@ -1,12 +1,12 @@
 import { OTHER_DOCUMENT, sentenceBefore, textAfter } from '../context';
 import type { Clause, Kind } from './clauses';
 
-/** What the words around a clause say that it belongs to. */
-export interface Scope {
+/** A clause with what the words around it say that it belongs to. */
+export interface Scoped extends Clause {
   /** `title` is Title 14, named outright; `unsaid` leaves it to where the clause stands. */
   within: 'definition' | 'section' | 'part' | 'title' | 'elsewhere' | 'unsaid';
   /** The section of a paragraph, or the part of a subpart or appendix. */
-  outer?: Clause;
+  outer?: Scoped;
 }
 
 const RANKS: Record<Kind, number> = {
@@ -25,7 +25,7 @@ const NAMES_OF_TITLE_14 = [
   'the (?:FARs?|Federal Aviation Regulations)',
   "the (?:Department's|FAA's|FAA) (?:\\w+ )?regulations",
 ];
-const QUALIFIERS: [Scope['within'], RegExp][] = [
+const QUALIFIERS: [Scoped['within'], RegExp][] = [
   ['definition', /^,? (?:of|in) this definition/i],
   ['section', /^,? (?:of|in) this section/i],
   ['part', /^,? (?:of|in|to) this (?:sub)?part/i],
@@ -44,7 +44,7 @@ const INNER_TO_OUTER = /^(?:,? inclusive)?,? (?:of|to|in) $/;
 const OUTER_TO_INNER = /^,? \(?(?:except (?:for )?)?$/;
 const SIDE_BY_SIDE = /^(?:,? (?:and\/or|and|or|through|to)|,) $/;
 
-function ownWords(clause: Clause, text: string): Scope['within'] {
+function ownWords(clause: Clause, text: string): Scoped['within'] {
   if (clause.title) return clause.title === '14' ? 'title' : 'elsewhere';
   const after = textAfter(text, clause.end).replace(/^,? inclusive/, '');
   const qualifier = QUALIFIERS.find(([, pattern]) => pattern.test(after));
@@ -57,47 +57,44 @@ function ownWords(clause: Clause, text: string): Scope['within'] {
   return isForeign || followsDocument ? 'elsewhere' : 'unsaid';
 }
 
-function inside(outer: Clause, outerScope: Scope): Scope {
-  return { within: outerScope.within, outer };
+function putInside(clause: Scoped, outer: Scoped) {
+  clause.within = outer.within;
+  clause.outer = outer;
 }
 
-/** The scope of each clause, from its own words or else from the clauses that it is chained to. */
-export function scopesOf(clauses: Clause[], text: string): Map<Clause, Scope> {
-  const scopes = new Map<Clause, Scope>();
-  const gap = (left: Clause, right: Clause) => text.slice(left.end, right.start);
+function putBeside(clause: Scoped, { within, outer }: Scoped) {
+  clause.within = within;
+  clause.outer = outer;
+}
 
-  // `paragraph (a) or paragraph (b) of § 91.3 of this chapter` is read from its end.
-  clauses.reduceRight<[Clause, Scope] | undefined>((following, clause) => {
-    let scope: Scope = { within: ownWords(clause, text) };
-    if (following && !clause.title) {
-      const [next, nextScope] = following;
-      const isAlike = next.kind === clause.kind && SIDE_BY_SIDE.test(gap(clause, next));
-      if (RANKS[next.kind] > RANKS[clause.kind] && INNER_TO_OUTER.test(gap(clause, next))) {
-        scope = inside(next, nextScope);
-      } else if (isAlike && scope.within === 'unsaid' && !next.title) {
-        scope = nextScope;
-      }
-    }
-    scopes.set(clause, scope);
-    return [clause, scope];
-  }, undefined);
+/** `paragraph (a) or paragraph (b) of § 91.3 of this chapter` is read from its end. */
+function inheritFromNext(clause: Scoped, gap: string, next: Scoped) {
+  if (clause.title) return;
+  if (RANKS[next.kind] > RANKS[clause.kind] && INNER_TO_OUTER.test(gap)) putInside(clause, next);
+  else if (clause.within === 'unsaid' && next.kind === clause.kind && SIDE_BY_SIDE.test(gap)) {
+    if (!next.title) putBeside(clause, next);
+  }
+}
 
-  // `49 CFR part 40, subpart B` is read from its start.
-  clauses.reduce<[Clause, Scope] | undefined>((preceding, clause) => {
-    let scope = scopes.get(clause) as Scope;
-    if (preceding && !scope.outer && !clause.title) {
-      const [last, lastScope] = preceding;
-      const isInner =
-        RANKS[last.kind] > RANKS[clause.kind] && OUTER_TO_INNER.test(gap(last, clause));
-      const isOpen = scope.within === 'unsaid';
-      if (isInner && (isOpen || scope.within === 'title')) scope = inside(last, lastScope);
-      else if (isOpen && SIDE_BY_SIDE.test(gap(last, clause))) {
-        if (last.kind === clause.kind || lastScope.within === 'elsewhere') scope = lastScope;
-      }
-    }
-    scopes.set(clause, scope);
-    return [clause, scope];
-  }, undefined);
+/** `49 CFR part 40, subpart B` is read from its start. */
+function inheritFromLast(last: Scoped, gap: string, clause: Scoped) {
+  if (clause.title || clause.outer) return;
+  const isOpen = clause.within === 'unsaid';
+  const isInner = RANKS[last.kind] > RANKS[clause.kind] && OUTER_TO_INNER.test(gap);
+  if (isInner && (isOpen || clause.within === 'title')) putInside(clause, last);
+  else if (isOpen && SIDE_BY_SIDE.test(gap)) {
+    if (last.kind === clause.kind || last.within === 'elsewhere') putBeside(clause, last);
+  }
+}
 
-  return scopes;
+/** Places each clause by its own words, or else by the clauses that it is chained to. */
+export function withScopes(clauses: Clause[], text: string): Scoped[] {
+  const scoped = clauses.map((clause): Scoped => ({ ...clause, within: ownWords(clause, text) }));
+  const pairs = scoped.flatMap((left, index) => {
+    const right = scoped[index + 1];
+    return right ? { left, gap: text.slice(left.end, right.start), right } : [];
+  });
+  for (const { left, gap, right } of [...pairs].reverse()) inheritFromNext(left, gap, right);
+  for (const { left, gap, right } of pairs) inheritFromLast(left, gap, right);
+  return scoped;
 }

@@ -94,7 +94,7 @@ function addRules(dictionary: Dictionary, rules: Linkable['sections'], targets: 
   }
   const expansions = rules.find(({ id }) => id === ABBREVIATIONS_SECTION_ID)?.bodyHtml ?? '';
   for (const { text } of readBlocks(expansions)) {
-    const [, abbreviation = '', meaning = ''] = /^([A-Z]+) means (.+)\.$/.exec(text) ?? [];
+    const [, abbreviation = '', meaning = ''] = /^([A-Z]{2,}) means (.+)\.$/.exec(text) ?? [];
     const term = phrases.get(keyOf(meaning));
     if (term && !UNSAFE_ABBREVIATIONS.has(abbreviation)) ruleAbbreviations.set(abbreviation, term);
   }

@@ -10,7 +10,7 @@ export const EVERYDAY_PHRASES = listOf(`
   high frequency, low frequency, very high frequency, line up, the option, hold for, if no
   airframe, airship, appliance, approved, administrator, aerodrome, flammable, fireproof, minima
   rotorcraft, crewmember, heliport, airspeed, crosswind, tailwind, nonradar, unassociated, vortices
-  code of federal regulations, aeronautical information manual, advisory circular
+  category a, category b, code of federal regulations, aeronautical information manual, advisory circular
 `);
 
 /** They stand for several things, or are met in nearly every section. */

@@ -14,7 +14,7 @@ type PartRanges = [first: number, last: number][];
 
 /** § 1.1 and the glossary speak for the FAA's aviation rules, not for other agencies or spaceflight. */
 const OTHER_SUBJECTS: PartRanges = [[194, 1399]];
-/** Procedure, design, maintenance and funding, where "flight level" aside, ATC's words mean other things. */
+/** In rules of procedure, design, maintenance and funding, ATC's words mean other things. */
 const FAR_FROM_ATC: PartRanges = [
   [3, 60],
   [63, 68],
@@ -26,7 +26,7 @@ const FAR_FROM_ATC: PartRanges = [
 const isAmong = (ranges: PartRanges, part: number) =>
   ranges.some(([first, last]) => first <= part && part <= last);
 
-/** Gives, for a section, a finder to be called on its texts in reading order. */
+/** Gives, for a section that has terms, a finder to be called on its texts in reading order. */
 export function createTermFinders(linkable: Linkable, targets: Targets) {
   const { phrases, glossaryAbbreviations, ruleAbbreviations, redefined } = buildDictionary(
     linkable,
@@ -49,8 +49,7 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
     { id, path }: Place,
   ): LinkTarget | undefined {
     const part = partOf(id) ?? '';
-    if (isAmong(OTHER_SUBJECTS, parseInt(part)) || redefined.has(`${part} ${term.name}`))
-      return undefined;
+    if (redefined.has(`${part} ${term.name}`)) return undefined;
     if (term.path) {
       const isOwnDefinition = id === DEFINITIONS_SECTION_ID && path.startsWith(term.path);
       return isOwnDefinition ? undefined : { kind: 'term', id: term.id, path: term.path };
@@ -69,6 +68,7 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
 
   return (sectionId: string) => {
     const isRule = bookOf(sectionId) === 'REG';
+    if (isAmong(OTHER_SUBJECTS, parseInt(partOf(sectionId) ?? ''))) return undefined;
     const linked = new Set<string>();
     return (text: string, from: number, place: Place, references: Span[]): Span[] => {
       const taken = coverOf(text.length, references);
