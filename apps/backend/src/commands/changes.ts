@@ -13,7 +13,7 @@ interface ChangeLine {
 export async function runChanges(storeDir: string): Promise<void> {
   const books = BOOKS.map((book) => publishedEditions(storeDir, book).slice(0, 2).reverse());
   const pairs = books.filter((editions) => editions.length === 2);
-  if (books.flat().length === 0) throw new Error(`${storeDir} holds no edition. Build one first.`);
+  if (books.flat().length === 0) throw new Error(`${storeDir} holds no editions. Run build first.`);
   const db = await openDevice(':memory:');
   for (const entry of pairs.flat()) await installEntries(db, storeDir, [entry]);
   const changes = await db.all<ChangeLine>(

@@ -1,6 +1,7 @@
 import { fold } from './foldedText';
 
-const SHORTEST_CONTEXT = 64;
+/** Only a side longer than this is known to fit no other place of the quote. */
+export const WEAK_CONTEXT = 32;
 export const LONGEST_CONTEXT = 1024;
 
 /** What finds a highlight again in a later edition. */
@@ -25,13 +26,12 @@ export function anchorIn(
 ): Anchor {
   const quote = text.slice(start, end);
   const grow = (side: (length: number) => string, withQuote: (context: string) => string) => {
-    let length = SHORTEST_CONTEXT;
-    while (length < LONGEST_CONTEXT) {
+    for (let length = 2 * WEAK_CONTEXT; length <= LONGEST_CONTEXT; length *= 2) {
       const passage = fold(withQuote(side(length)));
-      if (!folded.includes(passage, folded.indexOf(passage) + 1)) break;
-      length *= 2;
+      const isUnique = !folded.includes(passage, folded.indexOf(passage) + 1);
+      if (isUnique) return wholeCharacters(side(length));
     }
-    return wholeCharacters(side(length));
+    return wholeCharacters(side(WEAK_CONTEXT));
   };
   return {
     quote,

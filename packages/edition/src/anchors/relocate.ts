@@ -1,4 +1,4 @@
-import { LONGEST_CONTEXT, type Anchor } from './anchorAt';
+import { LONGEST_CONTEXT, WEAK_CONTEXT, type Anchor } from './anchorAt';
 import { fold, occurrencesOf, type FoldedText, type Occurrence, type Span } from './foldedText';
 
 /** An anchor with the offset at which it last stood. */
@@ -71,7 +71,7 @@ function follow(anchor: Placed, from: FoldedText, to: FoldedText): Span | undefi
   return candidates.length < claimants.length ? undefined : candidates[claimants.indexOf(own)];
 }
 
-/** With only the stored context: one whole side must agree, which `anchorAt` made decisive. */
+/** With only the stored context: both sides must agree, or one that is long enough to decide. */
 function recognise(anchor: Placed, to: FoldedText): Span | undefined {
   const [before, quote, after] = [
     fold(anchor.textBefore),
@@ -80,14 +80,12 @@ function recognise(anchor: Placed, to: FoldedText): Span | undefined {
   ];
   const stored = { folded: before + quote + after, at: before.length };
   const agreed = ({ at }: Occurrence) => agreement(stored, { folded: to.folded, at }, quote.length);
-  const isWhole = (context: string, count: number, room: number) =>
-    count === context.length && (count > 0 || room === 0);
-  // A context cut short by the edge of the section may fit the quote's other places too.
   const fitting = placesOf(anchor, to).filter((place) => {
     const sides = agreed(place);
+    const [fitsBefore, fitsAfter] = [sides.before === before.length, sides.after === after.length];
     return (
-      isWhole(before, sides.before, place.at) ||
-      isWhole(after, sides.after, to.folded.length - place.at - quote.length)
+      (fitsBefore && (fitsAfter || anchor.textBefore.length > WEAK_CONTEXT)) ||
+      (fitsAfter && anchor.textAfter.length > WEAK_CONTEXT)
     );
   });
   const distance = ({ start }: Span) => Math.abs(start - anchor.start);

@@ -59,10 +59,14 @@ export async function markAttempt(
   );
 }
 
-/** A manifest that lists an edition the device has extends the date it is known to be current. */
+/**
+ * A manifest that lists an edition the device has extends the date it is known to be current. Its
+ * revision rises too if the text left that state and came back to it.
+ */
 export function confirmCurrent(sql: Sql, entry: ManifestEntry): Promise<void> {
-  return sql.run('UPDATE edition SET current_through = max(current_through, ?) WHERE id = ?', [
-    entry.currentThrough,
-    entry.id,
-  ]);
+  return sql.run(
+    `UPDATE edition SET current_through = max(current_through, ?), revision = max(revision, ?)
+     WHERE id = ?`,
+    [entry.currentThrough, entry.revision, entry.id],
+  );
 }
