@@ -14,13 +14,19 @@ export interface LinePair {
   after?: Line;
 }
 
+export const isRow = (line?: Line) => line?.shape === 'row' || line?.shape === 'headRow';
+
+const layoutOf = (line?: Line) =>
+  isRow(line) ? line?.cells.map((cell) => cell.columns).join() : '';
+
 /** Within a changed stretch, sets each old line beside the new line that it became, if any. */
 function pairUp(olds: Line[], news: Line[]): LinePair[] {
-  const wordSets = (lines: Line[]) => lines.map((line) => new Set(wordsOf(line.cells.join(' '))));
+  const wordSets = (lines: Line[]) =>
+    lines.map((line) => new Set(line.cells.flatMap(({ text }) => wordsOf(text))));
   const [oldWords, newWords] = [wordSets(olds), wordSets(news)];
   const score = (old: number, now: number) => {
     const [a, b] = [oldWords[old], newWords[now]];
-    const comparable = olds[old]?.cells.length === news[now]?.cells.length;
+    const comparable = layoutOf(olds[old]) === layoutOf(news[now]);
     return a && b && comparable ? likeness(a, b) : 0;
   };
   const ahead = Array.from({ length: LOOK_AHEAD }, (_, step) => step);

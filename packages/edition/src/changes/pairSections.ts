@@ -36,7 +36,7 @@ interface Evidence {
 }
 
 /** Whether two sections can be one. The best-supported pairs are then taken first. */
-const CAN_PAIR: Record<Book, (evidence: Evidence) => boolean> = {
+const CAN_PAIR: Record<Book, (evidence: Evidence, oldId: string) => boolean> = {
   // The FAA renumbers and retitles freely, and gives a freed number to something else.
   AIM: ({ sameId, sameTitle, ownTitle, title, text }) =>
     text >= 0.5 ||
@@ -44,8 +44,9 @@ const CAN_PAIR: Record<Book, (evidence: Evidence) => boolean> = {
     (sameId && (sameTitle || title >= 0.6)) ||
     (ownTitle && text >= 0.05),
   // A rule is its number unless it was redesignated. Many rules are nearly alike, so that takes
-  // strong evidence.
-  REG: ({ sameId, sameTitle, text }) => sameId || (sameTitle && text >= 0.8),
+  // strong evidence. An SFAR under a new number is a new regulation, however alike.
+  REG: ({ sameId, sameTitle, text }, oldId) =>
+    sameId || (sameTitle && text >= 0.8 && !oldId.includes('-SFAR')),
   GLOSSARY: ({ sameId }) => sameId,
 };
 
@@ -94,7 +95,7 @@ export function pairSections(book: Book, before: Likeness[], after: Likeness[]) 
         text: likeness(old.phrases, now.phrases),
       };
       const score = 2 * evidence.text + evidence.title + (evidence.sameId ? 0.1 : 0);
-      return CAN_PAIR[book](evidence) ? { from: old.id, to: now.id, score } : [];
+      return CAN_PAIR[book](evidence, old.id) ? { from: old.id, to: now.id, score } : [];
     }),
   );
 

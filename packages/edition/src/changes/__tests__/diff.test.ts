@@ -10,12 +10,9 @@ const marked = (before, after) =>
   diffWords(before, after)
     .map((piece) => (piece.changed ? `[${piece.before}>${piece.after}]` : piece.after))
     .join('');
+const textOf = (line) => line?.cells.map(({ text }) => text).join('|');
 const summary = (before, after) =>
-  diffLines(before, after).map((pair) => [
-    pair.changed,
-    pair.before?.cells.join('|'),
-    pair.after?.cells.join('|'),
-  ]);
+  diffLines(before, after).map((pair) => [pair.changed, textOf(pair.before), textOf(pair.after)]);
 
 test.each([
   ['stay under 1,200 feet', 'stay under 1,500 feet', 'stay under [1,200 >1,500 ]feet'],
@@ -67,12 +64,20 @@ test('a table is compared row by row and keeps its empty cells', () => {
   ]);
 });
 
+test('a cell that spans rows stands in each of them', () => {
+  const rows = '<tr><td rowspan="2">Kite</td><td>Day</td></tr><tr><td>Night</td></tr>';
+  expect(summary('', `<table><tbody>${rows}</tbody></table>`).map(([, , after]) => after)).toEqual([
+    'Kite|Day',
+    'Kite|Night',
+  ]);
+});
+
 test('every line of both versions appears once, in order', () => {
   const texts = fc.array(fc.stringMatching(/^[ab]( [abc]){0,3}$/), { maxLength: 30 });
   const property = fc.property(texts, texts, (before, after) => {
     const pairs = diffLines(body(...before), body(...after));
-    expect(pairs.flatMap((pair) => pair.before?.cells ?? [])).toEqual(before);
-    expect(pairs.flatMap((pair) => pair.after?.cells ?? [])).toEqual(after);
+    expect(pairs.flatMap((pair) => textOf(pair.before) ?? [])).toEqual(before);
+    expect(pairs.flatMap((pair) => textOf(pair.after) ?? [])).toEqual(after);
   });
   fc.assert(property, { seed: 1 });
 });

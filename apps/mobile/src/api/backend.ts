@@ -1,0 +1,97 @@
+import { manifestSchema, type EditionFile, type Manifest } from '@avregs/edition/format';
+import build from '@bundled/build.json';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+
+import type { LocalFile } from '../device/localFile';
+import { downloadFile } from './downloadFile';
+import { UpdateFault } from './updateFault';
+
+const STALL_MS = 15_000;
+const THIS_DEVICE = ['localhost', '127.0.0.1'];
+
+export const hasBackend = build.backendUrl !== undefined;
+
+function addressOf(path: string): string {
+  const url = new URL(path, new URL(build.backendUrl ?? '', globalThis.location?.href));
+  if (url.protocol !== 'https:' && !__DEV__ && !THIS_DEVICE.includes(url.hostname)) {
+    throw new UpdateFault('server', 'The update server does not use HTTPS.');
+  }
+  return url.href;
+}
+
+/** Stops a request that is silent for too long. One that is slow but moving may take its time. */
+function watchForStall() {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let fault: UpdateFault | undefined;
+  const stop = (cause: UpdateFault) => {
+    fault ??= cause;
+    controller.abort();
+  };
+  const rest = () => clearTimeout(timer);
+  const restart = () => {
+    rest();
+    const stalled = () => stop(new UpdateFault('stalled', 'The update server stopped answering.'));
+    timer = setTimeout(stalled, STALL_MS);
+  };
+  const explain = (error: unknown, otherwise: UpdateFault) =>
+    error instanceof UpdateFault ? error : (fault ?? otherwise);
+  restart();
+  return { signal: controller.signal, restart, rest, stop, explain };
+}
+
+function parseManifest(text: string): Manifest {
+  try {
+    return manifestSchema.parse(JSON.parse(text));
+  } catch {
+    throw new UpdateFault('server', 'The update server’s answer could not be read.');
+  }
+}
+
+export async function fetchManifest(): Promise<Manifest> {
+  const watch = watchForStall();
+  try {
+    const response = await fetch(addressOf('manifest'), { signal: watch.signal });
+    if (!response.ok) {
+      throw new UpdateFault('server', `The update server answered ${response.status}.`);
+    }
+    watch.restart();
+    return parseManifest(await response.text());
+  } catch (error) {
+    throw watch.explain(error, new UpdateFault('offline', 'No connection to the update server.'));
+  } finally {
+    watch.rest();
+  }
+}
+
+async function sha256Of(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
+  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** Gives the file only if it is exactly the one that the manifest describes. */
+export async function fetchEditionFile(
+  { url, size, sha256 }: EditionFile,
+  onProgress: (fraction: number) => void,
+): Promise<LocalFile> {
+  const damaged = new UpdateFault('damaged', 'The download did not match its checksum.');
+  const watch = watchForStall();
+  try {
+    return await downloadFile(addressOf(url), {
+      signal: watch.signal,
+      onBytes(received) {
+        if (received > size) return watch.stop(damaged);
+        watch.restart();
+        onProgress(received / size);
+      },
+      async verify(bytes) {
+        watch.rest();
+        if (bytes.length !== size || (await sha256Of(bytes)) !== sha256) throw damaged;
+      },
+    });
+  } catch (error) {
+    throw watch.explain(error, new UpdateFault('server', 'The download did not finish.'));
+  } finally {
+    watch.rest();
+  }
+}

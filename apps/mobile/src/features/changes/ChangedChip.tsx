@@ -1,0 +1,20 @@
+import { useOpen } from '../../navigation/routes';
+import { PillAction } from '../../ui/PillAction';
+import { useProGate } from '../pro/useProGate';
+import { useRecentChange } from './changes';
+
+export function ChangedChip({ sectionId }: { sectionId: string }) {
+  const open = useOpen();
+  const allow = useProGate();
+  const change = useRecentChange(sectionId);
+  if (!change) return null;
+  const onlyNotes = change.extent === 'notes';
+  return (
+    <PillAction
+      active={!onlyNotes}
+      icon="git-compare"
+      label={onlyNotes ? 'Source notes changed' : 'Changed'}
+      onPress={() => allow('changes') && open('Diff', { id: String(change.id) })}
+    />
+  );
+}

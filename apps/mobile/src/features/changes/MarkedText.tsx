@@ -1,0 +1,71 @@
+import { diffWords, type LinePair, type Piece } from '@avregs/edition/changes';
+import { Fragment } from 'react';
+import { Text, View, type TextStyle } from 'react-native';
+
+import { AppText } from '../../ui/AppText';
+
+export const REMOVED_WORDS = 'bg-dangerSoft text-danger line-through';
+export const ADDED_WORDS = 'bg-successSoft text-success underline';
+
+export type Side = 'before' | 'after' | 'both';
+
+/** The pieces of one cell of a line. A figure is named, since the diff doesn't draw it. */
+export function piecesOf(pair: LinePair, cell: number): Piece[] {
+  const [before = '', after = ''] = [pair.before, pair.after].map((line) => {
+    const text = line?.cells[cell]?.text;
+    return line?.shape === 'figure' ? `[Figure] ${text}` : text;
+  });
+  if (!pair.changed || !pair.before || !pair.after)
+    return [{ changed: pair.changed, before, after }];
+  const isNewPicture = pair.after.shape === 'figure' && before === after;
+  return isNewPicture ? [{ changed: true, before, after }] : diffWords(before, after);
+}
+
+function spoken(pieces: Piece[], side: Side): string {
+  const say = (verb: string, words: string) => (words ? ` (${verb}: ${words}) ` : '');
+  const parts = pieces.map(({ changed, before, after }) => {
+    if (!changed) return after;
+    return (
+      say('removed', side === 'after' ? '' : before) + say('added', side === 'before' ? '' : after)
+    );
+  });
+  return parts.join('');
+}
+
+/** The space after the last word stays unmarked. */
+function Marked({ words, look }: { words: string; look: string }) {
+  const marked = words.trimEnd();
+  return (
+    <>
+      <Text className={look}>{marked}</Text>
+      {words.slice(marked.length)}
+    </>
+  );
+}
+
+interface Props {
+  pieces: Piece[];
+  side: Side;
+  style: TextStyle;
+}
+
+/** Struck through or underlined as well as coloured, and spelled out for a screen reader. */
+export function MarkedText({ pieces, side, style }: Props) {
+  const label = pieces.some((piece) => piece.changed) ? spoken(pieces, side) : undefined;
+  return (
+    <View accessible role="group" aria-label={label} className="flex-1">
+      <AppText style={style}>
+        {pieces.map(({ changed, before, after }, index) => {
+          if (!changed) return side === 'before' ? before : after;
+          return (
+            <Fragment key={index}>
+              {side !== 'after' && <Marked words={before} look={REMOVED_WORDS} />}
+              {side === 'both' && after !== '' && /\S$/.test(before) && ' '}
+              {side !== 'before' && <Marked words={after} look={ADDED_WORDS} />}
+            </Fragment>
+          );
+        })}
+      </AppText>
+    </View>
+  );
+}

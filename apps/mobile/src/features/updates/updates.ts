@@ -1,0 +1,102 @@
+import { EDITION_FORMAT, type Book, type ManifestEntry } from '@avregs/edition/format';
+import { wantsEdition } from '@avregs/edition/install';
+import { create } from 'zustand';
+
+import { fetchManifest, hasBackend } from '../../api/backend';
+import { UpdateFault } from '../../api/updateFault';
+import { activateReadyEditions, listEditions } from '../../db/editionRepository';
+import { queryCache } from '../../db/queryCache';
+import { confirmCurrent } from '../../db/updateRepository';
+import { messageOf, showToast } from '../../ui/toast';
+import { EDITIONS_KEY } from '../library/editions';
+import { fetchEdition } from './fetchEdition';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export interface Problem {
+  text: string;
+  /** `notice` needs the user to act; `quiet` is ordinary, such as having no signal. */
+  level: 'quiet' | 'failed' | 'notice';
+}
+
+interface Updates {
+  activity: 'idle' | 'checking' | 'applying' | { book: Book; percent: number };
+  problem?: Problem;
+  /** When the server last answered, since launch. */
+  checkedAt?: number;
+}
+
+export const useUpdates = create<Updates>(() => ({ activity: 'idle' }));
+
+const refreshEditions = () => queryCache.invalidateQueries({ queryKey: EDITIONS_KEY });
+
+function showProgress(book: Book, fraction: number) {
+  const { activity } = useUpdates.getState();
+  const percent = Math.floor(fraction * 100);
+  if (typeof activity === 'object' && activity.book === book && activity.percent === percent)
+    return;
+  useUpdates.setState({ activity: { book, percent } });
+}
+
+const hasKind = (error: unknown, kind: UpdateFault['kind']) =>
+  error instanceof UpdateFault && error.kind === kind;
+
+async function takeEntry(entry: ManifestEntry): Promise<Problem | undefined> {
+  if (entry.format > EDITION_FORMAT) {
+    return { level: 'notice', text: 'Update the app to get the newest editions.' };
+  }
+  try {
+    await confirmCurrent(entry);
+    if (!wantsEdition(entry, await listEditions())) return undefined;
+    showProgress(entry.book, 0);
+    await fetchEdition(entry, (fraction) => showProgress(entry.book, fraction));
+    return undefined;
+  } catch (error) {
+    return hasKind(error, 'space')
+      ? { level: 'notice', text: messageOf(error) }
+      : { level: 'failed', text: `${messageOf(error)} Your current edition is unchanged.` };
+  } finally {
+    await refreshEditions();
+  }
+}
+
+/** Never throws. One book's failure holds back no other. */
+export async function checkForUpdates(): Promise<void> {
+  if (!hasBackend || useUpdates.getState().activity !== 'idle') return;
+  useUpdates.setState({ activity: 'checking', problem: undefined });
+  try {
+    const { editions } = await fetchManifest();
+    const problems: Problem[] = [];
+    for (const entry of editions) {
+      const problem = await takeEntry(entry);
+      if (problem) problems.push(problem);
+    }
+    const problem = problems.find(({ level }) => level === 'notice') ?? problems[0];
+    useUpdates.setState({ activity: 'idle', problem, checkedAt: Date.now() });
+  } catch (error) {
+    // An attempt with no signal is not the day's check.
+    if (!hasKind(error, 'offline')) useUpdates.setState({ checkedAt: Date.now() });
+    useUpdates.setState({ activity: 'idle', problem: { level: 'quiet', text: messageOf(error) } });
+  }
+}
+
+export function checkIfDue(): void {
+  // The distance counts either way, so that setting the clock back doesn't stop the checks.
+  const { checkedAt = 0 } = useUpdates.getState();
+  if (Math.abs(Date.now() - checkedAt) >= DAY_MS) void checkForUpdates();
+}
+
+export async function applyUpdate(): Promise<void> {
+  if (useUpdates.getState().activity !== 'idle') return;
+  useUpdates.setState({ activity: 'applying' });
+  try {
+    await activateReadyEditions();
+    // Dropped and not just marked stale: a number may now stand for another text.
+    await queryCache.resetQueries();
+    showToast({ text: 'Your library is updated.' });
+  } catch (error) {
+    showToast({ text: `The update could not be applied. ${messageOf(error)}` });
+  } finally {
+    useUpdates.setState({ activity: 'idle' });
+  }
+}

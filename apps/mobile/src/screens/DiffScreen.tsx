@@ -1,0 +1,17 @@
+import { useChange } from '../features/changes/changes';
+import { DiffView } from '../features/changes/DiffView';
+import { NotInEdition } from '../features/library/NotInEdition';
+import type { RouteProps } from '../navigation/routes';
+import { Page } from '../ui/Page';
+import { TopBar } from '../ui/TopBar';
+
+export function DiffScreen({ route }: RouteProps<'Diff'>) {
+  const change = useChange(Number(route.params.id));
+  if (change === null) return <NotInEdition />;
+  return (
+    <Page>
+      <TopBar title={change?.citation ?? 'What changed'} />
+      {change && <DiffView key={change.id} change={change} />}
+    </Page>
+  );
+}
