@@ -1,0 +1,48 @@
+import './global.css';
+
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { queryCache } from './src/db/queryCache';
+import { HtmlProvider } from './src/features/reader/html/HtmlProvider';
+import { usePreferences, usePreferencesLoaded } from './src/features/settings/preferences';
+import { StartupGate } from './src/features/startup/StartupGate';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import { ThemeRoot } from './src/theme/ThemeRoot';
+import { ToastHost } from './src/ui/ToastHost';
+
+// The splash stays up until the stored theme is known, so that no frame is drawn in the wrong one.
+void SplashScreen.preventAutoHideAsync();
+
+export default function App() {
+  const loaded = usePreferencesLoaded();
+  const theme = usePreferences((preferences) => preferences.theme);
+
+  useEffect(() => {
+    if (loaded) SplashScreen.hide();
+  }, [loaded]);
+
+  if (!loaded) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryCache}>
+          <ThemeRoot choice={theme}>
+            <StartupGate>
+              <HtmlProvider>
+                <BottomSheetModalProvider>
+                  <AppNavigation />
+                </BottomSheetModalProvider>
+              </HtmlProvider>
+              <ToastHost />
+            </StartupGate>
+          </ThemeRoot>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import App from './App';
+import { startCrashReports } from './src/features/crashReports/startCrashReports';
+
+startCrashReports();
+registerRootComponent(App);

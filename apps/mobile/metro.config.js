@@ -1,0 +1,28 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const { assertFitForStore } = require('./storeBuildCheck');
+
+const BUNDLED = '@bundled/';
+const bundledDir = path.join(__dirname, 'assets/content', process.env.BUNDLED_CONTENT ?? 'app');
+
+// Xcode and Gradle bundle the app with this command; `expo export` only checks that it can be.
+const isEmbedding = process.argv.includes('export:embed');
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  if (!moduleName.startsWith(BUNDLED)) return context.resolveRequest(context, moduleName, platform);
+  if (isEmbedding && !context.dev) assertFitForStore(require(path.join(bundledDir, 'build.json')));
+  const file = path.join(bundledDir, moduleName.slice(BUNDLED.length));
+  return context.resolveRequest(context, file, platform);
+};
+
+module.exports = withNativeWind(config, {
+  input: path.join(__dirname, 'global.css'),
+  configPath: path.join(__dirname, 'tailwind.config.js'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,3 @@
+export function overrideSystemScheme(scheme: 'light' | 'dark' | undefined): void {
+  document.documentElement.style.colorScheme = scheme ?? '';
+}

@@ -1,0 +1,60 @@
+// Runs in a browser worker. Metro cannot bundle sqlite-wasm, so scripts/buildSqliteWorker.ts does.
+import type { SqlValue } from '@avregs/edition/sql';
+import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import { expose } from 'comlink';
+
+const OTHER_TAB_WAIT_MS = 5000;
+
+let pool: SAHPoolUtil | undefined;
+let database: Database;
+
+/** Held until the tab closes. A second tab would fail to open the pool, and then delete it. */
+function claimStorage(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('database', { signal: AbortSignal.timeout(OTHER_TAB_WAIT_MS) }, () => {
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(() => reject(new Error('The app is open in another tab. Close that one first.')));
+  });
+}
+
+async function openPool(): Promise<SAHPoolUtil> {
+  if (pool) return pool;
+  const [sqlite] = await Promise.all([initSqlite(), claimStorage()]);
+  pool = await sqlite.installOpfsSAHPoolVfs({ initialCapacity: 12 });
+  const leftOver = pool.getFileNames().filter((name) => name.startsWith('/incoming/'));
+  for (const name of leftOver) pool.unlink(name);
+  return pool;
+}
+
+const api = {
+  async open(path: string) {
+    database = new (await openPool()).OpfsSAHPoolDb(path);
+    database.exec('PRAGMA main.locking_mode = EXCLUSIVE; PRAGMA main.cache_size = -32000;');
+  },
+  all: (sql: string, params: readonly SqlValue[]): unknown[] =>
+    database.selectObjects(sql, params.length > 0 ? params : undefined),
+  exec: (script: string) => void database.exec(script),
+  close: () => database.close(),
+
+  async importUrl(path: string, url: string, onBytes: (bytes: number) => void) {
+    const response = await fetch(url);
+    if (!response.ok || !response.body) throw new Error(`${url} answered ${response.status}.`);
+    const reader = response.body.getReader();
+    let received = 0;
+    await (
+      await openPool()
+    ).importDb(path, async () => {
+      const { value } = await reader.read();
+      onBytes((received += value?.length ?? 0));
+      return value;
+    });
+  },
+  removeFile: async (path: string) => void (await openPool()).unlink(path),
+};
+
+export type WorkerApi = typeof api;
+
+expose(api);

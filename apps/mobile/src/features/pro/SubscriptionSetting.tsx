@@ -1,0 +1,3 @@
+export function SubscriptionSetting() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Excerpt(_props: { bodyHtml: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BookmarkAction(_props: { sectionId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReadAloudAction(_props: { sectionId: string }) {
+  return null;
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../ui/AppText';
+import { GlyphTile } from '../../ui/GlyphTile';
+import { Page } from '../../ui/Page';
+import { PageScroll } from '../../ui/PageScroll';
+import { Panel } from '../../ui/Panel';
+import { TextAction } from '../../ui/TextAction';
+import { DISCLAIMER } from '../settings/disclaimer';
+import { usePreferences } from '../settings/preferences';
+
+export function DisclaimerPage() {
+  return (
+    <Page>
+      <PageScroll>
+        <View className="grow justify-center gap-4 py-8">
+          <GlyphTile name="airplane" large />
+          <AppText role="heading" kind="title">
+            Aviation Regulations Reference
+          </AppText>
+          <AppText tone="muted">
+            All of 14 CFR, the AIM and the Pilot/Controller Glossary, with no signal needed.
+          </AppText>
+          <Panel>
+            <AppText kind="overline" tone="accent">
+              Before you fly
+            </AppText>
+            <AppText>{DISCLAIMER}</AppText>
+            <AppText>
+              Rules change. Each section shows the date of the edition it comes from.
+            </AppText>
+          </Panel>
+        </View>
+        <TextAction
+          label="I understand"
+          onPress={() => usePreferences.setState({ disclaimerAccepted: true })}
+        />
+      </PageScroll>
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export function StudiedAction(_props: { sectionId: string }) {
+  return null;
+}

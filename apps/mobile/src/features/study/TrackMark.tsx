@@ -1,0 +1,3 @@
+export function TrackMark(_props: { sectionId: string }) {
+  return null;
+}

@@ -1,0 +1,50 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { ChangesScreen } from '../screens/ChangesScreen';
+import { ContentsScreen } from '../screens/ContentsScreen';
+import { DiffScreen } from '../screens/DiffScreen';
+import { FigureScreen } from '../screens/FigureScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { ReaderScreen } from '../screens/ReaderScreen';
+import { usePalette, useScheme } from '../theme/palette';
+import { linking } from './linking';
+import type { AppRoutes } from './routes';
+import { TabShell } from './TabShell';
+
+const Stack = createNativeStackNavigator<AppRoutes>();
+
+export function AppNavigation() {
+  const palette = usePalette();
+  const dark = useScheme() === 'dark';
+  const theme = useMemo(
+    () => ({
+      dark,
+      fonts: DarkTheme.fonts,
+      colors: {
+        primary: palette.accent,
+        background: palette.ground,
+        card: palette.surface,
+        text: palette.ink,
+        border: palette.line,
+        notification: palette.accentFill,
+      },
+    }),
+    [dark, palette],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabShell} />
+        <Stack.Screen name="Contents" component={ContentsScreen} />
+        <Stack.Screen name="Reader" component={ReaderScreen} />
+        <Stack.Screen name="Figure" component={FigureScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Changes" component={ChangesScreen} />
+        <Stack.Screen name="Diff" component={DiffScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+
+const FILLS = {
+  accent: 'bg-accentSoft',
+  warning: 'bg-warningSoft',
+  danger: 'bg-dangerSoft',
+  success: 'bg-successSoft',
+};
+
+interface Props {
+  tone: keyof typeof FILLS;
+  icon: GlyphName;
+  text: string;
+  action?: ReactNode;
+}
+
+export function Callout({ tone, icon, text, action }: Props) {
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={`flex-row items-center gap-2 rounded-xl px-3 py-2 ${FILLS[tone]}`}
+    >
+      <Glyph name={icon} size={18} tone={tone} />
+      <AppText kind="smallStrong" tone={tone} className="flex-1">
+        {text}
+      </AppText>
+      {action}
+    </View>
+  );
+}

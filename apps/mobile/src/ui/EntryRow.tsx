@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+import { GlyphTile } from './GlyphTile';
+
+interface Props {
+  title: string;
+  onPress(): void;
+  /** A citation or number above the title. */
+  lead?: string;
+  subtitle?: string;
+  icon?: GlyphName;
+  /** Takes the chevron's place. Not for controls: a button must not hold another. */
+  trailing?: ReactNode;
+  /** Sets the title in the muted tone, as for a reserved section. */
+  dimmed?: boolean;
+  children?: ReactNode;
+}
+
+export function EntryRow({
+  title,
+  onPress,
+  lead,
+  subtitle,
+  icon,
+  trailing,
+  dimmed,
+  children,
+}: Props) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-12 flex-row items-center gap-3 rounded-xl border border-line bg-surface p-3 active:bg-raised"
+    >
+      {icon && <GlyphTile name={icon} />}
+      <View className="flex-1 gap-0.5">
+        {!!lead && (
+          <AppText kind="smallStrong" tone={dimmed ? 'muted' : 'accent'}>
+            {lead}
+          </AppText>
+        )}
+        <AppText kind={dimmed ? 'body' : 'strong'} tone={dimmed ? 'muted' : 'ink'}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText kind="small" tone="muted">
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {trailing ?? <Glyph name="chevron-forward" size={18} />}
+    </Pressable>
+  );
+}

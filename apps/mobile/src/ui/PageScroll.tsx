@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { usePageColumn } from './pageColumn';
+
+export function PageScroll({ children }: { children: ReactNode }) {
+  const { margin, bottomPadding } = usePageColumn();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: 8,
+        paddingHorizontal: margin,
+        paddingBottom: bottomPadding,
+      }}
+    >
+      {children}
+    </ScrollView>
+  );
+}

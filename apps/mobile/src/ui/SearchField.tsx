@@ -1,0 +1,35 @@
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { usePalette, useScheme } from '../theme/palette';
+import { Glyph } from './Glyph';
+import { GlyphAction } from './GlyphAction';
+
+interface Props extends TextInputProps {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({ label, ...input }: Props) {
+  const palette = usePalette();
+  return (
+    <View className="min-h-12 grow flex-row items-center gap-2 rounded-xl border border-line bg-surface pl-3">
+      <Glyph name="search" size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        keyboardAppearance={useScheme()}
+        placeholderTextColor={palette.muted}
+        selectionColor={palette.accentFill}
+        className="min-h-11 w-0 flex-1 text-[16px] text-ink web:outline-none"
+        {...input}
+      />
+      {input.value !== '' && (
+        <GlyphAction icon="close" label="Clear text" onPress={() => input.onChangeText('')} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { GlyphAction } from './GlyphAction';
+
+interface Props {
+  title: ReactNode;
+  /** `GlyphAction`s at the right end. */
+  children?: ReactNode;
+}
+
+/** The top of a screen that was pushed over another. */
+export function TopBar({ title, children }: Props) {
+  const navigation = useNavigation();
+  return (
+    <View className="min-h-12 flex-row items-center border-b border-line px-1">
+      <GlyphAction
+        icon="chevron-back"
+        label="Back"
+        onPress={() => navigation.dispatch(StackActions.pop())}
+      />
+      <View className="flex-1 px-1">
+        {typeof title === 'string' ? (
+          <AppText role="heading" kind="strong" numberOfLines={1}>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+
+import { BOOKS } from '@avregs/edition/format';
+
+import { SHARED_CORPUS_DIR } from '../apps/backend/src/paths';
+import { readManifest } from '../apps/backend/src/publish/store';
+import { runBackend } from './workspace';
+
+/** Builds the store unless it already holds all three books. */
+export async function ensureContent(store: string): Promise<void> {
+  if (readManifest(store).editions.length === BOOKS.length) return;
+  try {
+    await runBackend(['build', '--store', store]);
+  } catch (error) {
+    const triedOfficialSites = !process.env.CONTENT_SOURCE && !existsSync(SHARED_CORPUS_DIR);
+    if (!triedOfficialSites || readManifest(store).editions.length > 0) throw error;
+    console.error('\nThe official sites could not be reached, so the app opens on the sample.\n');
+    await runBackend(['build', '--store', store, '--source', 'sample']);
+  }
+}
