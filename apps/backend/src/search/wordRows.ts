@@ -13,6 +13,8 @@ interface Tally {
 const HYPHENATED = /\b([a-z]+)[-\u2010\u2011\u2212&/]([a-z]+)\b/g;
 /** Numbers are looked up only for their weight, and a rare one weighs the same as an unknown one. */
 const COMMON_NUMBER = 16;
+/** A pair that is written apart only once is a slip or a coincidence. */
+const LEAST_USES = 2;
 
 /** Rounds to a power of 1.5 above a floor, below which differences say nothing. */
 const rounded = (count: number, floor: number) =>
@@ -46,33 +48,30 @@ function tallyWords(entries: Entry[], extraWords: string[]): Map<string, Tally> 
   }
   extraWords.forEach(tallyOf);
 
-  for (const [joined, [split, uses]] of splitForms(texts, byWord)) {
-    const tally = tallyOf(joined);
+  for (const [split, uses] of splitForms(texts, byWord)) {
+    const tally = tallyOf(split.replace(' ', ''));
     tally.split = split;
     tally.passages = Math.max(tally.passages, uses);
   }
   return byStem;
 }
 
-/** Pairs that are hyphenated, or that the book elsewhere writes as one word, by their joined form. */
-function splitForms(texts: string[], known: Map<string, unknown>) {
-  const pairs = new Map<string, [split: string, uses: number]>();
-  const add = (first: string, second: string) => {
-    const [split = `${first} ${second}`, uses = 0] = pairs.get(first + second) ?? [];
-    pairs.set(first + second, [split, uses + 1]);
-  };
+/** Pairs that are hyphenated, or that the book also writes as one word; the most used last. */
+function splitForms(texts: string[], known: Map<string, unknown>): [split: string, uses: number][] {
+  const uses = new Map<string, number>();
+  const add = (split: string) => uses.set(split, (uses.get(split) ?? 0) + 1);
   for (const text of texts) {
     for (const [, first = '', second = ''] of foldCase(text).matchAll(HYPHENATED)) {
-      const isName = Math.min(first.length, second.length) === 1;
-      if (!known.has(first + second) && (isName || canJoin(first, second))) add(first, second);
+      const isName = Math.min(first.length, second.length) === 1 && !known.has(first + second);
+      if (isName || canJoin(first, second)) add(`${first} ${second}`);
     }
     tokenize(text).forEach((second, index, tokens) => {
       const first = tokens[index - 1] ?? '';
-      const isPair = first.length > 1 && canJoin(first, second) && second !== 's';
-      if (isPair && known.has(first + second) && !/\d/.test(first + second)) add(first, second);
+      const isPair = known.has(first + second) && /^\D{2,} \D{2,}$/.test(`${first} ${second}`);
+      if (isPair && canJoin(first, second)) add(`${first} ${second}`);
     });
   }
-  return pairs;
+  return [...uses].filter(([, count]) => count >= LEAST_USES).sort((a, b) => a[1] - b[1]);
 }
 
 /** `extraWords` are in no text, but can be completed and repaired to, as they have equivalents. */

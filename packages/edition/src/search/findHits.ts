@@ -1,4 +1,4 @@
-import { formFinder, prefixFinder } from './formFinder';
+import { findPrefix, findSplit, foldInPlace, formFinder } from './formFinder';
 import { joinedForms, keyWords, ownForms, parseQuery } from './parseQuery';
 import { mergeRanges, type TextRange } from './ranges';
 import { ASKING_WORDS, type Form } from './words';
@@ -9,7 +9,8 @@ export const SENTENCE_WORDS = 4;
 /** The places in `plainText` that a search for `query` shows in bold, in order. */
 export function findHits(plainText: string, query: string): TextRange[] {
   const parsed = parseQuery(query);
-  const find = (forms: Form[]) => [...new Set(forms)].flatMap((f) => formFinder(f)(plainText));
+  const folded = foldInPlace(plainText);
+  const find = (forms: Form[]) => [...new Set(forms)].flatMap((form) => formFinder(form)(folded));
 
   if (parsed.phrases.length === 0 && parsed.words.length >= SENTENCE_WORDS) {
     const sentence = find(parseQuery(`"${query}"`).phrases.flat());
@@ -19,9 +20,10 @@ export function findHits(plainText: string, query: string): TextRange[] {
   const words = keyWords(parsed);
   const subjects = words.filter((word) => !ASKING_WORDS.has(word.text));
   const wordHits = (subjects.length > 0 ? subjects : words).flatMap((word) => {
-    const hits = find([...ownForms(word, parsed.words), ...joinedForms(word, parsed.words)]);
+    const forms = [...ownForms(word, parsed.words), ...joinedForms(word, parsed.words)];
+    const hits = [...find(forms), ...findSplit(folded, word.text)];
     const isHalfTyped = hits.length === 0 && word === parsed.openWord && word.text.length > 1;
-    return isHalfTyped ? prefixFinder(word.text)(plainText) : hits;
+    return isHalfTyped ? findPrefix(folded, word.text) : hits;
   });
   return mergeRanges(plainText, [...find(parsed.phrases.flat()), ...wordHits]);
 }

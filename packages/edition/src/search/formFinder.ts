@@ -1,75 +1,69 @@
 import { canJoin } from './parseQuery';
 import type { TextRange } from './ranges';
-import { stem, tokenize, type Form } from './words';
+import { foldCase, stem, type Form } from './words';
 
-export type Finder = (text: string) => TextRange[];
+const LETTERS = 'a-z0-9\\u00df-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff';
+const LETTER = new RegExp(`[${LETTERS}]`);
+const NEXT_TOKEN = new RegExp(`[^${LETTERS}]{0,8}([${LETTERS}]+)`, 'y');
+const JOINER = /[ \u00a0&/\u2010-\u2013\u2212-]/;
 
-const LETTER = 'a-z0-9\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f';
-const BETWEEN_WORDS = `[^${LETTER}]{1,8}`;
-const INSIDE_WORD = '[ \\u00a0&/\\u2010-\\u2013\\u2212-]?';
-const ACCENTED: Record<string, string> = {
-  a: '[aà-å]',
-  c: '[cç]',
-  e: '[eè-ë]',
-  i: '[iì-ï]',
-  n: '[nñ]',
-  o: '[oò-ö]',
-  u: '[uù-ü]',
-};
-
-/** The letters that start every word with this word's stem: `fil` for file, files and filing. */
-function rootOf(word: string): string {
-  const stemmed = stem(word);
-  return stemmed.length > 2 && /^[a-z]+$/.test(word) ? stemmed.replace(/[eiy]$/, '') : stemmed;
+/** Lower case without accents, at the same offsets. The finders below take text in this form. */
+export function foldInPlace(text: string): string {
+  return text.replace(/[\u00c0-\u024f]/g, (letter) => foldCase(letter).charAt(0)).toLowerCase();
 }
 
-const lettersOf = (root: string, between: string) =>
-  [...root].map((letter) => ACCENTED[letter] ?? letter).join(between);
-
-/** The pattern finds likely places natively, so that only those are stemmed. */
-function finder(pattern: string, accepts: (tokens: string[]) => boolean): Finder {
-  const places = new RegExp(`(?<![${LETTER}])${pattern}`, 'gi');
-  const verdicts = new Map<string, boolean>();
-  return (text) => {
-    const ranges: TextRange[] = [];
-    places.lastIndex = 0;
-    for (let found = places.exec(text); found; found = places.exec(text)) {
-      const accepted = verdicts.get(found[0]) ?? accepts(tokenize(found[0]));
-      verdicts.set(found[0], accepted);
-      if (accepted) ranges.push({ start: found.index, end: places.lastIndex });
-      else places.lastIndex = found.index + 1;
-    }
-    return ranges;
-  };
+function tokenFrom(folded: string, offset: number) {
+  NEXT_TOKEN.lastIndex = offset;
+  return { token: NEXT_TOKEN.exec(folded)?.[1] ?? '', end: NEXT_TOKEN.lastIndex };
 }
 
-function phraseFinder(words: string[]): Finder {
-  const stems = words.map(stem).join(' ');
-  const patterns = words.map((word) => `${lettersOf(rootOf(word), '')}[${LETTER}]*`);
-  return finder(patterns.join(BETWEEN_WORDS), (tokens) => tokens.map(stem).join(' ') === stems);
-}
-
-/** Also finds the word where the text splits it: `adsb` in `ADS-B`, `runup` in `run up`. */
-function wordFinder(word: string): Finder {
-  if (/\d/.test(word)) return phraseFinder([word]);
-  const stemmed = stem(word);
-  return finder(`${lettersOf(rootOf(word), INSIDE_WORD)}[${LETTER}]*`, (tokens) => {
-    const [first = '', second] = tokens;
-    if (second === undefined) return stem(first) === stemmed;
-    const whole = tokens.join('');
-    return whole === word ? canJoin(first, second) || word.length === 2 : isLongMatch(whole);
-  });
-
-  function isLongMatch(whole: string) {
-    return word.length > 4 && stem(whole) === stemmed;
+/** Looks natively for words that start with `root`; `endOf` says where a hit there would end. */
+function findFrom(folded: string, root: string, endOf: (start: number) => number | undefined) {
+  const ranges: TextRange[] = [];
+  for (let at = folded.indexOf(root); at >= 0; at = folded.indexOf(root, at + 1)) {
+    const end = LETTER.test(folded.charAt(at - 1)) ? undefined : endOf(at);
+    if (end) ranges.push({ start: at, end });
   }
+  return ranges;
 }
 
 /** Finds a form in any inflection, as the full-text index does. */
-export function formFinder(form: Form): Finder {
-  return form.includes(' ') ? phraseFinder(form.split(' ')) : wordFinder(form);
+export function formFinder(form: Form): (folded: string) => TextRange[] {
+  const words = form
+    .split(' ')
+    .map((word) => ({ stem: stem(word), same: new Map([[word, true]]) }));
+  // The letters that start every inflection: `fil` for file, files and filing.
+  const root = (words[0]?.stem ?? '').replace(/(..)[eiy]$/, '$1');
+  return (folded) =>
+    findFrom(folded, root, (start) => {
+      let offset = start;
+      for (const word of words) {
+        const { token, end } = tokenFrom(folded, offset);
+        if (!word.same.has(token)) word.same.set(token, stem(token) === word.stem);
+        if (!word.same.get(token)) return undefined;
+        offset = end;
+      }
+      return offset;
+    });
 }
 
-export function prefixFinder(prefix: string): Finder {
-  return finder(`${lettersOf(prefix, '')}[${LETTER}]*`, () => true);
+/** Finds a word where the text writes it in two: `adsb` in `ADS-B`, `runup` in `run up`. */
+export function findSplit(folded: string, word: string): TextRange[] {
+  if (!/^[a-z]{3,30}$/.test(word)) return [];
+  const stemmed = stem(word);
+  return [...word.slice(1)].flatMap((_, index) => {
+    const first = word.slice(0, index + 1);
+    return findFrom(folded, first, (start) => {
+      const joiner = folded.charAt(start + first.length);
+      if (!JOINER.test(joiner)) return undefined;
+      const { token, end } = tokenFrom(folded, start + first.length);
+      const isPair = end === start + first.length + 1 + token.length;
+      const joins = isPair && token !== 's' && (joiner !== ' ' || canJoin(first, token));
+      return joins && stem(first + token) === stemmed ? end : undefined;
+    });
+  });
+}
+
+export function findPrefix(folded: string, prefix: string): TextRange[] {
+  return findFrom(folded, prefix, (start) => tokenFrom(folded, start).end);
 }

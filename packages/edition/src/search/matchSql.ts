@@ -1,86 +1,110 @@
 import { PHRASE_CODE, PHRASE_KINDS } from '../format';
-import type { Plan, Term } from './plan';
+import { MAX_TERMS, type Plan, type Term } from './plan';
 import { PASSAGE_BITS } from './schema';
 import { TUNING } from './weights';
 import type { Form } from './words';
 
 /** Common words are looked for only in the passages that hold a rarer one, up to about this many. */
-const SEED_PASSAGES = 1500;
+const SEED_PASSAGES = 800;
 /** Below this share of the query, a match is an accident. */
 const LEAST_COVER = 0.3;
 
+// A mask has a bit for each term, then one for the whole query as typed, then a count of pairs.
+const TYPED_BIT = MAX_TERMS;
+const PAIR_BIT = MAX_TERMS + 1;
+const typedIn = (mask: string) => `(${mask} >> ${TYPED_BIT} & 1)`;
+const pairsIn = (mask: string, { pairs }: Plan) =>
+  `(${mask} >> ${PAIR_BIT}) / ${Math.max(1, pairs.length)}.0`;
+export const holds = (mask: string, term: number) => `(${mask} >> ${term} & 1)`;
+
 /** Forms hold letters, digits and spaces only, and are quoted, so none is ever FTS5 syntax. */
 const anyOf = (forms: Form[]) => `(${forms.map((form) => `"${form}"`).join(' OR ')})`;
-const formsOf = (term: Term) => [...term.exact, ...term.loose];
 
-/** Builds SQL with a piece for each term. Columns are named by a letter and the term's index. */
-export function perTerm(terms: Term[]) {
-  const total = terms.reduce((sum, term) => sum + term.weight, 0);
-  const list = (piece: (index: number) => string) => terms.map((_, i) => piece(i)).join(', ');
-  const sum = (value: (index: number) => string, factor: (term: Term) => number) =>
-    `(${terms.map((term, i) => `${factor(term).toFixed(4)} * ${value(i)}`).join(' + ')})`;
-  return {
-    list,
-    /** The share of the query that is covered, given how well each term is, from 0 to 1. */
-    share: (value: (index: number) => string) => sum(value, (term) => term.weight / total),
-    mass: (value: (index: number) => string) => sum(value, (term) => term.rarity),
-  };
-}
+const shareOf = (term: Term, terms: Term[]) =>
+  term.weight / terms.reduce((sum, { weight }) => sum + weight, 0);
 
-/** A row for each indexed row that matches: how well each term does, and pairs and the sentence. */
+/** The share of the query that is covered, given how well each term is, from 0 to 1. */
+export const coverSql = (terms: Term[], value: (term: number) => string) =>
+  `(${terms.map((term, i) => `${shareOf(term, terms).toFixed(4)} * ${value(i)}`).join(' + ')})`;
+
+/** The mask of the terms for which `count` is above zero. */
+const maskSql = (terms: Term[], count: (term: number) => string) =>
+  `(${terms.map((_, i) => `(${count(i)} > 0) * ${2 ** i}`).join(' + ')})`;
+
+/** A row for each match in `index`. `narrow` gives a term's further condition, or leaves it out. */
 function matches(index: string, plan: Plan, narrow: (term?: Term) => string | undefined) {
   const { terms, pairs, sentence } = plan;
-  const columns = [...terms.map((_, i) => `t${i}`), 'typed'];
   const params: string[] = [];
-  const select = (forms: Form[], column: string, value: number, term?: Term) => {
+  const select = (query: string, bit: number, term?: Term, strength = 1) => {
     const condition = narrow(term);
-    if (forms.length === 0 || condition === undefined) return [];
-    params.push(anyOf(forms) + condition);
-    const values = [...columns, 'pair'].map((name) => `${name === column ? value : 0} AS ${name}`);
-    return `SELECT rowid AS id, ${values.join(', ')} FROM ${index} WHERE ${index} MATCH ?`;
+    if (condition === undefined) return [];
+    params.push(`(${query})${condition}`);
+    const [cover, mass] = term ? [shareOf(term, terms), term.rarity] : [0, 0];
+    return `SELECT rowid AS id, ${(cover * strength).toFixed(4)} AS cover,
+      ${(mass * strength).toFixed(2)} AS mass, ${2 ** bit} AS bit FROM ${index}(?)`;
   };
   const selects = [
-    ...terms.flatMap((term, i) => [
-      select(term.exact, `t${i}`, 1, term),
-      select(term.loose, `t${i}`, TUNING.looseMatch, term),
-    ]),
-    ...pairs.map((pair) => select([pair], 'pair', 1 / pairs.length)),
-    select(sentence, 'typed', 1),
-  ].flat();
-  const best = columns.map((name) => `max(${name}) AS ${name}`).join(', ');
-  const sql = `SELECT id, ${best}, sum(pair) AS pair FROM (${selects.join(' UNION ALL ')}) GROUP BY id`;
+    ...terms.flatMap((term, i) => {
+      const [exact, loose] = [anyOf(term.exact), anyOf(term.loose)];
+      const own = select(exact, i, term);
+      if (term.loose.length === 0) return own;
+      return [own, select(`${loose} NOT ${exact}`, i, term, TUNING.looseMatch)];
+    }),
+    ...pairs.map((pair) => select(anyOf([pair]), PAIR_BIT)),
+    sentence.length > 0 ? select(anyOf(sentence), TYPED_BIT) : [],
+  ].flat(2);
+  const sql = `SELECT id, sum(cover) AS cover, sum(mass) AS mass, sum(bit) AS mask
+    FROM (${selects.join(' UNION ALL ')}) GROUP BY id`;
   return { sql, params };
 }
 
-/** Matches short phrases, and sums them up for each entry as the table `entry`. */
-export function entrySql(plan: Plan) {
-  const { list, share, mass } = perTerm(plan.terms);
+/** How the short phrases of each entry match. `columns` are to be selected from `from`. */
+export function phraseMatches(plan: Plan) {
+  const { terms } = plan;
   const { sql, params } = matches('phrase_index', plan, () => '');
-  const { heading, definedTerm, audience } = PHRASE_KINDS;
+  const { heading, definedTerm, audience, context } = PHRASE_KINDS;
   const { kindShift, maxMass, bits } = PHRASE_CODE;
-  // With one max() in a query, SQLite takes the bare columns from the row that has it.
-  const tables = `
-    phrase AS MATERIALIZED (
-      SELECT *, (id >> ${kindShift}) & 7 AS kind, ${share((i) => `t${i}`)} AS cover,
-        min(1, ${mass((i) => `t${i}`)} / (id & ${maxMass})) AS filled
-      FROM (${sql})),
-    fitted AS (
-      SELECT *, kind < ${audience} AS own, cover * cover * filled * filled AS tight,
-        cover * cover * (${TUNING.loosePhrase} + ${1 - TUNING.loosePhrase} * filled) AS fit
-      FROM phrase),
-    entry AS MATERIALIZED (
-      SELECT id >> ${bits} AS row_key, max(own * fit) AS fit, id AS phrase_id, cover, filled, pair,
-        ${list((i) => `t${i} AS b${i}, total(t${i}) FILTER (WHERE own) AS n${i}`)},
-        ${list((i) => `total(t${i}) FILTER (WHERE NOT own) AS c${i}`)},
-        total(fit * fit) FILTER (WHERE own) AS support,
-        total(typed * tight) FILTER (WHERE own) AS typed,
-        total(fit) FILTER (WHERE kind = ${heading}) AS heading_fit,
-        total(tight * tight) FILTER (WHERE kind = ${heading}) AS heading_tight,
-        total(typed * tight * tight) FILTER (WHERE kind = ${heading}) AS heading_typed,
-        total(tight * tight) FILTER (WHERE kind = ${definedTerm}) AS defines,
-        count(*) FILTER (WHERE kind = ${audience}) AS audience
-      FROM fitted GROUP BY 1 HAVING fit > 0)`;
-  return { tables, params, worthRanking: `${share((i) => `min(1, n${i})`)} >= ${LEAST_COVER}` };
+  const uses = terms.map((_, i) => `total(own & ${holds('mask', i)}) AS n${i}`);
+  const seen = maskSql(terms, (i) => `n${i}`);
+  // OFFSET keeps SQLite from merging the queries and working out `fit` anew at each use of it.
+  // With one max() in a query, it takes the bare columns from the row that has the maximum.
+  const from = `(
+    SELECT id >> ${bits} AS row_key, max(fit) AS fit, id, cover, mask, ${uses.join(', ')},
+      total(fit * fit) AS support,
+      total(tight) FILTER (WHERE ${typedIn('mask')}) AS typed,
+      total(fit) FILTER (WHERE kind = ${heading}) AS heading_fit,
+      total(tight) FILTER (WHERE kind = ${heading}) AS heading_tight,
+      total(tight) FILTER (WHERE kind = ${heading} AND ${typedIn('mask')}) AS heading_typed,
+      total(tight) FILTER (WHERE kind = ${definedTerm}) AS defines,
+      total(mask) FILTER (WHERE kind = ${audience}) AS audience,
+      total(mask) FILTER (WHERE kind = ${context}) AS context
+    FROM (
+      SELECT id, cover, mask, kind, own, own * cover * cover * cover * filled * filled * filled AS tight,
+        own * cover * cover * (${TUNING.loosePhrase} + ${1 - TUNING.loosePhrase} * filled) AS fit
+      FROM (
+        SELECT *, id >> ${kindShift} & 7 AS kind, id >> ${kindShift} & 7 < ${audience} AS own,
+          min(1, mass / (id & ${maxMass})) AS filled
+        FROM (${sql}) LIMIT -1 OFFSET 0))
+    GROUP BY 1)
+    WHERE ${coverSql(terms, (i) => `(n${i} > 0)`)} >= ${LEAST_COVER} AND fit > 0`;
+  const columns = {
+    phrase_id: 'id',
+    phrase_fit: 'fit',
+    phrase_cover: 'cover',
+    phrase_mask: 'mask',
+    phrase_pairs: pairsIn('mask', plan),
+    phrase_support: 'support',
+    phrase_typed: 'typed',
+    heading_fit: 'heading_fit',
+    heading_tight: 'heading_tight',
+    heading_typed: plan.sentence.length > 0 ? 'heading_typed' : 'heading_tight',
+    defines: 'defines',
+    about: coverSql(terms, (i) => `n${i} / (n${i} + ${TUNING.halfAbout})`),
+    entry_mask: seen,
+    context_mask: 'audience | context',
+    audience: 'audience > 0',
+  };
+  return { columns, from, params };
 }
 
 /** The rarest terms, as many as can be afforded. Quoted phrases must be there, so they suffice. */
@@ -93,23 +117,33 @@ function seedsOf(terms: Term[]): Term[] {
     .filter((term, index) => (passages += term.passages) <= SEED_PASSAGES || index === 0);
 }
 
-/** Matches passages as the table `passage`, and sums them up for each body as `text`. */
-export function textSql(plan: Plan) {
-  const { list, share } = perTerm(plan.terms);
-  const seeds = seedsOf(plan.terms);
-  const amongSeeds = ` AND ${anyOf(seeds.flatMap(formsOf))}`;
+/** How the passages of each body match. `table` defines `passage`, which `from` reads. */
+export function passageMatches(plan: Plan) {
+  const { terms } = plan;
+  const seeds = seedsOf(terms);
+  const amongSeeds = ` AND ${anyOf(seeds.flatMap((term) => [...term.exact, ...term.loose]))}`;
   const { sql, params } = matches('passage_index', plan, (term) => {
     if (term && !term.inText) return undefined;
     return term && seeds.includes(term) ? '' : amongSeeds;
   });
-  const tables = `
-    passage AS MATERIALIZED (
-      SELECT *, cover + 0.2 * pair + 0.2 * typed AS fit
-      FROM (SELECT *, id >> ${PASSAGE_BITS} AS key, ${share((i) => `t${i}`)} AS cover FROM (${sql}))),
-    text AS MATERIALIZED (
-      SELECT key, max(fit) AS fit, id AS passage_id, cover, pair, typed,
-        ${list((i) => `t${i} AS p${i}, total(t${i}) AS m${i}`)},
+  const table = `passage AS MATERIALIZED (
+    SELECT id, cover, mask, cover + 0.2 * (${pairsIn('mask', plan)} + ${typedIn('mask')}) AS fit
+    FROM (${sql}))`;
+  const from = `(
+      SELECT id >> ${PASSAGE_BITS} AS key, max(fit), id, cover, mask,
+        ${maskSql(terms, (i) => `sum(mask & ${2 ** i})`)} AS seen,
         total(cover * cover * cover) AS support
-      FROM passage GROUP BY key)`;
-  return { tables, params, worthRanking: `cover >= ${LEAST_COVER}` };
+      FROM passage GROUP BY 1) found
+    CROSS JOIN body b INDEXED BY body_hash_by_key USING (key)
+    CROSS JOIN search_entry_row r ON r.body_hash = b.hash`;
+  const columns = {
+    passage_id: 'id',
+    passage_cover: 'cover',
+    passage_mask: 'mask',
+    passage_pairs: pairsIn('mask', plan),
+    passage_typed: typedIn('mask'),
+    passage_support: 'support',
+    text_mask: 'seen',
+  };
+  return { table, columns, from, params };
 }

@@ -78,7 +78,7 @@ export function pairsAround(word: QueryWord, words: QueryWord[]): [Form, Form][]
   return pairs;
 }
 
-/** `take off` as `takeoff`, unless one half is a word like the `a` of `a way`. */
+/** `take off` as `takeoff`, but not `in formation` as `information`. */
 export function joinedForms(word: QueryWord, words: QueryWord[]): Form[] {
   return pairsAround(word, words)
     .filter(([first, second]) => /^[a-z]+$/.test(first + second) && canJoin(first, second))
@@ -86,6 +86,6 @@ export function joinedForms(word: QueryWord, words: QueryWord[]): Form[] {
 }
 
 export function canJoin(first: string, second: string): boolean {
-  const isPrefix = first === 'in' || first === 'on' || !STOP_WORDS.has(first);
-  return isPrefix && (second === 'in' || !STOP_WORDS.has(second));
+  const hasStopWord = STOP_WORDS.has(first) || STOP_WORDS.has(second);
+  return !hasStopWord || /^(?:inflight|inbound|onboard|checkin)$/.test(first + second);
 }

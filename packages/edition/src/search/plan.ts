@@ -8,6 +8,7 @@ import {
   type ParsedQuery,
   type QueryWord,
 } from './parseQuery';
+import type { Respellings } from './repair';
 import { completionsOf, equivalentsOf, lookUpWords, type Vocabulary } from './vocabulary';
 import { TUNING } from './weights';
 import { ASKING_WORDS, rarity, stemsOf, type Form } from './words';
@@ -34,9 +35,12 @@ export interface Plan {
   sentence: Form[];
   /** Words that no book holds in any form. */
   unknown: QueryWord[];
+  /** Words so rare in the books that they may be misprints there too. */
+  doubtful: QueryWord[];
 }
 
-const MAX_TERMS = 10;
+export const MAX_TERMS = 10;
+const RARE_PASSAGES = 4;
 const LONGEST_EQUIVALENT = 5;
 /** The share of its rarest word's uses that a phrase is taken to have. */
 const PHRASE_SHARE = 0.25;
@@ -74,12 +78,18 @@ function termOf(exact: Form[], loose: Form[], usageOf: Vocabulary) {
   return { exact, loose, rarity: rarity(count(exact, 'entries')), weight, passages };
 }
 
-async function lookUp(sql: Sql, parsed: ParsedQuery, subject: QueryWord[]) {
+async function lookUp(
+  sql: Sql,
+  parsed: ParsedQuery,
+  subject: QueryWord[],
+  respellings?: Respellings,
+) {
   const { words, openWord, phrases } = parsed;
   const isCompletable = openWord && subject.includes(openWord) && openWord.text.length > 1;
   const completions = isCompletable ? await completionsOf(sql, openWord.text) : [];
   const runs = runsOf(words);
   const filed = await equivalentsOf(sql, unique(runs.flatMap(({ keys }) => keys)));
+  for (const [word, other] of respellings ?? []) filed.set(word, [other]);
   const equivalents = (word: QueryWord) =>
     runs
       .filter(({ run }) => run.includes(word))
@@ -91,14 +101,21 @@ async function lookUp(sql: Sql, parsed: ParsedQuery, subject: QueryWord[]) {
   return { completions, equivalents, usageOf: await lookUpWords(sql, forms.join(' ').split(' ')) };
 }
 
-export async function planQuery(sql: Sql, query: string): Promise<Plan> {
+/** `respellings` gives doubtful words a second form. */
+export async function planQuery(sql: Sql, query: string, respellings?: Respellings): Promise<Plan> {
   const parsed = parseQuery(query);
   const { words, openWord, phrases } = parsed;
   const intent = intentOf(query, parsed);
-  const { completions, equivalents, usageOf } = await lookUp(sql, parsed, intent.subject);
+  const { completions, equivalents, usageOf } = await lookUp(
+    sql,
+    parsed,
+    intent.subject,
+    respellings,
+  );
   const onlyAsks = intent.subject.every((word) => ASKING_WORDS.has(word.text));
 
   const unknown: QueryWord[] = [];
+  const doubtful: QueryWord[] = [];
   const terms = new Map<string, Term>();
   for (const word of intent.subject) {
     const usage = usageOf(word.text);
@@ -120,6 +137,8 @@ export async function planQuery(sql: Sql, query: string): Promise<Plan> {
       unknown.push(word);
       continue;
     }
+    const isRare = usage?.entries === 0 && usage.passages <= RARE_PASSAGES;
+    if (isRare && longer.length + loose.length === 0) doubtful.push(word);
     const term = termOf(unique(exact).filter(Boolean), unique(loose), usageOf);
     const asks = ASKING_WORDS.has(word.text) && !onlyAsks;
     const weight = term.weight * (asks ? TUNING.askingWord : 1);
@@ -144,5 +163,6 @@ export async function planQuery(sql: Sql, query: string): Promise<Plan> {
     pairs,
     sentence: said.length > 1 ? spellings(between(said[0], said.at(-1))) : [],
     unknown,
+    doubtful,
   };
 }

@@ -8,6 +8,8 @@ import { STOP_WORDS } from './words';
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MAX_REPAIRS = 4;
 
+export type Respellings = Map<string, string>;
+
 /** A repair and how far it is from what was typed. A slip of one key is 1. */
 type Candidate = [text: string, cost: number];
 
@@ -15,7 +17,7 @@ const sortedLetters = (word: string) => [...word].sort().join('');
 const outline = (word: string) => word.replace(/(.)\1/g, '$1').replace(/(?!^)[aeiouy]+/g, '_');
 
 /** Swapped letters, wrong vowels and single-for-double letters are the usual slips, and cost less. */
-export function slipCost(typed: string, word: string): number {
+function slipCost(typed: string, word: string): number {
   const edits = distance(typed, word);
   if (edits > 2) return edits;
   if (edits === 2 && sortedLetters(typed) === sortedLetters(word)) return 0.9;
@@ -25,13 +27,15 @@ export function slipCost(typed: string, word: string): number {
 function firstLetterSlips(typed: string): string[] {
   const rest = typed.slice(1);
   const swapped = rest.charAt(0) + typed.charAt(0) + rest.slice(1);
-  return [rest, swapped, ...ALPHABET.flatMap((letter) => [letter + rest, letter + typed])];
+  const others = ALPHABET.flatMap((letter) => [letter + rest, letter + typed]);
+  return [rest, swapped, ...others].filter((word) => word !== typed);
 }
 
 async function candidatesFor(sql: Sql, typed: string, isOpen: boolean): Promise<Candidate[]> {
   const allowed = typed.length > 6 ? 2 : typed.length > 4 ? 1.6 : 1;
   const candidates: Candidate[] = [];
   for (const word of new Set(await wordsStartingWith(sql, typed.charAt(0)))) {
+    if (word === typed) continue;
     const isClose = Math.abs(word.length - typed.length) <= 2;
     const cost = isClose ? slipCost(typed, word) : Infinity;
     if (cost <= allowed) candidates.push([word, cost]);
@@ -69,12 +73,19 @@ async function repairOf(sql: Sql, typed: string, isOpen: boolean): Promise<strin
   return best && best.score > -Infinity ? best.text : undefined;
 }
 
-/** Replaces those of the `unknown` words that are neither English nor far from a known word. */
-export async function repairQuery(sql: Sql, query: string, unknown: QueryWord[]): Promise<string> {
-  let repaired = query;
-  for (const { text, start, end } of unknown.slice(0, MAX_REPAIRS).reverse()) {
+/** What was probably meant by each of `words` that is neither English nor far from a known word. */
+export async function respell(sql: Sql, query: string, words: QueryWord[]): Promise<Respellings> {
+  const respellings: Respellings = new Map();
+  for (const { text, end } of words.slice(0, MAX_REPAIRS)) {
     const repair = await repairOf(sql, text, end === query.length);
-    if (repair) repaired = repaired.slice(0, start) + repair + repaired.slice(end);
+    if (repair) respellings.set(text, repair);
   }
-  return repaired;
+  return respellings;
+}
+
+export function replaceWords(query: string, words: QueryWord[], respellings: Respellings): string {
+  return words.reduceRight((text, word) => {
+    const repair = respellings.get(word.text);
+    return repair ? text.slice(0, word.start) + repair + text.slice(word.end) : text;
+  }, query);
 }

@@ -3,7 +3,7 @@ import type { Sql } from '../sql';
 import { citationResults } from './citationResults';
 import { planQuery } from './plan';
 import { rankSections } from './rankSql';
-import { repairQuery } from './repair';
+import { replaceWords, respell } from './repair';
 import {
   MAX_QUERY_LENGTH,
   MAX_RESULTS,
@@ -19,8 +19,9 @@ const refusal = (message: string): SearchAnswer => ({ results: [], suggestions: 
 
 async function searchText(sql: Sql, query: string, filter: SearchFilter) {
   let plan = await planQuery(sql, query);
-  const repaired = await repairQuery(sql, query, plan.unknown);
-  if (repaired !== query) plan = await planQuery(sql, repaired);
+  const respellings = await respell(sql, query, [...plan.unknown, ...plan.doubtful]);
+  const repaired = replaceWords(query, plan.unknown, respellings);
+  if (respellings.size > 0) plan = await planQuery(sql, repaired, respellings);
   const rows = plan.terms.length > 0 ? await rankSections(sql, plan, filter) : [];
   return {
     results: textResults(rows, plan),

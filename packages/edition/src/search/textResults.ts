@@ -1,6 +1,6 @@
 import type { Passage, PhrasePlace } from '../format';
 import { SENTENCE_WORDS } from './findHits';
-import { formFinder, type Finder } from './formFinder';
+import { foldInPlace, formFinder } from './formFinder';
 import type { Plan } from './plan';
 import type { RankedRow } from './rankSql';
 import type { SearchResult } from './results';
@@ -14,14 +14,14 @@ interface Sought {
   weight: number;
 }
 
-/** Finders are compiled once for all the results. */
+/** Finders are made once for all the results. */
 function hitFinder() {
-  const finders = new Map<Form, Finder>();
+  const finders = new Map<Form, ReturnType<typeof formFinder>>();
   return (text: string, sought: Sought[]) =>
-    sought.flatMap((one) => {
-      const find = finders.get(one.form) ?? formFinder(one.form);
-      finders.set(one.form, find);
-      return find(text).map((range): Hit & Sought => ({ ...range, ...one }));
+    sought.flatMap(({ form, term, weight }) => {
+      const find = finders.get(form) ?? formFinder(form);
+      finders.set(form, find);
+      return find(text).map(({ start, end }): Hit & Sought => ({ start, end, form, term, weight }));
     });
 }
 
@@ -62,7 +62,7 @@ export function textResults(rows: RankedRow[], plan: Plan): SearchResult[] {
     const [from = 0, to = Infinity] = JSON.parse(row.place ?? '[]') as Partial<PhrasePlace>;
     const floor = Math.max(0, from - base);
     const text = (row.text ?? '').slice(0, to - base);
-    const hits = hitsIn(text.slice(floor), heading).map((hit) => ({
+    const hits = hitsIn(foldInPlace(text.slice(floor)), heading).map((hit) => ({
       ...hit,
       start: hit.start + floor,
       end: hit.end + floor,

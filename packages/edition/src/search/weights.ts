@@ -13,7 +13,7 @@ export const TUNING = {
   halfAbout: 2,
 };
 
-/** What each signal of `rankSql.ts` adds to a section's score. */
+/** What each signal of `signals.ts` adds to a section's score. */
 export const WEIGHTS = {
   phraseFit: 3,
   phraseCover: 2,
@@ -21,7 +21,7 @@ export const WEIGHTS = {
   headingTyped: 1,
   phraseTyped: 0.5,
   phrasePairs: 0.5,
-  support: 1,
+  phraseSupport: 1,
   about: 2,
   entryCover: 1,
   anyCover: 2,
