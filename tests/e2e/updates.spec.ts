@@ -1,7 +1,7 @@
-import { regulations, rule } from '../support/drafts';
 import { expect, test as base } from './support/test';
-import { SERVERS, startUpdateServer } from './support/updateServer';
+import { drafts, SERVERS, startUpdateServer } from './support/updateServer';
 
+const { regulations, rule } = drafts;
 const UNCHANGED = ['(b) Look up.', '(c) Look down.', '(d) Look left.', '(e) Look right.'];
 const FIRST = regulations('2020-01-01', [
   rule('901.1', 'Kites.', '(a) Stay under 100 feet.', ...UNCHANGED),
@@ -48,7 +48,7 @@ for (const server of Object.keys(SERVERS)) {
   test.describe(`from ${server}`, () => {
     test.use({ server });
 
-    test('acceptance check 8: an update with a change', async ({ freshApp: app, updates }) => {
+    test('check 8: an update with a change', async ({ freshApp: app, updates }) => {
       await check(app);
       await app.tab('Library').click();
       await apply(app);
@@ -73,7 +73,7 @@ for (const server of Object.keys(SERVERS)) {
       await expect(app.button('Changed')).toBeVisible();
     });
 
-    test('acceptance check 9: a failed update', async ({ freshApp: app, updates }) => {
+    test('check 9: a failed update', async ({ freshApp: app, updates }) => {
       const restore = updates.editManifest((entry) => {
         for (const file of [entry, ...entry.deltas]) file.sha256 = '0'.repeat(64);
       });
@@ -118,7 +118,10 @@ test('a download that stalls fails', async ({ freshApp: app, updates }) => {
   await expectFailure(app, 'stopped answering');
 });
 
-test('too little space is explained, and nothing is downloaded', async ({ freshApp: app, updates }) => {
+test('too little space is explained, and nothing is downloaded', async ({
+  freshApp: app,
+  updates,
+}) => {
   await app.page.evaluate(() => {
     navigator.storage.estimate = async () => ({ quota: 2e6, usage: 1e6 });
   });
@@ -134,7 +137,11 @@ test('an unknown format asks for a newer app', async ({ freshApp: app, updates }
   expect(updates.requests).toEqual(['/manifest']);
 });
 
-test('after launch it checks at most daily, and learns how current it is', async ({ freshApp: app, page, updates }) => {
+test('after launch it checks at most daily, and learns how current it is', async ({
+  freshApp: app,
+  page,
+  updates,
+}) => {
   await page.clock.install({ time: new Date('2020-03-10T12:00') });
   await check(app);
   await expect(app.button('Apply update')).toBeVisible();
@@ -158,7 +165,10 @@ test('on a wide screen the diff is side by side', async ({ freshApp: app, page, 
   await updates.close();
   await app.openSection('14CFR-901.1');
   await app.button('Changed').click();
-  const [before, after] = [await app.text(/^100$/).boundingBox(), await app.text(/^200$/).boundingBox()];
+  const [before, after] = [
+    await app.text(/^100$/).boundingBox(),
+    await app.text(/^200$/).boundingBox(),
+  ];
   expect(after.y).toBe(before.y);
   expect(after.x - before.x).toBeGreaterThan(400);
 });

@@ -3,10 +3,13 @@ import path from 'node:path';
 
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
+import { require as requireWithTsx } from 'tsx/cjs/api';
 
 import { createServer } from '../../../apps/backend/src/http/createServer';
-import { publishDrafts } from '../../support/drafts';
 import { BACKEND_PATH } from './builds';
+
+// Playwright's own loader cannot take the `import.meta` that the backend's build uses.
+export const drafts = requireWithTsx('../../support/drafts', __filename);
 
 export const SERVERS = {
   'the backend': createServer,
@@ -29,7 +32,7 @@ export async function startUpdateServer(page, storeDir, makeServer) {
   const updates = {
     requests: [],
     intercept: undefined,
-    publish: async (draft) => (await publishDrafts(storeDir, [draft]))[0],
+    publish: async (draft) => (await drafts.publishDrafts(storeDir, [draft]))[0],
     /** Changes the first entry of the manifest, and returns a function that puts it back. */
     editManifest(edit) {
       const file = path.join(storeDir, 'manifest');
