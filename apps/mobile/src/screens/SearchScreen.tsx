@@ -1,3 +1,47 @@
+import { BOOK_NAMES, BOOKS } from '@avregs/edition/format';
+import type { SearchFilter } from '@avregs/edition/search';
+import { useState } from 'react';
+
+import { NoMatches } from '../features/search/NoMatches';
+import { rememberSearch } from '../features/search/recentSearches';
+import { ResultList } from '../features/search/ResultList';
+import { SearchStart } from '../features/search/SearchStart';
+import { useSearch } from '../features/search/useSearch';
+import { Page } from '../ui/Page';
+import { SearchField } from '../ui/SearchField';
+import { SegmentPicker } from '../ui/SegmentPicker';
+import { TabTitle } from '../ui/TabTitle';
+
+const FILTERS: { value: SearchFilter; label: string }[] = [
+  { value: 'ALL', label: 'All' },
+  ...BOOKS.map((book) => ({ value: book, label: BOOK_NAMES[book] })),
+];
+
 export function SearchScreen() {
-  return null;
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<SearchFilter>('ALL');
+  const answer = useSearch(query, filter);
+
+  function searchAll(text: string) {
+    setQuery(text);
+    setFilter('ALL');
+  }
+
+  return (
+    <Page>
+      <TabTitle title="Search">
+        <SearchField
+          label="Search the books"
+          placeholder="Citation, topic or question"
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={() => rememberSearch(query)}
+        />
+        <SegmentPicker label="Search in" options={FILTERS} value={filter} onChange={setFilter} />
+      </TabTitle>
+      {!answer && <SearchStart onPick={setQuery} />}
+      {answer?.results.length === 0 && <NoMatches answer={answer} onSearchAll={searchAll} />}
+      {!!answer?.results.length && <ResultList answer={answer} />}
+    </Page>
+  );
 }

@@ -1,0 +1,39 @@
+import { BOOK_NAMES } from '@avregs/edition/format';
+
+import { CenteredMessage } from '../../ui/CenteredMessage';
+import { PageScroll } from '../../ui/PageScroll';
+import { TextAction } from '../../ui/TextAction';
+import { QueryChoices } from './QueryChoices';
+import type { AnsweredSearch } from './useSearch';
+
+interface Props {
+  answer: AnsweredSearch;
+  /** Suggestions are glossary terms, so picking one also widens the filter. */
+  onSearchAll(query: string): void;
+}
+
+export function NoMatches({ answer: { query, filter, suggestions, message }, onSearchAll }: Props) {
+  const isFiltered = filter !== 'ALL';
+  const advice =
+    suggestions.length > 0
+      ? 'Did you mean one of these glossary terms?'
+      : 'Try other words, or a citation such as 91.103.';
+  return (
+    <PageScroll>
+      {message ? (
+        <CenteredMessage icon="alert-circle-outline" title={message} />
+      ) : (
+        <CenteredMessage
+          icon="search"
+          title="No matches"
+          detail={isFiltered ? `Nothing in the ${BOOK_NAMES[filter]}. ${advice}` : advice}
+        >
+          <QueryChoices queries={suggestions} onPick={onSearchAll} />
+          {isFiltered && (
+            <TextAction look="quiet" label="Search all books" onPress={() => onSearchAll(query)} />
+          )}
+        </CenteredMessage>
+      )}
+    </PageScroll>
+  );
+}

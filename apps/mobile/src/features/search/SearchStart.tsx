@@ -1,0 +1,37 @@
+import { CenteredMessage } from '../../ui/CenteredMessage';
+import { EntryRow } from '../../ui/EntryRow';
+import { GroupTitle } from '../../ui/GroupTitle';
+import { PageScroll } from '../../ui/PageScroll';
+import { TextAction } from '../../ui/TextAction';
+import { QueryChoices } from './QueryChoices';
+import { forgetSearches, useRecentSearches } from './recentSearches';
+
+const EXAMPLES = ['61.57(c)', 'AIM 4-3-13', 'night currency', 'How low can I fly?'];
+
+/** What the Search tab shows before there is a query. */
+export function SearchStart({ onPick }: { onPick(query: string): void }) {
+  const recent = useRecentSearches();
+  if (!recent) return null;
+
+  return (
+    <PageScroll>
+      {recent.length === 0 ? (
+        <CenteredMessage
+          icon="search"
+          title="Search all three books"
+          detail="Type a citation, a topic or a question. Put an exact phrase in quotes."
+        >
+          <QueryChoices queries={EXAMPLES} onPick={onPick} />
+        </CenteredMessage>
+      ) : (
+        <GroupTitle
+          title="Recent searches"
+          action={<TextAction look="quiet" label="Clear" onPress={forgetSearches} />}
+        />
+      )}
+      {recent.map((query) => (
+        <EntryRow key={query} icon="time-outline" title={query} onPress={() => onPick(query)} />
+      ))}
+    </PageScroll>
+  );
+}
