@@ -1,6 +1,5 @@
 import './global.css';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -34,9 +33,7 @@ export default function App() {
           <ThemeRoot choice={theme}>
             <StartupGate>
               <HtmlProvider>
-                <BottomSheetModalProvider>
-                  <AppNavigation />
-                </BottomSheetModalProvider>
+                <AppNavigation />
               </HtmlProvider>
               <ToastHost />
             </StartupGate>

@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
@@ -36,15 +37,17 @@ export function AppNavigation() {
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabShell} />
-        <Stack.Screen name="Contents" component={ContentsScreen} />
-        <Stack.Screen name="Reader" component={ReaderScreen} />
-        <Stack.Screen name="Figure" component={FigureScreen} options={{ animation: 'fade' }} />
-        <Stack.Screen name="Changes" component={ChangesScreen} />
-        <Stack.Screen name="Diff" component={DiffScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
-      </Stack.Navigator>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabShell} />
+          <Stack.Screen name="Contents" component={ContentsScreen} />
+          <Stack.Screen name="Reader" component={ReaderScreen} />
+          <Stack.Screen name="Figure" component={FigureScreen} options={{ animation: 'fade' }} />
+          <Stack.Screen name="Changes" component={ChangesScreen} />
+          <Stack.Screen name="Diff" component={DiffScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }

@@ -1,3 +1,20 @@
-export function ReaderScreen() {
-  return null;
+import { NotInEdition } from '../features/library/NotInEdition';
+import { Reader } from '../features/reader/Reader';
+import { useSection } from '../features/reader/useSection';
+import type { RouteProps } from '../navigation/routes';
+import { Page } from '../ui/Page';
+
+export function ReaderScreen({ route: { params }, navigation }: RouteProps<'Reader'>) {
+  const section = useSection(params.id);
+  if (section === null) return <NotInEdition />;
+  if (!section) return <Page />;
+  return (
+    <Reader
+      // A link from outside the app changes the params of the screen that is already open.
+      key={JSON.stringify(params)}
+      section={section}
+      params={params}
+      onTurn={(id) => navigation.replaceParams({ id })}
+    />
+  );
 }

@@ -42,7 +42,7 @@ interface Props {
 
 /**
  * A bottom sheet, open for as long as it is mounted. Its content is drawn at the app's root, so it
- * sees the theme and the query cache but not the screen's own contexts.
+ * sees the theme, the query cache and navigation, but not the screen's own contexts.
  */
 export function Drawer({ title, onClose, children }: Props) {
   const sheet = useRef<BottomSheetModal>(null);

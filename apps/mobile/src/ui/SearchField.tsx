@@ -6,15 +6,17 @@ import { GlyphAction } from './GlyphAction';
 
 interface Props extends TextInputProps {
   label: string;
+  /** Leaves out the icon and the clear button, to share a row with other controls. */
+  compact?: boolean;
   value: string;
   onChangeText(text: string): void;
 }
 
-export function SearchField({ label, ...input }: Props) {
+export function SearchField({ label, compact, ...input }: Props) {
   const palette = usePalette();
   return (
     <View className="min-h-12 grow flex-row items-center gap-2 rounded-xl border border-line bg-surface pl-3">
-      <Glyph name="search" size={18} />
+      {!compact && <Glyph name="search" size={18} />}
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -27,7 +29,7 @@ export function SearchField({ label, ...input }: Props) {
         className="min-h-11 w-0 flex-1 text-[16px] text-ink web:outline-none"
         {...input}
       />
-      {input.value !== '' && (
+      {!compact && input.value !== '' && (
         <GlyphAction icon="close" label="Clear text" onPress={() => input.onChangeText('')} />
       )}
     </View>

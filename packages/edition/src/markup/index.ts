@@ -3,3 +3,4 @@ export * from './links';
 export * from './plainText';
 export * from './readBlocks';
 export * from './vocabulary';
+export * from './readTable';

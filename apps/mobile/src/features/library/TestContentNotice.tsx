@@ -1,9 +1,9 @@
-import type { Book } from '@avregs/edition/format';
-
 import { Callout } from '../../ui/Callout';
 import { useIsTestContent } from './editions';
 
-export function TestContentNotice({ book }: { book?: Book }) {
-  if (!useIsTestContent(book)) return null;
-  return <Callout tone="warning" icon="warning" text="Test content, not for flight" />;
+export const TEST_CONTENT = 'Test content, not for flight';
+
+export function TestContentNotice() {
+  if (!useIsTestContent()) return null;
+  return <Callout tone="warning" icon="warning" text={TEST_CONTENT} />;
 }

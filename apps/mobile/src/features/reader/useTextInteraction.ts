@@ -1,0 +1,55 @@
+import type { TextRange } from '@avregs/edition/search';
+import { useMemo, useState } from 'react';
+
+import type { HighlightSubject } from '../saved/HighlightDrawer';
+import { useSectionHighlights } from '../saved/useSectionHighlights';
+import type { Term } from './definitions';
+import type { Mark } from './html/paint';
+import type { TextInteraction } from './html/textInteraction';
+import { afterWordPress, type Selection } from './selection';
+import { useFollowLink } from './useFollowLink';
+import type { OpenSection } from './useSection';
+
+export type Overlay =
+  | { kind: 'definition'; term: Term }
+  | { kind: 'highlight'; subject: HighlightSubject }
+  | { kind: 'outline' | 'display' };
+
+/** What is painted on a section, what is selected in it, and which sheet a touch has opened. */
+export function useTextInteraction(section: OpenSection, hits: TextRange[], current?: TextRange) {
+  const [selection, setSelection] = useState<Selection>();
+  const [overlay, setOverlay] = useState<Overlay>();
+  const highlights = useSectionHighlights(section.id);
+  const follow = useFollowLink();
+  const { plainText } = section;
+
+  const interaction = useMemo<TextInteraction>(() => {
+    const marks: Mark[] = [
+      ...highlights.map(({ id, start, end, color }) => ({
+        start,
+        end,
+        paint: color,
+        highlightId: id,
+      })),
+      ...hits.map((hit): Mark => ({ ...hit, paint: hit === current ? 'currentHit' : 'hit' })),
+    ];
+    if (selection) marks.push({ ...selection, paint: 'selection' });
+    return {
+      marks,
+      onLink: (target) =>
+        target.kind === 'term' ? setOverlay({ kind: 'definition', term: target }) : follow(target),
+      onHighlight: (highlightId) => setOverlay({ kind: 'highlight', subject: { highlightId } }),
+      onSelect: ({ start, end }) =>
+        plainText.slice(start, end).trim() && setSelection({ start, end }),
+      onWord: selection && ((offset) => setSelection(afterWordPress(plainText, selection, offset))),
+    };
+  }, [highlights, hits, current, selection, plainText, follow]);
+
+  return {
+    interaction,
+    selection,
+    endSelection: () => setSelection(undefined),
+    overlay,
+    setOverlay,
+  };
+}
