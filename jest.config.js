@@ -1,10 +1,57 @@
+const path = require('node:path');
+
+const MOBILE = path.join(__dirname, 'apps/mobile');
+
+const ES_MODULES_ONLY = ['ky', 'p-limit', 'stemmer', 'yocto-queue'];
+const SHIPPED_AS_SOURCE = [
+  '@?react-native[^/]*',
+  '@?expo[^/]*',
+  '@gorhom',
+  '@native-html',
+  '@react-navigation',
+  '@sentry',
+  '@shopify',
+  'character-entities[^/]*',
+  'nativewind',
+  'standard-navigation',
+  'stringify-entities',
+];
+
+const allBut = (packages) => `node_modules/(?!(${packages.join('|')})/)`;
+
 const nodeProject = {
   displayName: 'node',
   roots: ['packages', 'apps/backend', 'tests', 'scripts'].map((folder) => `<rootDir>/${folder}`),
   testMatch: ['**/*.test.ts'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  // These ship as ES modules only.
-  transformIgnorePatterns: ['node_modules/(?!(ky|p-limit|stemmer|yocto-queue)/)'],
+  transformIgnorePatterns: [allBut(ES_MODULES_ONLY)],
 };
 
-module.exports = { testTimeout: 60_000, projects: [nodeProject] };
+const phoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: [MOBILE],
+  testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: [path.join(MOBILE, '__tests__/support/setup.ts')],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: path.join(MOBILE, 'babel.config.js'),
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [allBut([...ES_MODULES_ONLY, ...SHIPPED_AS_SOURCE])],
+  // Metro gives phones these packages' sources, which behave differently from their builds.
+  moduleNameMapper: {
+    '^(@gorhom/bottom-sheet|react-native-render-html)$': '$1/src',
+  },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
+};

@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+import { createWriteStream, existsSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import { disk } from './disk';
+import { nativeModule } from './nativeModule';
+
+class FileSystemPath {
+  constructor(uri) {
+    this.uri = uri;
+  }
+
+  validatePath() {
+    if (!this.uri.startsWith('file:/')) throw new Error(`URI is not absolute: ${this.uri}`);
+  }
+
+  get exists() {
+    return existsSync(fileURLToPath(this.uri));
+  }
+
+  get size() {
+    return statSync(fileURLToPath(this.uri)).size;
+  }
+
+  async bytes() {
+    return new Uint8Array(readFileSync(fileURLToPath(this.uri)));
+  }
+
+  delete() {
+    const file = fileURLToPath(this.uri);
+    if (file.startsWith(disk.app)) throw new Error('Missing permission: the app is read-only');
+    rmSync(file);
+  }
+}
+
+export function fileSystemModule() {
+  const downloads = new Map();
+  const module = nativeModule({
+    FileSystemFile: FileSystemPath,
+    FileSystemDirectory: FileSystemPath,
+    cacheDirectory: `${pathToFileURL(disk.cache).href}/`,
+
+    /** Writes straight to the destination as Android does, so a failure leaves part of a file. */
+    async downloadFileAsync(url, to, options, uuid) {
+      downloads.set(uuid, new AbortController());
+      const response = await fetch(url, { signal: downloads.get(uuid).signal });
+      if (!response.ok) throw new Error(`response has status ${response.status}`);
+      if (to.exists && !options?.idempotent) throw new Error('Destination already exists');
+      async function* reported() {
+        let bytesWritten = 0;
+        for await (const chunk of response.body) {
+          yield chunk;
+          bytesWritten += chunk.length;
+          module.emit('downloadProgress', { uuid, data: { bytesWritten, totalBytes: -1 } });
+        }
+      }
+      await pipeline(reported(), createWriteStream(fileURLToPath(to.uri)));
+      return to.uri;
+    },
+
+    cancelDownloadAsync: (uuid) => downloads.get(uuid).abort(),
+  });
+  return Object.defineProperty(module, 'availableDiskSpace', { get: () => disk.freeBytes });
+}
+
+export const cryptoModule = () =>
+  nativeModule({
+    digest(algorithm, output, data) {
+      if (!ArrayBuffer.isView(data)) throw new Error('The data must be a typed array');
+      output.set(createHash(algorithm).update(data).digest());
+    },
+  });

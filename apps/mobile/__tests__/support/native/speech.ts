@@ -1,0 +1,69 @@
+import { isAndroid, nativeModule, nativeTurn } from './nativeModule';
+
+const ANDROID_LIMIT = 4000;
+
+const voice = (identifier, name, language) => ({ identifier, name, language, quality: 'Default' });
+
+const installedVoices = () =>
+  isAndroid
+    ? ['de-DE-language', 'en-gb-x-gba-local', 'en-us-x-sfg-network', 'en-us-x-sfg-local'].map(
+        (id) => voice(id, id, `${id.slice(0, 2)}-${id.slice(3, 5).toUpperCase()}`),
+      )
+    : [
+        voice('com.apple.voice.compact.de-DE.Anna', 'Anna', 'de-DE'),
+        voice('com.apple.voice.compact.en-GB.Daniel', 'Daniel', 'en-GB'),
+        voice('com.apple.voice.compact.en-US.Samantha', 'Samantha', 'en-US'),
+      ];
+
+let module;
+
+async function send(event, { id }) {
+  await nativeTurn();
+  module.emit(`Exponent.speaking${event}`, { id });
+}
+
+/** The phone's speech engine. An utterance lasts until the test ends it. */
+export const speech = {
+  voices: installedVoices(),
+  /** `{ text, rate, voice }` of the utterance being spoken, then of those waiting. */
+  queue: [],
+  /** Those that were spoken to their end. */
+  heard: [],
+
+  async finishUtterance() {
+    const utterance = speech.queue.shift();
+    speech.heard.push(utterance);
+    await send('Done', utterance);
+  },
+
+  failUtterance: () => send('Error', speech.queue.shift()),
+
+  reset: () => Object.assign(speech, { voices: installedVoices(), queue: [], heard: [] }),
+};
+
+export function speechModule() {
+  module = nativeModule({
+    maxSpeechInputLength: isAndroid ? ANDROID_LIMIT : undefined,
+    getVoices: async () => speech.voices,
+
+    /** A refusal sends no event, and expo-speech drops the promise: the text is just not spoken. */
+    speak(id, text, options) {
+      const isKnown = speech.voices.some(({ identifier }) => identifier === options.voice);
+      if (isAndroid ? text.length > ANDROID_LIMIT : options.voice && !isKnown) return;
+      speech.queue.push({
+        id,
+        text,
+        rate: options.rate,
+        voice: isKnown ? options.voice : undefined,
+      });
+    },
+
+    /** Android reports each one stopped. iOS may report the one it cut short as finished. */
+    async stop() {
+      const dropped = speech.queue.splice(0);
+      if (isAndroid) dropped.forEach((utterance) => send('Stopped', utterance));
+      else if (dropped.length > 0) send('Done', dropped[0]);
+    },
+  });
+  return module;
+}
