@@ -1,0 +1,43 @@
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '../../ui/AppText';
+import { Glyph } from '../../ui/Glyph';
+import { Tag } from '../../ui/Tag';
+import type { Product } from './billing';
+import { PLAN_WORDS } from './wording';
+
+interface Props {
+  product: Product;
+  chosen: boolean;
+  disabled: boolean;
+  onPress(): void;
+}
+
+export function PlanChoice({ product, chosen, disabled, onPress }: Props) {
+  const { name, period } = PLAN_WORDS[product.id];
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={onPress}
+      className={`min-h-14 flex-row items-center gap-3 rounded-xl border px-3 py-2 active:opacity-70 ${chosen ? 'border-accentFill bg-accentSoft' : 'border-line bg-surface'}`}
+    >
+      <Glyph
+        name={chosen ? 'radio-button-on' : 'radio-button-off'}
+        tone={chosen ? 'accent' : 'muted'}
+        size={22}
+      />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <AppText kind="strong">{name}</AppText>
+        {!!product.trialDays && <Tag tone="success" text={`${product.trialDays}-day free trial`} />}
+      </View>
+      <View className="items-end">
+        <AppText kind="strong">{product.price}</AppText>
+        <AppText kind="small" tone="muted">
+          {period}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}
