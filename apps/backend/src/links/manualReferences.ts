@@ -47,6 +47,8 @@ interface Numbered {
 
 /** `paragraph 5-4-5a7(b)`. One that isn't ours is kept without a link, for what follows it. */
 function numberedParagraphs(text: string, targets: Targets): Numbered[] {
+  // An order's paragraph is often cited again, without the order, in the next sentence.
+  const ofOrders = new Set<string>();
   return Array.from(text.matchAll(NUMBERED), (match) => {
     const [written, keyword, number = '', path] = match;
     const [start, end] = [match.index, match.index + written.length];
@@ -55,7 +57,9 @@ function numberedParagraphs(text: string, targets: Targets): Numbered[] {
       keyword ||
       CHANGE_HEAD.test(`${before.trimStart()}|${textAfter(text, end)}`) ||
       (LEADS_TO_A_NUMBER.test(before) && !FIGURE_OR_TABLE.test(before));
-    if (!isCited || namesAnother(FAA_ORDER, text, start, end)) return { start, end };
+    if (namesAnother(FAA_ORDER, text, start, end)) ofOrders.add(number);
+    else if (THIS_MANUAL.test(before)) ofOrders.delete(number);
+    if (!isCited || ofOrders.has(number)) return { start, end };
     return { start, end, link: targets.section(sectionIds.manual(number), path) };
   });
 }

@@ -86,6 +86,7 @@ describe('in the manual', () => {
     '[subparagraph (b)|4-2-1#b2(b)] and [subparagraph 1|4-2-1#b1]',
     '[paragraph 5-4-5|5-4-5], Charts, [subparagraph a7|5-4-5#a7]',
     'FAA Order JO 7110.65, Para 5-4-5, Charts, Subpara a.\nAIM, [Para 5-4-5|5-4-5].',
+    'FAA Order JO 7110.65, paragraph 5-4-5, Charts. Paragraph 5-4-5 says more.',
     'paragraph 5-4-5 of the handbook',
     'as in [5-4-5|5-4-5], not FIG 5-4-5 or TBL 4-2-1 and 5-4-5, or 1-5-4-5',
     'in this paragraph a pilot',

@@ -2,20 +2,22 @@ const listOf = (text: string) => new Set(text.trim().split(/\s*[,\n]\s*/));
 
 /** Defined somewhere, but mostly met in their everyday sense or too often to need a link. */
 export const EVERYDAY_PHRASES = listOf(`
-  air traffic, aircraft engine, armed forces, united states, flight check, flight test, go ahead
-  i say again, say again, stand by, read back, how do you hear me, that is correct, when able
-  on course, have numbers, no gyro, radio altimeter, flight path, ground speed, fast file
-  service provider, services available, weather advisory, aircraft type, aircraft classes
-  fixed wing, flight line, time group, traffic advisory, safety alert, local traffic, dead end
-  high frequency, low frequency, very high frequency, line up, the option, hold for, if no
-  airframe, airship, appliance, approved, administrator, aerodrome, flammable, fireproof, minima
-  rotorcraft, crewmember, heliport, airspeed, crosswind, tailwind, nonradar, unassociated, vortices
-  category a, category b, code of federal regulations, aeronautical information manual, advisory circular
+  administrator, advisory circular, aerodrome, aeronautical information manual, air traffic
+  aircraft classes, aircraft engine, airframe, airship, airspeed, appliance
+  appropriate authority, approved, armed forces, blind spot, category a, category b
+  conflict resolution, conformance, crewmember, crosswind, departure time, directly behind
+  fast file, fireproof, flammable, flight check, flight line, flight path, flight test, go ahead
+  ground speed, have numbers, heliport, high frequency, i say again, international airport
+  local traffic, locator, low frequency, minima, nonradar, north pacific, off course, on course
+  point out, point to point, radio altimeter, read back, rotorcraft, safety alert, say again
+  stand by, tailwind, that is correct, time group, trajectory, unassociated, united states
+  unserviceable, very high frequency, vortices, weather advisory, when able
 `);
 
 /** They stand for several things, or are met in nearly every section. */
 export const UNSAFE_ABBREVIATIONS = listOf(`
-  AC, AIM, ARC, ATC, CAT, CFR, CS, EST, FAA, HZ, IF, IR, MM, PT, RC, SN, TAS, TOD, VR, WA, WS, XM
+  AC, AIM, ALS, ARC, ATC, CAT, CFR, CS, CTA, EST, FAA, HZ, IF, IR, MIA, MM, PT, RC, SN, TAS, TOD
+  UA, VR, WA, WS, XM
 `);
 
 /** Abbreviations that part 1 doesn't expand and that mean in a rule what the glossary says. */
@@ -25,7 +27,8 @@ export const SHARED_ABBREVIATIONS = listOf(`
 
 /** A rule that uses these seldom means the controller's term. */
 export const NOT_ATC_IN_RULES = listOf(`
-  approach speed, control area, control sector, final approach, flight inspection, flight recorder
-  flight service, landing area, landing roll, low approach, positive control, takeoff roll
-  terminal area, traffic pattern indicator, visual approach, flight management system, procedure turn
+  advisory service, approach speed, control area, control sector, desired course, desired track
+  flight following, flight inspection, flight recorder, landing area, landing roll, low approach
+  minimum fuel, progress report, significant point, speed brakes, state aircraft, takeoff area
+  takeoff roll, terminal area
 `);
