@@ -6,7 +6,7 @@ import { Page } from '../ui/Page';
 import { TopBar } from '../ui/TopBar';
 
 export function DiffScreen({ route }: RouteProps<'Diff'>) {
-  const change = useChange(Number(route.params.id));
+  const change = useChange(route.params.changeId);
   if (change === null) return <NotInEdition />;
   return (
     <Page>

@@ -1,4 +1,4 @@
-import { readAttributes } from '../markup';
+import { readTable, type GridRow } from '../markup';
 import { comparedBlocks } from './compareText';
 import { normalise, pictureOrigins, wordingOf } from './normalise';
 
@@ -18,47 +18,39 @@ export interface Line {
   key: string;
 }
 
-/** A cell that spans rows is repeated in each, so that a row shown alone keeps its columns. */
-function rowsOfCells(rows: string[]): LineCell[][] {
-  const spanning = new Map<number, { cell: LineCell; lastRow: number }>();
-  return rows.map((html, row) => {
-    const cells: LineCell[] = [];
-    let column = 0;
-    const place = (cell: LineCell) => {
-      cells.push(cell);
-      column += cell.columns;
-    };
-    const placeSpanning = () => {
-      for (let above; (above = spanning.get(column)) && above.lastRow >= row;) place(above.cell);
-    };
-    for (const source of html.split(/<\/t[dh]>/).slice(0, -1)) {
-      placeSpanning();
-      const { colspan = 1, rowspan = 1 } = readAttributes(source);
-      const cell = { text: wordingOf(source), columns: Number(colspan) };
-      spanning.set(column, { cell, lastRow: row + Number(rowspan) - 1 });
-      place(cell);
-    }
-    placeSpanning();
-    return cells;
+interface Source {
+  html: string;
+  colSpan?: number;
+}
+
+function lineOf(shape: Line['shape'], depth: number, sources: Source[]): Line {
+  const cells = sources.map(({ html, colSpan = 1 }) => ({
+    text: wordingOf(html),
+    columns: colSpan,
+  }));
+  const pictures = sources.flatMap(({ html }) => pictureOrigins(html));
+  const key = [...cells.map(({ text }) => normalise(text)), ...pictures].join('\t');
+  return { shape, depth, cells, key };
+}
+
+/** A cell that spans rows stands in each of them, so that a row shown alone keeps its columns. */
+function rowLine({ group, columns }: GridRow, depth: number): Line {
+  const sources = Array.from(columns).flatMap((cell, column): Source[] => {
+    if (!cell) return [{ html: '' }];
+    return cell === columns[column - 1] ? [] : [cell];
   });
+  return lineOf(group === 'thead' ? 'headRow' : 'row', depth, sources);
 }
 
 export function linesOf(bodyHtml: string): Line[] {
-  return comparedBlocks(bodyHtml).flatMap(({ tag, html, depth }) => {
-    const line = (shape: Line['shape'], source: string, row?: LineCell[]): Line => {
-      const cells = row ?? [{ text: wordingOf(source), columns: 1 }];
-      const key = [...cells.map(({ text }) => normalise(text)), ...pictureOrigins(source)];
-      return { shape, depth, cells, key: key.join('\t') };
-    };
-    if (tag === 'h3') return line('heading', html);
-    if (tag !== 'table') return line(pictureOrigins(html).length > 0 ? 'figure' : 'text', html);
-
-    const [caption = '', ...rows] = html.split('<tr>');
-    const title = line('heading', caption.replace('</caption>', ''));
-    const cells = rowsOfCells(rows);
-    const rowLines = rows.map((row, index) =>
-      line(row.includes('<td') ? 'row' : 'headRow', row, cells[index]),
-    );
-    return title.key ? [title, ...rowLines] : rowLines;
+  return comparedBlocks(bodyHtml).flatMap((block) => {
+    const { tag, html, depth } = block;
+    if (tag === 'table') {
+      const { caption, rows } = readTable(block);
+      const title = caption ? [lineOf('heading', depth, [caption])] : [];
+      return [...title, ...rows.map((row) => rowLine(row, depth))];
+    }
+    if (tag === 'h3') return lineOf('heading', depth, [block]);
+    return lineOf(pictureOrigins(html).length > 0 ? 'figure' : 'text', depth, [block]);
   });
 }

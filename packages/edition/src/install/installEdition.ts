@@ -31,7 +31,7 @@ async function stageEdition(
   };
   await runSteps(
     [
-      ...(await contentSteps(db)),
+      ...(await contentSteps(db, active !== undefined)),
       { weight: 1, run: () => checkComplete(db, entry, isDelta) },
       { weight: 1, run: () => clearStage(db, stage) },
       ...(await listingSteps(db, stage, isDelta)),

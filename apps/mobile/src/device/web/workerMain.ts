@@ -32,6 +32,8 @@ async function openPool(): Promise<SAHPoolUtil> {
 const api = {
   async open(path: string) {
     database = new (await openPool()).OpfsSAHPoolDb(path);
+    // In a private window each read or write is a message to another process, so pages are large.
+    database.exec('PRAGMA main.page_size = 65536');
     database.exec('PRAGMA main.locking_mode = EXCLUSIVE; PRAGMA main.cache_size = -32000;');
   },
   all: (sql: string, params: readonly SqlValue[]): unknown[] =>

@@ -53,7 +53,7 @@ export function ChangeList({ book, pairs }: { book: Book; pairs: EditionPair[] }
           <EntryRow
             lead={formerly ? `${citation}, was ${formerly}` : citation}
             title={heading}
-            onPress={() => open('Diff', { id: String(id) })}
+            onPress={() => open('Diff', { changeId: id })}
           >
             <View className="pt-1">
               <Tag {...tagOf(row.change)} />

@@ -14,7 +14,7 @@ export function ChangedChip({ sectionId }: { sectionId: string }) {
       active={!onlyNotes}
       icon="git-compare"
       label={onlyNotes ? 'Source notes changed' : 'Changed'}
-      onPress={() => allow('changes') && open('Diff', { id: String(change.id) })}
+      onPress={() => allow('changes') && open('Diff', { changeId: change.id })}
     />
   );
 }

@@ -44,7 +44,7 @@ export function DiffHeader({ change, isSideBySide }: Props) {
   const { kind, extent, heading, oldHeading, formerly, currentId } = change;
   return (
     <View className="gap-3 py-4">
-      <TestContentNotice book={change.book} />
+      <TestContentNotice />
       <View role="heading" className="flex-row">
         <MarkedText pieces={diffWords(oldHeading ?? heading, heading)} side="both" style={TITLE} />
       </View>
