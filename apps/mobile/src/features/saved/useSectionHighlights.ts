@@ -1,13 +1,11 @@
-export interface SectionHighlight {
-  id: string;
-  start: number;
-  end: number;
-  color: 'yellow' | 'green' | 'blue' | 'pink';
-}
+import { listSectionHighlights, type SectionHighlight } from '../../db/savedRepository';
+import { useSavedRows } from './useSavedRows';
 
 const NONE: SectionHighlight[] = [];
 
 /** The highlights to paint in a section, oldest first. Orphans are left out. */
-export function useSectionHighlights(_sectionId: string): SectionHighlight[] {
-  return NONE;
+export function useSectionHighlights(sectionId: string): SectionHighlight[] {
+  const rows = useSavedRows(['painted', sectionId], () => listSectionHighlights(sectionId));
+  // One empty list, so that a section with no highlights isn't drawn a second time.
+  return rows?.length ? rows : NONE;
 }

@@ -1,0 +1,114 @@
+import type { Anchor } from '@avregs/edition/anchors';
+import { randomUUID } from 'expo-crypto';
+
+import { database } from './database';
+
+export const HIGHLIGHT_COLORS = ['yellow', 'green', 'blue', 'pink'] as const;
+export type HighlightColor = (typeof HIGHLIGHT_COLORS)[number];
+
+const PREVIEW_LENGTH = 300;
+
+export interface SavedItem {
+  id: string;
+  sectionId: string;
+  citation: string;
+  heading: string;
+  createdAt: number;
+  /** 0 once the section has left the active edition. */
+  present: number;
+  /** The record of the section's removal. */
+  changeId: number | null;
+}
+
+export interface HighlightStyle {
+  color: HighlightColor;
+  note: string;
+}
+
+export interface Highlight extends SavedItem, HighlightStyle {
+  start: number;
+  quote: string;
+  orphaned: number;
+}
+
+export interface SectionHighlight {
+  id: string;
+  start: number;
+  end: number;
+  color: HighlightColor;
+}
+
+export interface NewHighlight extends Anchor, HighlightStyle {
+  sectionId: string;
+  start: number;
+  end: number;
+}
+
+const selectItems = (table: 'bookmark' | 'highlight', columns = '') =>
+  `SELECT item.id, item.section_id AS sectionId, item.created_at AS createdAt,
+     coalesce(s.citation, a.citation, item.section_id) AS citation,
+     coalesce(s.heading, a.heading, '') AS heading,
+     s.id IS NOT NULL AS present, a.change_id AS changeId ${columns}
+   FROM ${table} item
+   LEFT JOIN section s ON s.id = item.section_id
+   LEFT JOIN absent_section a ON a.id = item.section_id`;
+
+const selectHighlights = (quote: string) =>
+  selectItems('highlight', `, start_offset AS start, ${quote} AS quote, color, note, orphaned`);
+
+const NEWEST_FIRST = 'ORDER BY item.created_at DESC, item.rowid DESC';
+
+export const listBookmarks = () =>
+  database.all<SavedItem>(`${selectItems('bookmark')} ${NEWEST_FIRST}`);
+
+export const listSectionBookmarks = (sectionId: string) =>
+  database.all<{ id: string }>('SELECT id FROM bookmark WHERE section_id = ?', [sectionId]);
+
+/** Counts and inserts in one transaction, so that quick taps can't pass what `mayAdd` allows. */
+export function toggleBookmark(sectionId: string, mayAdd: (count: number) => boolean) {
+  return database.transaction(async (tx) => {
+    if (await tx.get('DELETE FROM bookmark WHERE section_id = ? RETURNING id', [sectionId])) return;
+    const kept = await tx.get<{ count: number }>('SELECT count(*) AS count FROM bookmark');
+    if (!mayAdd(kept?.count ?? 0)) return;
+    await tx.run('INSERT INTO bookmark VALUES (?, ?, ?)', [randomUUID(), sectionId, Date.now()]);
+  });
+}
+
+/** A quote may be a whole appendix, so the list holds only the start of each. */
+export const listHighlights = () =>
+  database.all<Highlight>(
+    `${selectHighlights(`substr(quote, 1, ${PREVIEW_LENGTH})`)} ${NEWEST_FIRST}`,
+  );
+
+export const findHighlight = (id: string) =>
+  database.get<Highlight>(`${selectHighlights('quote')} WHERE item.id = ?`, [id]);
+
+export const listSectionHighlights = (sectionId: string) =>
+  database.all<SectionHighlight>(
+    `SELECT id, start_offset AS start, end_offset AS "end", color FROM highlight
+     WHERE section_id = ? AND NOT orphaned ORDER BY created_at, rowid`,
+    [sectionId],
+  );
+
+export function addHighlight(highlight: NewHighlight): Promise<void> {
+  const { sectionId, start, end, quote, textBefore, textAfter, color, note } = highlight;
+  return database.run(
+    `INSERT INTO highlight (id, section_id, start_offset, end_offset, quote, text_before,
+       text_after, color, note, created_at) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [randomUUID(), sectionId, start, end, quote, textBefore, textAfter, color, note, Date.now()],
+  );
+}
+
+export const restyleHighlight = (id: string, { color, note }: HighlightStyle) =>
+  database.run('UPDATE highlight SET color = ?, note = ? WHERE id = ?', [color, note, id]);
+
+/** Takes ids of bookmarks and of highlights alike. */
+export function deleteSaved(ids: string[]): Promise<void> {
+  return database.transaction(async (tx) => {
+    for (const table of ['bookmark', 'highlight']) {
+      await tx.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
+        JSON.stringify(ids),
+      ]);
+    }
+  });
+}

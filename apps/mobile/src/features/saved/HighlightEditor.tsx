@@ -1,0 +1,56 @@
+import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+
+import { findHighlight, restyleHighlight } from '../../db/savedRepository';
+import { PillAction } from '../../ui/PillAction';
+import { deleteWithUndo } from './deletions';
+import { HighlightForm } from './HighlightForm';
+import { SAVED_KEY } from './savedCache';
+import { StatusTags } from './StatusTags';
+import { useOpenSaved } from './useOpenSaved';
+
+interface Props {
+  id: string;
+  /** Set outside the reader, where the highlight's section is not already on screen. */
+  offersSection?: boolean;
+  onClose(): void;
+}
+
+export function HighlightEditor({ id, offersSection, onClose }: Props) {
+  const openerFor = useOpenSaved();
+  const { data: highlight } = useQuery({
+    queryKey: [SAVED_KEY, 'highlight', id],
+    queryFn: async () => (await findHighlight(id)) ?? null,
+    // The form takes its note once, so it must never start from a cached one.
+    gcTime: 0,
+  });
+  if (!highlight) return null;
+
+  const openSection = openerFor(highlight, highlight.orphaned ? undefined : highlight.start);
+  const closeAnd = (action: () => void) => () => {
+    onClose();
+    action();
+  };
+
+  return (
+    <HighlightForm
+      title={highlight.citation}
+      quote={highlight.quote}
+      initial={highlight}
+      write={(style) => restyleHighlight(id, style)}
+      onDelete={closeAnd(() => deleteWithUndo(id, 'Highlight'))}
+      onClose={onClose}
+    >
+      <StatusTags item={highlight} />
+      {offersSection && openSection && (
+        <View className="items-start">
+          <PillAction
+            icon={highlight.present ? 'book-outline' : 'git-compare'}
+            label={highlight.present ? 'Open in text' : 'See what was removed'}
+            onPress={closeAnd(openSection)}
+          />
+        </View>
+      )}
+    </HighlightForm>
+  );
+}

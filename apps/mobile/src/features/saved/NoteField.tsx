@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { SheetTextInput } from '../../device/SheetTextInput';
+import { usePalette, useScheme } from '../../theme/palette';
+import { AppText } from '../../ui/AppText';
+
+const LONGEST_NOTE = 500;
+
+export function NoteField({ note, onChange }: { note: string; onChange(note: string): void }) {
+  const palette = usePalette();
+  return (
+    <View className="gap-1">
+      <View className="flex-row justify-between">
+        <AppText kind="smallStrong">Note (optional)</AppText>
+        <AppText kind="small" tone={note.length < LONGEST_NOTE ? 'muted' : 'warning'}>
+          {note.length}/{LONGEST_NOTE}
+        </AppText>
+      </View>
+      <SheetTextInput
+        aria-label="Note"
+        multiline
+        maxLength={LONGEST_NOTE}
+        // Uncontrolled: a sheet gets its props a render late, which would move the caret.
+        defaultValue={note}
+        onChangeText={onChange}
+        keyboardAppearance={useScheme()}
+        selectionColor={palette.accentFill}
+        textAlignVertical="top"
+        style={{
+          height: 96,
+          padding: 12,
+          fontSize: 16,
+          color: palette.ink,
+          backgroundColor: palette.ground,
+          borderColor: palette.grid,
+          borderRadius: 12,
+          borderWidth: 1,
+        }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { useRef, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { SavedItem } from '../../db/savedRepository';
+import { AppText } from '../../ui/AppText';
+import { formatDay } from '../../ui/formatDay';
+import { Glyph } from '../../ui/Glyph';
+import { GlyphAction } from '../../ui/GlyphAction';
+import { deleteWithUndo } from './deletions';
+import { StatusTags } from './StatusTags';
+
+/** How far a row must be dragged to delete it, in points. */
+const DELETE_DISTANCE = 96;
+
+const DeleteGround = () => (
+  <View aria-hidden className="flex-1 items-end justify-center rounded-xl bg-dangerSoft pr-5">
+    <Glyph name="trash" size={22} tone="danger" />
+  </View>
+);
+
+interface Props {
+  item: SavedItem;
+  noun: 'Bookmark' | 'Highlight';
+  onPress?(): void;
+  children: ReactNode;
+}
+
+export function SavedRow({ item, noun, onPress, children }: Props) {
+  const remove = () => deleteWithUndo(item.id, noun);
+  // A mouse that lets go of a dragged row also clicks it.
+  const dragged = useRef(false);
+
+  return (
+    <Swipeable
+      // The list recycles rows, and the next item must not inherit this one's swipe.
+      key={item.id}
+      renderRightActions={DeleteGround}
+      rightThreshold={DELETE_DISTANCE}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableWillOpen={remove}
+    >
+      <View className="flex-row items-center overflow-hidden rounded-xl border border-line bg-surface pr-1">
+        <Pressable
+          role="button"
+          disabled={!onPress}
+          onPressIn={() => (dragged.current = false)}
+          onPress={() => dragged.current || onPress?.()}
+          className="flex-1 gap-1 p-3 active:bg-raised"
+        >
+          <AppText kind="smallStrong" tone="accent">
+            {item.citation}
+          </AppText>
+          {children}
+          <StatusTags item={item} />
+          <AppText kind="small" tone="muted">
+            {formatDay(item.createdAt)}
+          </AppText>
+        </Pressable>
+        <GlyphAction
+          icon="trash-outline"
+          label={`Delete ${noun.toLowerCase()} in ${item.citation}`}
+          onPress={remove}
+        />
+      </View>
+    </Swipeable>
+  );
+}
