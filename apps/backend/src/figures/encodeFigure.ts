@@ -8,6 +8,8 @@ const MAX_WIDTH = 1600;
 const MAX_HEIGHT = 4000;
 /** A small drawing, such as a symbol in a sentence, gains nothing from more. */
 const MAX_VECTOR_SCALE = 4;
+/** Equations and line art fit in this without loss, and are spared the slow lossy encoding. */
+const SMALL_ENOUGH_BYTES = 40_000;
 const MAX_INPUT_PIXELS = 100_000_000;
 const MAX_RENDER_SECONDS = 30;
 const FORMATS = ['png', 'jpeg', 'gif', 'webp', 'tiff', 'svg'];
@@ -46,10 +48,9 @@ export async function encodeFigure(original: Uint8Array): Promise<EncodedFigure>
   const { data, info } = await toPixels(original);
   const { width, height, channels } = info;
   const pixels = () => sharp(data, { raw: { width, height, channels } });
-  // Equations and line art come out smaller without loss; charts and photographs with it.
-  const [lossy, lossless] = await Promise.all([
-    pixels().webp({ quality: 70, smartSubsample: true, preset: 'drawing' }).toBuffer(),
-    pixels().webp({ lossless: true, effort: 2 }).toBuffer(),
-  ]);
+  const lossless = await pixels().webp({ lossless: true, effort: 1 }).toBuffer();
+  if (lossless.length <= SMALL_ENOUGH_BYTES) return { bytes: lossless, width, height };
+  // The slow subsampling keeps thin coloured lines and lettering their true colour.
+  const lossy = await pixels().webp({ quality: 70, smartSubsample: true }).toBuffer();
   return { bytes: lossless.length <= lossy.length ? lossless : lossy, width, height };
 }

@@ -61,6 +61,15 @@ it('draws an SVG large enough to zoom, and leaves a small bitmap its size', asyn
   expect((await store({ [FIGURE]: await png(40, 20) })).stored.width).toBe(40);
 });
 
+it('shrinks a photograph to a fraction of its size', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 10 };
+  const photo = await sharp({ create: { width: 400, height: 400, channels: 3, noise } })
+    .png()
+    .toBuffer();
+  const { rows } = await store({ [FIGURE]: photo });
+  expect(rows[0].bytes.length).toBeLessThan(photo.length / 4);
+});
+
 it('fetches and stores once an image that is shown twice', async () => {
   const { rows, asked, html } = await store({ [FIGURE]: await png(9, 9) }, [FIGURE, FIGURE]);
   expect([rows.length, asked.length, html.match(/<img/g).length]).toEqual([1, 1, 2]);
