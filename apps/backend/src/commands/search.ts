@@ -1,6 +1,7 @@
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 
+import { listEditions } from '@avregs/edition/install';
 import { escapeHtml } from '@avregs/edition/markup';
 import { search, snippetRuns, type Snippet } from '@avregs/edition/search';
 import type { Sql } from '@avregs/edition/sql';
@@ -28,6 +29,9 @@ async function* answerLines(sql: Sql) {
 export async function runSearch(storeDir: string): Promise<void> {
   const db = await openDevice(':memory:');
   await installStore(db, storeDir);
+  if ((await listEditions(db)).length === 0) {
+    throw new Error(`${storeDir} holds no editions. Run build first.`);
+  }
   await pipeline(answerLines(db), process.stdout, { end: false });
   await db.close();
 }

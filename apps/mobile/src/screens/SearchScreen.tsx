@@ -1,6 +1,7 @@
 import { BOOK_NAMES, BOOKS } from '@avregs/edition/format';
 import type { SearchFilter } from '@avregs/edition/search';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { NoMatches } from '../features/search/NoMatches';
 import { rememberSearch } from '../features/search/recentSearches';
@@ -39,9 +40,17 @@ export function SearchScreen() {
         />
         <SegmentPicker label="Search in" options={FILTERS} value={filter} onChange={setFilter} />
       </TabTitle>
-      {!answer && <SearchStart onPick={setQuery} />}
-      {answer?.results.length === 0 && <NoMatches answer={answer} onSearchAll={searchAll} />}
-      {!!answer?.results.length && <ResultList answer={answer} />}
+      {answer ? (
+        <View testID={`answer:${answer.query}`} className="flex-1">
+          {answer.results.length > 0 ? (
+            <ResultList answer={answer} />
+          ) : (
+            <NoMatches answer={answer} onSearchAll={searchAll} />
+          )}
+        </View>
+      ) : (
+        <SearchStart onPick={setQuery} />
+      )}
     </Page>
   );
 }

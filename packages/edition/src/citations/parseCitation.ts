@@ -50,6 +50,7 @@ const SFAR = 'sfar ?(?:no\\.? ?)?(\\d{1,3}(?:-\\d)?)';
 
 const RULE_FORMS = [
   form(`${PART} ?[., -] ?(\\d{1,4})${LABELS}`, rule),
+  form('(\\d{1,4})\\.(\\d{1,4}) ?- ?\\d{1,4}\\.\\d{1,4}', (part, first) => rule(part, first, '')),
   form(`${PART}\\.?`, (part) => node(tocIds.part(part), sectionIds.rule(`${part}.`))),
   form(`${PART},? ?subpart ([a-z]{1,2})`, (part, letter) =>
     node(tocIds.subpart(part, letter.toUpperCase())),

@@ -6,8 +6,11 @@ import type { Form } from './words';
 
 /** Common words are looked for only in the passages that hold a rarer one, up to about this many. */
 const SEED_PASSAGES = 800;
+const COMMON_PASSAGES = 2500;
 /** Below this share of the query, a match is an accident. */
 const LEAST_COVER = 0.3;
+
+const NO_MATCHES = 'SELECT 0 AS id, 0 AS cover, 0 AS mass, 0 AS bit WHERE 0';
 
 // A mask has a bit for each term, then one for the whole query as typed, then a count of pairs.
 const TYPED_BIT = MAX_TERMS;
@@ -54,7 +57,7 @@ function matches(index: string, plan: Plan, narrow: (term?: Term) => string | un
     sentence.length > 0 ? select(anyOf(sentence), TYPED_BIT) : [],
   ].flat(2);
   const sql = `SELECT id, sum(cover) AS cover, sum(mass) AS mass, sum(bit) AS mask
-    FROM (${selects.join(' UNION ALL ')}) GROUP BY id`;
+    FROM (${selects.join(' UNION ALL ') || NO_MATCHES}) GROUP BY id`;
   return { sql, params };
 }
 
@@ -107,25 +110,32 @@ export function phraseMatches(plan: Plan) {
   return { columns, from, params };
 }
 
-/** The rarest terms, as many as can be afforded. Quoted phrases must be there, so they suffice. */
-function seedsOf(terms: Term[]): Term[] {
-  if (terms.some((term) => term.required)) return terms.filter((term) => term.required);
+const eitherWay = (term: Term) => anyOf([...term.exact, ...term.loose]);
+
+/**
+ * Says in which passages each term is looked for, so that a common word never costs a full scan:
+ * those with a quoted phrase, or else with one of the rarest terms, or else with all the terms.
+ */
+function narrowing(allTerms: Term[], isFiltered: boolean): (term?: Term) => string | undefined {
+  const terms = allTerms.filter((term) => term.inText).sort((a, b) => a.passages - b.passages);
+  const quoted = terms.filter((term) => term.required);
   let passages = 0;
-  return terms
-    .filter((term) => term.inText)
-    .sort((a, b) => a.passages - b.passages)
-    .filter((term, index) => (passages += term.passages) <= SEED_PASSAGES || index === 0);
+  const rarest = terms.filter((term, i) => (passages += term.passages) <= SEED_PASSAGES || i === 0);
+  const isCommon = quoted.length === 0 && (terms[0]?.passages ?? 0) > COMMON_PASSAGES;
+  const seeds = quoted.length > 0 ? quoted : isCommon ? [] : rarest;
+  const among = isCommon ? terms.map(eitherWay).join(' AND ') : seeds.map(eitherWay).join(' OR ');
+  // So common a word is in more headings than can be shown, unless a filter leaves few of them.
+  const isNeedless = isCommon && terms.length === 1 && !isFiltered;
+  return (term) => {
+    if (term && (!term.inText || isNeedless)) return undefined;
+    return term && seeds.includes(term) ? '' : ` AND (${among})`;
+  };
 }
 
 /** How the passages of each body match. `table` defines `passage`, which `from` reads. */
-export function passageMatches(plan: Plan) {
+export function passageMatches(plan: Plan, isFiltered: boolean) {
   const { terms } = plan;
-  const seeds = seedsOf(terms);
-  const amongSeeds = ` AND ${anyOf(seeds.flatMap((term) => [...term.exact, ...term.loose]))}`;
-  const { sql, params } = matches('passage_index', plan, (term) => {
-    if (term && !term.inText) return undefined;
-    return term && seeds.includes(term) ? '' : amongSeeds;
-  });
+  const { sql, params } = matches('passage_index', plan, narrowing(terms, isFiltered));
   const table = `passage AS MATERIALIZED (
     SELECT id, cover, mask, cover + 0.2 * (${pairsIn('mask', plan)} + ${typedIn('mask')}) AS fit
     FROM (${sql}))`;

@@ -17,7 +17,9 @@ export interface ParsedQuery {
   openWord?: QueryWord;
 }
 
-const WORD = /\d+(?:[.,:/\u2010-\u2015-]\d+)+|[\p{L}\p{N}\p{M}]+(?:['’][a-z]{1,2}\b)?/giu;
+/** A number with its punctuation, a name like `ADS-B` (no plural of `AD`), or a plain word. */
+const WORD =
+  /\d+(?:[.,:/\u2010-\u2015-]\d+)+|[a-z]{3,4}[\u2010-\u2015-][a-z]\b|[\p{L}\p{N}\p{M}]+(?:['’][a-z]{1,2}\b)?/giu;
 const QUOTED = /["“”„«»]([^"“”„«»]*)["“”„«»]/g;
 const GROUPED_NUMBER = /\b\d{1,3}(?:,\d{3})+\b/g;
 /** After these, `a` and `i` are names and not words. */
@@ -45,13 +47,15 @@ export function parseQuery(query: string): ParsedQuery {
       text.length === 1 &&
       (TAKES_A_LETTER.test(words.at(-1)?.text ?? '') || /[&/-]/.test(query.charAt(end)));
     const quoted = quotes.some(({ 0: quote, index }) => index < end && end < index + quote.length);
-    words.push({ text, start, end, quoted, stop: STOP_WORDS.has(text) && !isName });
+    const isJustBegun = end === query.length && query[start - 1] === ' ' && /^[a-z]$/.test(text);
+    const stop = (STOP_WORDS.has(text) || isJustBegun) && !isName;
+    words.push({ text, start, end, quoted, stop });
   }
   const last = words.at(-1);
   return {
     words,
     phrases: quotes.map((quote) => spellings(quote[1] ?? '')).filter((forms) => forms.length > 0),
-    openWord: last?.end === query.length && /[a-z]$/.test(last.text) ? last : undefined,
+    openWord: last?.end === query.length && /^\w*[a-z]$/.test(last.text) ? last : undefined,
   };
 }
 
@@ -64,6 +68,7 @@ export function keyWords({ words, phrases }: ParsedQuery): QueryWord[] {
 
 /** The forms in which a word stands by itself. A lone letter counts only beside its neighbour. */
 export function ownForms(word: QueryWord, words: QueryWord[]): Form[] {
+  if (/^[a-z]+ [a-z]$/.test(word.text)) return [word.text, word.text.replace(' ', '')];
   if (!/^[a-z]$/.test(word.text) || words.length === 1) return spellings(word.text);
   return pairsAround(word, words).map((pair) => pair.join(' '));
 }

@@ -28,6 +28,8 @@ export interface Term {
 }
 
 export interface Plan {
+  /** The query, less a frame such as "what does … mean". */
+  typed: string;
   intent: Intent;
   terms: Term[];
   /** Neighbouring words of the query, and all of them, as typed. */
@@ -40,7 +42,7 @@ export interface Plan {
 }
 
 export const MAX_TERMS = 10;
-const RARE_PASSAGES = 4;
+const RARE_PASSAGES = 12;
 const LONGEST_EQUIVALENT = 5;
 /** The share of its rarest word's uses that a phrase is taken to have. */
 const PHRASE_SHARE = 0.25;
@@ -95,7 +97,7 @@ async function lookUp(
       .filter(({ run }) => run.includes(word))
       .flatMap(({ keys }) => keys.flatMap((key) => filed.get(key) ?? []));
   const forms = [
-    ...words.flatMap((word) => [...spellings(word.text), ...joinedForms(word, words)]),
+    ...words.flatMap((word) => [...ownForms(word, words), ...joinedForms(word, words)]),
     ...[...filed.values(), ...phrases, completions].flat(),
   ];
   return { completions, equivalents, usageOf: await lookUpWords(sql, forms.join(' ').split(' ')) };
@@ -112,7 +114,8 @@ export async function planQuery(sql: Sql, query: string, respellings?: Respellin
     intent.subject,
     respellings,
   );
-  const onlyAsks = intent.subject.every((word) => ASKING_WORDS.has(word.text));
+  const isAside = (word: QueryWord) =>
+    ASKING_WORDS.has(word.text) || intent.partNumbers.includes(word);
 
   const unknown: QueryWord[] = [];
   const doubtful: QueryWord[] = [];
@@ -131,7 +134,7 @@ export async function planQuery(sql: Sql, query: string, respellings?: Respellin
     const loose = [...equivalents(word), ...(isWhole ? longer : [])];
     if (
       !usage &&
-      /^\D{2,}$/.test(word.text) &&
+      /^[^\d ]{2,}$/.test(word.text) &&
       joined.length + longer.length + loose.length === 0
     ) {
       unknown.push(word);
@@ -140,10 +143,10 @@ export async function planQuery(sql: Sql, query: string, respellings?: Respellin
     const isRare = usage?.entries === 0 && usage.passages <= RARE_PASSAGES;
     if (isRare && longer.length + loose.length === 0) doubtful.push(word);
     const term = termOf(unique(exact).filter(Boolean), unique(loose), usageOf);
-    const asks = ASKING_WORDS.has(word.text) && !onlyAsks;
-    const weight = term.weight * (asks ? TUNING.askingWord : 1);
-    const inText = !asks && !(intent.partNumbers.includes(word) && intent.subject.length > 1);
-    terms.set(term.exact.join(), { ...term, weight, inText, required: false });
+
+    const weight = term.weight * (ASKING_WORDS.has(word.text) ? TUNING.askingWord : 1);
+
+    terms.set(term.exact.join(), { ...term, weight, inText: !isAside(word), required: false });
   }
   const quoted = phrases.map((forms) => ({
     ...termOf(forms, [], usageOf),
@@ -152,14 +155,18 @@ export async function planQuery(sql: Sql, query: string, respellings?: Respellin
   }));
   const rarestFirst = [...terms.values()].sort((a, b) => b.weight - a.weight);
 
+  const kept = [...quoted, ...rarestFirst].slice(0, MAX_TERMS);
+  const hasSubject = kept.some((term) => term.inText);
+
   const between = (first?: QueryWord, last?: QueryWord) => query.slice(first?.start, last?.end);
   const pairs = intent.subject
     .slice(1, MAX_TERMS)
     .flatMap((word, index) => spellings(between(intent.subject[index], word)).slice(-1));
   const said = intent.wantsDefinition ? intent.subject : words;
   return {
+    typed: intent.wantsDefinition && phrases.length === 0 ? between(said[0], said.at(-1)) : query,
     intent,
-    terms: [...quoted, ...rarestFirst].slice(0, MAX_TERMS),
+    terms: hasSubject ? kept : kept.map((term) => ({ ...term, inText: true })),
     pairs,
     sentence: said.length > 1 ? spellings(between(said[0], said.at(-1))) : [],
     unknown,

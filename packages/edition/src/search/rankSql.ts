@@ -22,7 +22,7 @@ export interface RankedRow {
 
 /** Every matching section of the active editions, as `SELECT columns`, and the tables it needs. */
 export function candidatesSql(plan: Plan, filter: SearchFilter, columns: string) {
-  const [phrases, passages] = [phraseMatches(plan), passageMatches(plan)];
+  const [phrases, passages] = [phraseMatches(plan), passageMatches(plan, filter !== 'ALL')];
   // Grouping a union joins the two kinds of match without relying on an automatic index.
   const names = Object.keys({ ...phrases.columns, ...passages.columns });
   const side = (values: Record<string, string>, from: string) =>
@@ -53,7 +53,8 @@ export function rankSections(sql: Sql, plan: Plan, filter: SearchFilter): Promis
     plan,
     filter,
     `${score} AS score, s.section_id, row_key, phrase_id, passage_id, phrase_cover > 0.99 AS exact,
-     phrase_cover + 0.2 > passage_cover + passage_typed * ${sentenceStrength(plan)} AS by_phrase`,
+     phrase_cover + 0.2 > passage_cover + passage_typed * ${sentenceStrength(plan)}
+       AND (heading_fit < 0.5 OR phrase_fit > 0.85) AS by_phrase`,
   );
   const slot = `(phrase_id & ${2 ** PHRASE_CODE.bits - 1}) >> ${PHRASE_CODE.slotShift}`;
   const indexIn = (id: string) => `${id} & ${2 ** PASSAGE_BITS - 1}`;

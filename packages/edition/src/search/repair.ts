@@ -7,6 +7,8 @@ import { STOP_WORDS } from './words';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MAX_REPAIRS = 4;
+/** Among shorter words, nearly anything is one slip from something. */
+const SHORTEST = 4;
 
 export type Respellings = Map<string, string>;
 
@@ -35,7 +37,7 @@ async function candidatesFor(sql: Sql, typed: string, isOpen: boolean): Promise<
   const allowed = typed.length > 6 ? 2 : typed.length > 4 ? 1.6 : 1;
   const candidates: Candidate[] = [];
   for (const word of new Set(await wordsStartingWith(sql, typed.charAt(0)))) {
-    if (word === typed) continue;
+    if (word === typed || word.length < SHORTEST) continue;
     const isClose = Math.abs(word.length - typed.length) <= 2;
     const cost = isClose ? slipCost(typed, word) : Infinity;
     if (cost <= allowed) candidates.push([word, cost]);
@@ -47,9 +49,8 @@ async function candidatesFor(sql: Sql, typed: string, isOpen: boolean): Promise<
   for (let cut = 2; cut < typed.length; cut++) {
     const [first, second] = [typed.slice(0, cut), typed.slice(cut)];
     const isWord = (half: string) => half.length > 3 || STOP_WORDS.has(half);
-    if (isWord(first) && (second.length > 2 || first === 'class')) {
-      candidates.push([`${first} ${second}`, 1.4]);
-    }
+    const cost = second.length > 2 ? 1.4 : first === 'class' && 0.5;
+    if (cost && isWord(first)) candidates.push([`${first} ${second}`, cost]);
   }
   return candidates;
 }
@@ -66,7 +67,7 @@ async function repairOf(sql: Sql, typed: string, isOpen: boolean): Promise<strin
   const scored = candidates.map(([text, cost]) => {
     const least = Math.min(...text.split(' ').map((word) => popularity(word, usageOf(word))));
     // Only a word that people look for is worth a guess from far off or from few letters.
-    const isGuess = cost > 1 || typed.length === 4;
+    const isGuess = cost > 1 || typed.length === SHORTEST;
     return { text, score: isGuess && least < 1 ? -Infinity : least / 8 - cost };
   });
   const [best] = scored.sort((a, b) => b.score - a.score);

@@ -1,6 +1,7 @@
 import { parseCitation } from '../citations';
 import type { Sql } from '../sql';
 import { citationResults } from './citationResults';
+import { isBareNumber } from './intent';
 import { planQuery } from './plan';
 import { rankSections } from './rankSql';
 import { replaceWords, respell } from './repair';
@@ -50,10 +51,17 @@ export async function search(
 
   const typed = query.replace(/\s+/g, ' ');
   const { named, near } = await citationResults(sql, parseCitation(typed), filter);
-  const text = await searchText(sql, typed, filter);
-  // 121.5 is the start of a citation, but to a pilot it is first of all a frequency.
-  const lead = named.length === 0 && text.isExact ? text.results.slice(0, 1) : named;
-  const results = firstOfEach([...lead, ...near, ...text.results]);
+  const [first] = named;
+  // After a cited section come the sections that mention its number.
+  const mention = /\d+[.-]\d[\d-]*/.exec(first?.kind === 'section' ? first.citation : '')?.[0];
+  const isSettled = first !== undefined && !isBareNumber(typed);
+  const text = await searchText(sql, isSettled ? (mention ?? '') : typed, filter);
+  // 121.5 starts a citation and 1200 is a part, but to a pilot they are a frequency and a code.
+  const isSlang = !isSettled && text.isExact;
+  const [best = [], next = []] = isSlang
+    ? [text.results.slice(0, 1), text.results.slice(1, 4)]
+    : [];
+  const results = firstOfEach([...best, ...named, ...next, ...near, ...text.results]);
   return {
     results,
     repairedQuery: named.length + near.length > 0 ? undefined : text.repairedQuery,

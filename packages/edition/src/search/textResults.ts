@@ -25,8 +25,14 @@ function hitFinder() {
     });
 }
 
-const asQuery = (forms: Form[]) =>
-  [...new Set(forms)].map((form) => (/^\w\w+$/.test(form) ? form : `"${form}"`)).join(' ');
+/** Adds the forms found that `findHits` would not think of: equivalents and finished words. */
+function withForms(query: string, found: Sought[]): string {
+  const squashed = tokenize(query).join('');
+  const isTyped = (form: Form) => squashed.includes(form.replaceAll(' ', ''));
+  const others = [...new Set(found.map(({ form }) => form))].filter((form) => !isTyped(form));
+  const added = others.map((form) => (form.includes(' ') ? `"${form}"` : form));
+  return [query.trim(), ...added].join(' ');
+}
 
 export function textResults(rows: RankedRow[], plan: Plan): SearchResult[] {
   const find = hitFinder();
@@ -68,10 +74,7 @@ export function textResults(rows: RankedRow[], plan: Plan): SearchResult[] {
       end: hit.end + floor,
     }));
     const { snippet, at } = cutSnippet(text, hits, floor);
-    const typed = terms.flatMap((term) => term.exact.slice(0, 1));
-    const found = hits.map((hit) => hit.form);
-    const isSentence = sentence.some(({ form }) => form === found[0]);
-    const hitQuery = asQuery(isSentence ? found : [...typed, ...found]);
+    const hitQuery = withForms(plan.typed, hits);
     const place = { path: pathAt(passage, at), offset: base + at };
     return { kind: 'section', id, book, citation, heading, ...place, snippet, hitQuery };
   });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { TextAction } from '../../ui/TextAction';
+import { PillAction } from '../../ui/PillAction';
 
 interface Props {
   queries: string[];
@@ -11,13 +11,7 @@ export function QueryChoices({ queries, onPick }: Props) {
   return (
     <View className="max-w-full flex-row flex-wrap justify-center gap-2">
       {queries.map((query) => (
-        <TextAction
-          key={query}
-          look="secondary"
-          label={query}
-          className="max-w-full"
-          onPress={() => onPick(query)}
-        />
+        <PillAction key={query} label={query} onPress={() => onPick(query)} />
       ))}
     </View>
   );

@@ -1,0 +1,122 @@
+import { readBlocks } from '@avregs/edition/markup';
+import fc from 'fast-check';
+
+import { findHits, search } from '..';
+import { installStore, openDevice } from '../../../../../apps/backend/src/device';
+import { describeWithCorpus, fixtureStore } from '../../../../../tests/support/shared';
+
+describeWithCorpus('search of the corpus', () => {
+  let db;
+  beforeAll(async () => {
+    db = await openDevice(':memory:');
+    await installStore(db, fixtureStore('newer'));
+  });
+  afterAll(() => db.close());
+
+  const results = async (query) => (await search(db, query)).results;
+  const top = async (query, count = 1) =>
+    (await results(query)).slice(0, count).map(({ id }) => id);
+  const bold = ({ snippet }) =>
+    snippet.bold.map(({ start, end }) => snippet.text.slice(start, end));
+  const bodyOf = (id) =>
+    db.get('SELECT plain, html FROM section JOIN body ON hash = body_hash WHERE id = ?', [id]);
+
+  it('finds lost communications in both books, with something bold', async () => {
+    const found = (await results('lost communications')).slice(0, 3);
+    for (const id of ['14CFR-91.185', 'AIM-6-4-1']) {
+      expect(bold(found.find((result) => result.id === id))).not.toEqual([]);
+    }
+  });
+
+  it('prefers the much-used rule unless the query names another audience', async () => {
+    expect(await top('cloud clearance', 3)).toContain('14CFR-91.155');
+    expect(await top('ultralight visibility')).toEqual(['14CFR-103.23']);
+    expect((await top('135 rest'))[0]).toMatch(/^14CFR-135\./);
+  });
+
+  it('keeps the glossary below the rule for a question, and above it for a meaning', async () => {
+    expect((await top('can I fly VFR at night', 3)).join()).not.toContain('PCG:');
+    expect(await top('what does roger mean')).toEqual(['PCG:ROGER']);
+  });
+
+  it.each([
+    ['oxigen', 'oxygen'],
+    ['flight reveiw', 'flight review'],
+    ['holdshort lines', 'hold short lines'],
+    ['whale', undefined],
+    ['flour bombing', undefined],
+    ['aerobati', undefined],
+  ])('repairs %s to %s', async (query, repaired) => {
+    expect((await search(db, query)).repairedQuery).toBe(repaired);
+  });
+
+  it.each([
+    ['14500', '14,500'],
+    ['ADS-B', 'ADS\u2010B'],
+    ['adsb', 'ADS\u2010B'],
+    ['oxyg', 'oxygen'],
+  ])('finds %s written as %s', async (query, written) => {
+    expect((await results(query)).flatMap(bold)).toContain(written);
+  });
+
+  it.each([
+    ['far 61.57(c)', '14CFR-61.57', '(c)'],
+    ['14 CFR 91.205b', '14CFR-91.205', '(b)'],
+    ['aim 7-1-6a', 'AIM-7-1-6', 'a'],
+    ['atomatoflames', '14CFR-91.205', '(b)'],
+    ['definition of night', '14CFR-1.1', '(Night)'],
+  ])('opens %s at its paragraph', async (query, id, path) => {
+    const result = (await results(query)).slice(0, 2).find((one) => one.id === id);
+    const block = readBlocks((await bodyOf(id)).html).findLast((b) => b.start <= result.offset);
+    expect([result.path, block.path]).toEqual([path, path]);
+  });
+
+  it('gives a half-typed number its completions, and a reserved one its range', async () => {
+    expect(await top('91.1', 3)).toEqual(['14CFR-91.1', '14CFR-91.11', '14CFR-91.13']);
+    expect(await top('91.44')).toEqual(['14CFR-91.27-91.99']);
+    expect(await top('121.344a')).toEqual(['14CFR-121.344a']);
+    expect((await results('part 61'))[0]).toMatchObject({ kind: 'toc', id: '14CFR-Part-61' });
+  });
+
+  it('points into the cell of a table, where the reader finds the same hit', async () => {
+    const result = (await results('"clear of clouds" 91.155'))[0];
+    const { plain, html } = await bodyOf(result.id);
+    expect(readBlocks(html).findLast(({ start }) => start <= result.offset).tag).toBe('table');
+    expect(findHits(plain, result.hitQuery).map(({ start }) => start)).toContain(result.offset);
+  });
+
+  it('finds a section of any part by a sentence pasted from it', async () => {
+    for (const id of ['14CFR-25.807', '14CFR-382.117', '14CFR-1214.403', 'AIM-7-6-7']) {
+      const sentence = /[A-Z][a-z ,]{90,180}/.exec((await bodyOf(id)).plain)?.[0] ?? '';
+      const words = sentence.slice(0, sentence.lastIndexOf(' '));
+      expect(await top(words, 3)).toContain(id);
+      expect(await top(`"${words}"`, 3)).toContain(id);
+    }
+  });
+
+  it('suggests glossary terms when nothing matches, and says why it refuses', async () => {
+    const { results: none, suggestions } = await search(db, 'wlko');
+    expect([none, suggestions[0]]).toEqual([[], 'wilco']);
+    expect((await search(db, ' a ')).message).toMatch(/at least 2/);
+    expect((await search(db, 'a'.repeat(201))).message).toMatch(/200 characters/);
+  });
+
+  it('takes any input as text, and keeps bold ranges inside the snippet', async () => {
+    const syntax = `91.103 pilot's AND OR NOT NEAR( " “ * ^ : - ( ) { ' ; % \\ \0 ½ İ 😀 ́ x b the far part 135 how`;
+    const pieces = fc.array(fc.constantFrom(' ', ' ', ...syntax.split(' ')), { maxLength: 25 });
+    const query = fc.oneof(
+      pieces.map((all) => all.join('')),
+      pieces.map((all) => all.join(' ')),
+      fc.string({ unit: 'binary' }),
+    );
+    const filter = fc.constantFrom('ALL', 'REG', 'AIM', 'GLOSSARY');
+    const property = fc.asyncProperty(query, filter, async (text, book) => {
+      for (const result of (await search(db, text, book)).results) {
+        expect(['ALL', result.book]).toContain(book);
+        expect(bold(result)).not.toContain('');
+      }
+    });
+    const examples = syntax.split(' ').map((piece) => [piece + piece, 'ALL']);
+    await fc.assert(property, { seed: 1, numRuns: 300, examples });
+  });
+});

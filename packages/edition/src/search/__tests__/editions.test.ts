@@ -1,0 +1,64 @@
+import { search } from '..';
+import { storeAndDevice } from '../../../../../tests/support/device';
+import {
+  glossary,
+  regulations,
+  rule,
+  scratchFolders,
+  term,
+} from '../../../../../tests/support/drafts';
+
+const newFolder = scratchFolders();
+const ids = async (db, query, filter) =>
+  (await search(db, query, filter)).results.map(({ id }) => id);
+const many = (part, text) =>
+  Array.from({ length: 60 }, (_, i) => rule(`${part}.${i + 1}`, `${text} ${i}.`, `${text} ${i}.`));
+
+it('sees the active edition alone, whatever is staged or superseded', async () => {
+  const { db, update, publish, stage } = await storeAndDevice(newFolder);
+  await update(regulations('2024-01-01', many(901, 'Kite zeppelin')));
+  await update(regulations('2024-02-01', [rule('902.1', 'Lines.', '(a) Hold the kite.')]));
+  await stage(await publish(regulations('2024-03-01', many(903, 'Kite dirigible'))));
+
+  expect(await ids(db, 'kite')).toEqual(['14CFR-902.1']);
+  for (const query of ['zeppelin', 'zepelin', 'zepp', 'dirigible', 'dirigibel', '901.1', '903.']) {
+    expect(await search(db, query)).toEqual({ results: [], suggestions: [] });
+  }
+});
+
+it('takes purged text out of both indexes', async () => {
+  const { db, update } = await storeAndDevice(newFolder);
+  for (const [month, word] of ['zeppelin', 'blimp', 'balloon', 'glider'].entries()) {
+    await update(
+      regulations(`2024-0${month + 1}-01`, [rule('901.1', word, `(a) A ${word} é 😀.`)]),
+    );
+  }
+  for (const index of ['passage_index', 'phrase_index']) {
+    expect(await db.all(`SELECT rowid FROM ${index}('zeppelin')`)).toEqual([]);
+    expect(await db.all(`SELECT rowid FROM ${index}('glider')`)).toHaveLength(1);
+  }
+});
+
+it('fills a filter from its own book, however many better matches the others have', async () => {
+  const { db, update } = await storeAndDevice(newFolder);
+  await update(regulations('2024-01-01', many(901, 'Kite')));
+  await update(glossary('2024-01-01', [term('BRIDLE', 'The lines that hold a kite.')]));
+
+  expect(await ids(db, 'kite')).not.toContain('PCG:BRIDLE');
+  expect(await ids(db, 'kite', 'GLOSSARY')).toEqual(['PCG:BRIDLE']);
+  expect(await ids(db, '901.1', 'GLOSSARY')).toEqual([]);
+});
+
+it('ranks a heading above a body, and requires a quoted phrase', async () => {
+  const { db, update } = await storeAndDevice(newFolder);
+  await update(
+    regulations('2024-01-01', [
+      rule('901.1', 'Reels.', '(a) A box kite needs a reel.', '(b) Stow the box kite dry.'),
+      rule('901.2', 'Box kites.', '(a) They lift well.'),
+      rule('901.3', 'Storage.', '(a) Keep the kite in a box.'),
+    ]),
+  );
+  expect(await ids(db, 'box kite')).toEqual(['14CFR-901.2', '14CFR-901.1', '14CFR-901.3']);
+  expect(await ids(db, '“box kite”')).toEqual(['14CFR-901.2', '14CFR-901.1']);
+  expect(await ids(db, '"box kite" "reel"')).toEqual(['14CFR-901.1']);
+});
