@@ -51,8 +51,16 @@ class AudioPlayer extends globalThis.expo.SharedObject {
     this.report();
   }
 
+  get paused() {
+    return !this.playing;
+  }
+
+  get currentStatus() {
+    return { playing: this.playing };
+  }
+
   async report() {
-    const status = { playing: this.playing, isBuffering: false };
+    const status = this.currentStatus;
     await nativeTurn();
     this.emit('playbackStatusUpdate', status);
   }

@@ -1,3 +1,60 @@
+import { Pressable, View } from 'react-native';
+
+import { useOpen } from '../../navigation/routes';
+import { AppText } from '../../ui/AppText';
+import { GlyphAction } from '../../ui/GlyphAction';
+import { useProGate } from '../pro/useProGate';
+import { pause, play, resume, stop, usePlayer } from './player';
+import { SpeedAction } from './SpeedAction';
+
 export function ReadAloudBar() {
-  return null;
+  const open = useOpen();
+  const passes = useProGate();
+  const { section, isPlaying } = usePlayer();
+  if (!section) return null;
+
+  const { id, citation, heading, previousId, nextId } = section;
+  const skipTo = (target?: string) => target && passes('readAloud') && play(target);
+  return (
+    <View
+      role="toolbar"
+      aria-label="Read-aloud controls"
+      className="flex-row items-center border-b border-line py-1"
+    >
+      <Pressable
+        role="button"
+        onPress={() => open('Reader', { id })}
+        className="min-h-11 flex-1 justify-center rounded-xl pl-2 active:bg-raised"
+      >
+        <AppText kind="smallStrong" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {citation}
+        </AppText>
+        {heading !== citation && (
+          <AppText kind="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {heading}
+          </AppText>
+        )}
+      </Pressable>
+      <GlyphAction
+        icon="play-skip-back"
+        label="Skip back"
+        disabled={!previousId}
+        onPress={() => skipTo(previousId)}
+      />
+      <GlyphAction
+        icon={isPlaying ? 'pause' : 'play'}
+        label={isPlaying ? 'Pause' : 'Play'}
+        active
+        onPress={() => (isPlaying ? pause() : passes('readAloud') && resume())}
+      />
+      <GlyphAction
+        icon="play-skip-forward"
+        label="Skip forward"
+        disabled={!nextId}
+        onPress={() => skipTo(nextId)}
+      />
+      <SpeedAction />
+      <GlyphAction icon="close" label="Stop reading aloud" onPress={stop} />
+    </View>
+  );
 }

@@ -1,0 +1,130 @@
+import type { Voice } from 'expo-speech';
+import { create } from 'zustand';
+
+import { findNeighbour, findSection, type SectionName } from '../../db/sectionRepository';
+import {
+  allowBackgroundAudio,
+  openAudioSession,
+  type AudioSession,
+} from '../../device/audioSession';
+import { messageOf, showToast } from '../../ui/toast';
+import { usePreferences } from '../settings/preferences';
+import { useStartup } from '../startup/startup';
+import { useUpdates } from '../updates/updates';
+import { recite, type Delivery, type Recital } from './recital';
+import { sectionScript } from './script/sectionScript';
+import { findVoice, listEnglishVoices, NO_VOICE } from './voices';
+
+interface Loaded extends SectionName {
+  previousId?: string;
+  nextId?: string;
+}
+
+export const usePlayer = create<{ section?: Loaded; isPlaying: boolean }>(() => ({
+  isPlaying: false,
+}));
+
+let recital: Recital | undefined;
+let session: AudioSession | undefined;
+let voices: Voice[] = [];
+/** Counts presses, so that a section which is still loading gives way to a later one. */
+let request = 0;
+
+/** Stops the voice and leaves the session as it is: after a call, the system restarts that. */
+function hush() {
+  request += 1;
+  void recital?.hush();
+  usePlayer.setState({ isPlaying: false });
+}
+
+export function pause(): void {
+  hush();
+  session?.pause();
+}
+
+export function stop(): void {
+  hush();
+  session?.close();
+  session = recital = undefined;
+  usePlayer.setState({ section: undefined });
+}
+
+function pauseWith(cause: string) {
+  pause();
+  showToast({ text: `Reading aloud stopped. ${cause}` });
+}
+
+function followSystem(isPlaying: boolean) {
+  if (isPlaying === usePlayer.getState().isPlaying) return;
+  if (isPlaying) void resume();
+  else hush();
+}
+
+function delivery(): Delivery {
+  const { voiceId, speechRate } = usePreferences.getState();
+  return { voice: findVoice(voices, voiceId)?.identifier, rate: speechRate };
+}
+
+async function load(id: string) {
+  const found = await findSection(id);
+  if (!found) throw new Error('That section is not in this edition.');
+  const previous = await findNeighbour(found, 'previous');
+  const next = await findNeighbour(found, 'next');
+  const { citation, heading } = found;
+  return {
+    section: { id, citation, heading, previousId: previous?.id, nextId: next?.id },
+    recital: recite(sectionScript(found), {
+      onEnd: () => (next ? void play(next.id) : stop()),
+      onError: () => pauseWith('The voice failed; try another in Settings.'),
+    }),
+  };
+}
+
+/** Reads a section from its start, or with no id goes on with the one that is loaded. */
+async function start(id?: string) {
+  const thisRequest = ++request;
+  try {
+    const [loaded, found] = await Promise.all([
+      id === undefined ? undefined : load(id),
+      listEnglishVoices(),
+      session ?? allowBackgroundAudio(),
+    ]);
+    if (thisRequest !== request) return;
+    voices = found;
+    if (voices.length === 0) {
+      pause();
+      return showToast({ text: NO_VOICE });
+    }
+    const section = loaded?.section ?? usePlayer.getState().section;
+    if (!section) return;
+    if (loaded) void recital?.hush();
+    recital = loaded?.recital ?? recital;
+    usePlayer.setState({ section, isPlaying: true });
+    session ??= openAudioSession(followSystem);
+    // Also after Play on the lock screen, where Android takes no audio focus and would miss a call.
+    session.play({ title: section.heading, artist: section.citation });
+    await recital?.speak(delivery());
+  } catch (error) {
+    if (thisRequest === request) pauseWith(messageOf(error));
+  }
+}
+
+export const play = (id: string) => start(id);
+
+export const resume = () => start();
+
+/** Says a line in the chosen voice, unless a section is already being heard in it. */
+export async function previewVoice(): Promise<void> {
+  voices = await listEnglishVoices();
+  if (usePlayer.getState().isPlaying) return;
+  await recite(['Sections will be read in this voice.'].values()).speak(delivery());
+}
+
+usePreferences.subscribe((now, before) => {
+  const soundsDifferent = now.voiceId !== before.voiceId || now.speechRate !== before.speechRate;
+  if (soundsDifferent && usePlayer.getState().isPlaying) void resume();
+});
+
+// After an update or a repair, the loaded text may no longer be the rule.
+useUpdates.subscribe(({ activity }) => activity === 'applying' && stop());
+useStartup.subscribe(({ phase }) => phase !== 'ready' && stop());
