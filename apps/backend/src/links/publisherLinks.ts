@@ -1,6 +1,9 @@
 import { coverOf, type Place, type Span } from './spans';
 import type { Targets } from './targets';
 
+/** The FAA's links to these lead only to the top of some paragraph, seldom near the figure. */
+const FIGURE_OR_TABLE = /^\s*(?:FIG|TBL)\b/;
+
 /**
  * Checks the links that the publisher's own markup gave. Their target is trusted over their words,
  * but only the words can name a subparagraph.
@@ -16,6 +19,7 @@ export function checkPublisherLinks(
   const foundAt = coverOf(text.length, found);
   return given.flatMap((span): Span | [] => {
     const { link, start, end } = span;
+    if (FIGURE_OR_TABLE.test(text.slice(start, end))) return [];
     if (link.kind === 'toc') return targets.toc(link.id) ? span : [];
     if (link.kind === 'term') return targets.section(link.id) ? span : [];
     const inWords = foundAt.slice(start, end).find((other) => other?.link.id === link.id);
@@ -28,7 +32,6 @@ export function checkPublisherLinks(
           .trim()
           .match(/^[a-z]\d*(?:\(\w\))*$/)?.[0],
     );
-    // The FAA's links to figures lead only to the top of the paragraph that holds them.
     if (!checked || (checked.id === place.id && !checked.path)) return [];
     return { start, end, link: checked };
   });

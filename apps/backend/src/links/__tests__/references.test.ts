@@ -99,7 +99,7 @@ describe('in the manual', () => {
     ['5-4-5', 'AIM-9-9-9', '', 'paragraph [5-4-5|5-4-5]'],
     ['9-9-9', 'AIM-9-9-9', '', 'paragraph 9-9-9'],
     ['5-4-4', 'AIM-5-4-5', '', 'paragraph [5-4-4|5-4-5]'],
-    ['FIG 4-2-9', TOPIC, '', 'paragraph FIG 4-2-9'],
+    ['FIG 4-2-9', 'AIM-5-4-5', '', 'paragraph FIG 4-2-9'],
   ])("checks the FAA's own link on %s to %s", (text, id, rest, expected) => {
     const block = ofRuns(
       { text: 'paragraph ' },
