@@ -2,6 +2,8 @@ import { StackActions, useNavigation, type NavigatorScreenParams } from '@react-
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
 
+import type { ProFeature } from '../features/pro/access';
+
 export interface ReaderParams {
   id: string;
   /** The paragraph to open at. */
@@ -32,7 +34,7 @@ export type AppRoutes = {
   Figure: { hash: string; width: number; height: number; caption: string };
   Changes: undefined;
   Diff: { changeId: number };
-  Paywall: undefined;
+  Paywall: { feature?: ProFeature } | undefined;
 };
 
 export type RouteProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;

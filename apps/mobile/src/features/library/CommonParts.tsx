@@ -37,7 +37,7 @@ export function CommonParts() {
             role="button"
             aria-label={`Part ${part}, ${subject}`}
             onPress={() => open('Contents', { id })}
-            className="min-w-[30%] grow basis-auto rounded-xl border border-line bg-surface px-3 py-2 active:bg-raised"
+            className="grow basis-[30%] rounded-xl border border-line bg-surface px-3 py-2 active:bg-raised"
           >
             <AppText kind="heading">{part}</AppText>
             <AppText kind="small" tone="muted">

@@ -39,7 +39,7 @@ export function ContentsEntry({ row }: { row: ContentsRow }) {
   }
   return (
     <EntryRow
-      lead={bookOf(id) === 'GLOSSARY' ? undefined : label}
+      lead={bookOf(id) === 'GLOSSARY' ? undefined : label.replace(/^Part \w+, /, '')}
       title={title}
       dimmed={!!row.empty}
       onPress={() => open('Reader', { id })}

@@ -17,7 +17,9 @@ export const isHeadingGroup = ({ id, label }: { id: string; label: string }) =>
 async function rowsUnder(parentIds: string[]): Promise<Map<string, ContentsRow[]>> {
   const rows = new Map<string, ContentsRow[]>(parentIds.map((id) => [id, []]));
   if (parentIds.length === 0) return rows;
-  const entries = await listEntries(parentIds);
+  // In print a part's SFARs come first, where they would push its subparts off the screen.
+  const isSfar = ({ id }: TocEntry) => Number(id.includes('-SFAR'));
+  const entries = (await listEntries(parentIds)).sort((a, b) => isSfar(a) - isSfar(b));
   const headings = entries.filter((entry) => entry.kind === 'group' && isHeadingGroup(entry));
   const nested = await rowsUnder(headings.map(({ id }) => id));
   for (const entry of entries) {

@@ -46,7 +46,7 @@ export const PieceView = memo(function PieceView({ piece, measure, isTarget }: P
       style={{ paddingLeft: depth * measure.step, paddingTop: frame?.opens === false ? 0 : gap }}
     >
       {isTarget && (
-        <View className="absolute -inset-x-2 -bottom-1 top-1 rounded-lg bg-accentSoft" />
+        <View className="absolute -inset-x-2 -bottom-1 top-1 rounded-lg border border-accentFill bg-surface" />
       )}
       {rails}
       {frame ? (

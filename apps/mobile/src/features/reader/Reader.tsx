@@ -47,7 +47,9 @@ export function Reader({ section, params, onTurn }: Props) {
   );
 
   const hitOffset = find.current?.start;
-  const openedAt = hitOffset !== undefined && hitOffset >= asked ? hitOffset : asked;
+  // Search names the best passage, which may match by its index terms and hold no hit itself.
+  const hitLeads = params.offset === undefined && !target;
+  const openedAt = hitLeads ? (hitOffset ?? 0) : asked;
   const firstIndex = pieceIndexAt(pieces, openedAt);
   const place = useReadingPlace(id, openedAt, (firstIndex > 0 && pieces[firstIndex]?.path) || '');
 

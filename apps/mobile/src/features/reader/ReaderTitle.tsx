@@ -7,19 +7,22 @@ import { shortCitation } from './citation';
 import type { ReadingPlace } from './useReadingPlace';
 import type { OpenSection } from './useSection';
 
+/** A path six levels deep must still fit a small phone. */
+const LONG_TITLE = 22;
+
 export function ReaderTitle({ section, place }: { section: OpenSection; place: ReadingPlace }) {
-  const path = useStore(place, (state) => state.path);
+  const title = useStore(place, ({ path }) => shortCitation(section, path));
   const isTest = useIsTestContent(section.book);
   return (
     <>
       <AppText
         role="heading"
-        kind="strong"
+        kind={title.length > LONG_TITLE ? 'smallStrong' : 'strong'}
         numberOfLines={1}
         adjustsFontSizeToFit
         minimumFontScale={0.75}
       >
-        {shortCitation(section, path)}
+        {title}
       </AppText>
       <AppText kind="small" tone={isTest ? 'warning' : 'muted'} numberOfLines={1}>
         {isTest ? TEST_CONTENT : section.heading}

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { useEntitlementChecks } from '../pro/entitlement';
 import { usePreferences } from '../settings/preferences';
 import { useUpdateChecks } from '../updates/useUpdateChecks';
 import { DisclaimerPage } from './DisclaimerPage';
@@ -10,6 +11,7 @@ import { startApp, useStartup } from './startup';
 
 function Running({ children }: { children: ReactNode }) {
   useUpdateChecks();
+  useEntitlementChecks();
   return <RecoveryBoundary>{children}</RecoveryBoundary>;
 }
 

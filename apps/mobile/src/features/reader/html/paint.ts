@@ -19,6 +19,9 @@ export interface Mark {
   highlightId?: string;
 }
 
+/** After a section sign, and between a whole number and its fraction. */
+const UNBREAKABLE_SPACE = /(§(?= )|\d(?= <span class="fraction">)) /g;
+
 const SHIFTED = /<(su[bp])>((?:<[bi]>)*)([^<]*)((?:<\/[bi]>)*)<\/\1>/g;
 
 /** Keeps every offset: an emptied `<sup>` still stands for its `^`. */
@@ -64,7 +67,7 @@ export function paintHtml(passage: Passage, marks: readonly Mark[], selecting: b
   const touching = marks.filter((mark) => mark.start < end && mark.end > passage.start);
   let offset = passage.start;
   const painted = withShiftedText(passage.html)
-    .replaceAll(' <span class="fraction">', '\u00a0<span class="fraction">')
+    .replace(UNBREAKABLE_SPACE, '$1\u00a0')
     .replace(/<[^>]*>|[^<]+/g, (token) => {
       const start = offset;
       if (token.startsWith('<')) {

@@ -15,6 +15,12 @@ export function TableRow({ row, widths }: { row: GridRow; widths: number[] }) {
   const palette = usePalette();
   const em = useTextStyles().cell.fontSize;
 
+  // Blank cells at the start of a row mean "as above", so no rule parts them from it.
+  const leadingBlanks =
+    row.group === 'tbody' && row.columns[0]?.row
+      ? row.columns.findIndex((cell) => !!cell?.html)
+      : 0;
+
   const slots = widths.map((ownWidth, column) => {
     const cell = row.columns[column];
     if (cell && cell === row.columns[column - 1]) return null;
@@ -31,7 +37,7 @@ export function TableRow({ row, widths }: { row: GridRow; widths: number[] }) {
           borderColor: palette.grid,
           borderLeftWidth: column === 0 ? 1 : 0,
           borderRightWidth: 1,
-          borderTopWidth: startsAbove ? 0 : 1,
+          borderTopWidth: startsAbove || column < leadingBlanks ? 0 : 1,
         }}
       >
         {cell && !startsAbove && cell.html !== '' && (
