@@ -1,3 +1,4 @@
+import { becomePro } from './support/pro';
 import { expect, test as base } from './support/test';
 import { drafts, SERVERS, startUpdateServer } from './support/updateServer';
 
@@ -29,6 +30,9 @@ const test = base.extend({
     await updates.publish(FIRST);
     await app.install();
     await apply(app);
+    await becomePro(app);
+    await app.tab('Settings').click();
+    await expect(app.text('You have the newest editions.')).toBeVisible();
     updates.second = await updates.publish(SECOND);
     updates.requests = [];
     await provide(updates);
@@ -49,12 +53,29 @@ for (const server of Object.keys(SERVERS)) {
     test.use({ server });
 
     test('check 8: an update with a change', async ({ freshApp: app, updates }) => {
-      await check(app);
-      await app.tab('Library').click();
+      // Each launch checks, so the server is held back while the user saves things.
+      updates.intercept = (_, reply) => reply.code(503).send();
+      await app.openSection('14CFR-901.2');
+      await app.button('Bookmark').click();
+      await app.button('Remove bookmark').waitFor();
+      await app.openSection('14CFR-901.1');
+      await app.text('Stay under').click({ delay: 700 });
+      await app.button('Highlight').click();
+      await app.button('Save').click();
+      await app.page.getByTestId('yellow').first().waitFor();
+
+      Object.assign(updates, { intercept: undefined, requests: [] });
+      await app.launch();
       await apply(app);
       expect(updates.requests).toEqual(['/manifest', `/${updates.second.deltas[0].url}`]);
       await expect(app.text('Effective Feb 1, 2020')).toBeVisible();
 
+      await app.tab('Saved').click();
+      await expect(app.text('Removed in latest edition')).toBeVisible();
+      await app.page.getByRole('radio', { name: 'Highlights' }).click();
+      await expect(app.text('Text changed')).toBeVisible();
+
+      await app.tab('Library').click();
       await app.button(/What changed/).click();
       await expect(app.text('Jan 1, 2020 to Feb 1, 2020')).toBeVisible();
       await app.button(/901\.2.*Removed/).click();

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import { ChangeList } from '../features/changes/ChangeList';
 import { usePairs } from '../features/changes/changes';
+import { ProOnly } from '../features/pro/ProOnly';
 import { CenteredMessage } from '../ui/CenteredMessage';
 import { Page } from '../ui/Page';
 import { usePageColumn } from '../ui/pageColumn';
 import { SegmentPicker } from '../ui/SegmentPicker';
 import { TopBar } from '../ui/TopBar';
 
-export function ChangesScreen() {
+function ChangesByBook() {
   const pairs = usePairs();
   const { margin } = usePageColumn();
   const [chosen, setChosen] = useState<Book>();
@@ -41,5 +42,13 @@ export function ChangesScreen() {
         </>
       )}
     </Page>
+  );
+}
+
+export function ChangesScreen() {
+  return (
+    <ProOnly feature="changes">
+      <ChangesByBook />
+    </ProOnly>
   );
 }

@@ -3,9 +3,9 @@ import { normalise } from './normalise';
 
 // A number stays whole, so that 1,200 to 1,500 never shows as a change of one digit.
 const TOKEN =
-  /\s*(?:[\w\u00c0-\u024f]+(?:[.,/:]\d+)*|[^\s\ud800-\udbff]|[\ud800-\udbff].?)\s*|\s+/g;
+  /\s*(?:\$?[\w\u00c0-\u024f]+(?:[.,/:]\d+)*|[^\s\ud800-\udbff]|[\ud800-\udbff].?)\s*|\s+/g;
 /** Fewer unchanged characters than this between two changes read better as part of one. */
-const SHORTEST_ISLAND = 6;
+const SHORTEST_ISLAND = 4;
 
 /** Where `changed` is false the two sides read the same. Either may be empty otherwise. */
 export interface Piece {

@@ -86,11 +86,17 @@ function describeAll(sql: Sql, versions: Version[]): Promise<Likeness[]> {
   );
 }
 
-/** Only the manual has shown a different paragraph under the same number and title. */
-function isSameSection(book: Book, { before, after, extent }: Change & Pair): boolean {
+/** Titles that several sections have, such as "General". */
+function repeatedTitles(versions: Version[]): string[] {
+  const titles = versions.map(({ heading }) => normalise(heading)).sort();
+  return titles.filter((title, index) => title === titles[index - 1]);
+}
+
+/** Whether the same number and title settle it, with no need to weigh the texts. */
+function isSameSection({ before, after, extent }: Change & Pair, doubtful: Set<string>): boolean {
   if (before.reserved || after.reserved) return before.reserved === after.reserved;
-  if (extent === 'notes') return true;
-  return book !== 'AIM' && normalise(before.heading) === normalise(after.heading);
+  const title = normalise(before.heading);
+  return extent === 'notes' || (title === normalise(after.heading) && !doubtful.has(title));
 }
 
 function unpaired(kind: ChangeKind, side: keyof Versions, version: Version): Change {
@@ -115,10 +121,14 @@ export async function findChanges(sql: Sql, book: Book, generation: number): Pro
       ({ before, after }) => before.hash !== after.hash || before.heading !== after.heading,
     ),
   );
-  const inPlace = differing.filter((change) => isSameSection(book, change));
+  // Only the manual has shown a different paragraph under the same number and title.
+  const doubtful = new Set(book === 'AIM' ? [olds, news].flatMap(repeatedTitles) : []);
+  const inPlace: Change[] = [];
   const settled = new Set(sameIds.map(({ before }) => before.id));
-  for (const change of differing)
-    if (!isSameSection(book, change)) settled.delete(change.before.id);
+  for (const change of differing) {
+    if (isSameSection(change, doubtful)) inPlace.push(change);
+    else settled.delete(change.before.id);
+  }
 
   const leaving = olds.filter(({ id }) => !settled.has(id));
   const arriving = news.filter(({ id }) => !settled.has(id));

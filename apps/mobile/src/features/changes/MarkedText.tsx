@@ -56,7 +56,11 @@ export function MarkedText({ pieces, side, style }: Props) {
     <View accessible role="group" aria-label={label} className="flex-1">
       <AppText style={style}>
         {pieces.map(({ changed, before, after }, index) => {
-          if (!changed) return side === 'before' ? before : after;
+          if (!changed) {
+            // Removed words follow on with the spacing that they had.
+            const readsOld = side === 'before' || (side === 'both' && pieces[index + 1]?.before);
+            return readsOld ? before : after;
+          }
           return (
             <Fragment key={index}>
               {side !== 'after' && <Marked words={before} look={REMOVED_WORDS} />}
