@@ -25,7 +25,7 @@ test('check 12: display settings', async ({ app, page, context }) => {
   });
   await devtools.send('Page.startScreencast', { format: 'png', maxWidth: 100 });
   await app.openSection('14CFR-91.103');
-  const text = app.text(/^For any flight, runway lengths/);
+  const text = app.text(/become familiar with all available/);
   expect(await styleOf(text, 'fontSize')).toBe('25.5px');
   await app.button('Back').click();
   await expect(app.button(/^Regulations/)).toBeVisible();

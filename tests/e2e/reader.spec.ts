@@ -49,8 +49,8 @@ test('links land on their paragraph, and Back returns to the same spot', async (
 test('a table is a grid, and a hit is marked in its cell', async ({ app, page }) => {
   await app.openSection('14CFR-91.155');
   const leftOf = async (text) => (await app.text(text).boundingBox()).x;
-  expect(await leftOf('1,000 feet above.')).toBe(await leftOf('Distance from clouds'));
-  expect(await leftOf('3 statute miles')).toBe(await leftOf('Flight visibility'));
+  expect(await leftOf('1,000 feet above.')).toBe(await leftOf(/^Distance from clouds/));
+  expect(await leftOf('3 statute miles')).toBe(await leftOf(/^Flight visibility/));
 
   await app.button('Find in section').click();
   await page.getByRole('searchbox').fill('1 STATUTE mile horizontal');

@@ -22,6 +22,14 @@
       #root {
         display: flex;
       }
+      /* As on a phone, a covered screen keeps its layout and so its lists keep their place. */
+      div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      [aria-hidden='true'] [data-testid='page'] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -7,6 +7,7 @@ export function Page({ children }: { children?: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
+      testID="page"
       className="flex-1 bg-ground"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >

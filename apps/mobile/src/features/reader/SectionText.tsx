@@ -1,11 +1,20 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
 
 import { useReadingColumn, type Measure } from './measure';
 import { pieceIndexAt, type Piece } from './pieces';
 import { PieceView } from './PieceView';
 import { SectionFoot } from './SectionFoot';
 import { SectionHead } from './SectionHead';
+import { settleScroll } from './settleScroll';
 import type { OpenSection } from './useSection';
 
 export interface SectionTextHandle {
@@ -37,23 +46,23 @@ export function SectionText(props: Props) {
   const rows = useMemo<Row[]>(() => ['head', ...pieces, 'foot'], [pieces]);
   const [openedAt] = useState(initialOffset);
 
-  const scrollTo = async (offset: number) => {
+  const stopSettling = useRef(() => {});
+  useEffect(() => () => stopSettling.current(), []);
+
+  const scrollTo = (offset: number) => {
     const index = pieceIndexAt(pieces, offset);
     const piece = pieces[index];
-    if (!piece || !list.current) return;
-    const depthInto = () => {
-      const height = list.current?.getLayout(index + 1)?.height ?? 0;
-      const screen = list.current?.getWindowSize().height ?? 0;
-      const y = (height * (offset - piece.start)) / Math.max(1, piece.end - piece.start);
-      return y > screen * 0.4 ? y - screen * 0.25 : 0;
-    };
-    if (index === 0 && depthInto() === 0) return list.current.scrollToTop({ animated: false });
-    // Until it has been drawn, a row's height is only an estimate.
-    const estimate = depthInto();
-    await list.current.scrollToIndex({ index: index + 1, viewOffset: estimate });
-    if (depthInto() !== estimate) {
-      await list.current?.scrollToIndex({ index: index + 1, viewOffset: depthInto() });
-    }
+    const view = list.current;
+    if (!piece || !view) return;
+    stopSettling.current();
+    stopSettling.current = settleScroll(view, () => {
+      const { y = 0, height = 0 } = view.getLayout(index + 1) ?? {};
+      // The heading stays in view above the first paragraph.
+      const top = index === 0 ? 0 : y;
+      const line = y + (height * (offset - piece.start)) / Math.max(1, piece.end - piece.start);
+      const screen = view.getWindowSize().height;
+      return line - top > screen * 0.5 ? line - screen * 0.3 : top;
+    });
   };
   useImperativeHandle(ref, () => ({ scrollTo }));
 
@@ -79,12 +88,14 @@ export function SectionText(props: Props) {
   return (
     <FlashList
       ref={list}
+      testID="section-text"
       data={rows}
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}
       initialScrollIndex={firstIndex > 0 ? firstIndex + 1 : undefined}
-      onLoad={() => openedAt > 0 && void scrollTo(openedAt)}
+      onLoad={() => openedAt > 0 && scrollTo(openedAt)}
+      onScrollBeginDrag={() => stopSettling.current()}
       onScroll={({ nativeEvent }) => reportPlace(nativeEvent.contentOffset.y)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

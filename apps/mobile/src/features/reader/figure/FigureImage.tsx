@@ -24,7 +24,7 @@ export function FigureImage({ hash, caption }: { hash: string; caption: string }
       {uri && (
         <Image
           source={{ uri }}
-          alt={caption}
+          accessibilityLabel={caption}
           recyclingKey={hash}
           contentFit="contain"
           cachePolicy="none"
