@@ -42,6 +42,8 @@ export function contentDigest(rows: EditionRows, sourceId: string): string {
 function fileBytes(header: EditionHeader, fill: (file: Sqlite.Database) => void): Buffer {
   const file = new Sqlite(':memory:');
   try {
+    // Large pages mean fewer reads in an install. A delta's many small tables would only swell.
+    if (!header.base_id) file.pragma('page_size = 65536');
     file.exec(EDITION_FILE_SCHEMA);
     file
       .prepare('INSERT INTO edition VALUES (:id, :book, :effective_date, :source_id, :base_id)')
