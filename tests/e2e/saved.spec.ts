@@ -1,0 +1,165 @@
+import { fixtureStore } from '../support/shared';
+import { becomePro } from './support/pro';
+import {
+  bookmark,
+  choose,
+  highlightParagraph,
+  longPress,
+  note,
+  saveHighlight,
+  sheet,
+  swipeLeft,
+  word,
+} from './support/saved';
+import { expect, test } from './support/test';
+import { SERVERS, startUpdateServer } from './support/updateServer';
+
+const EMPTY = 'Nothing saved yet. Tap the bookmark icon in any section.';
+
+const rows = (app) => app.page.getByRole('button', { name: /^(§|AIM) / });
+
+test('check 7: bookmark deletion', async ({ app, page }) => {
+  await app.tab('Saved').click();
+  await expect(app.text(EMPTY)).toBeVisible();
+  for (const id of ['14CFR-91.3', '14CFR-91.103', '14CFR-91.185', '14CFR-61.57']) {
+    await app.openSection(id);
+    await bookmark(app);
+  }
+  await app.launch('/saved');
+  await expect(rows(app)).toHaveText([/61\.57/, /91\.185/, /91\.103/, /91\.3/]);
+
+  await swipeLeft(page, app.button(/^§ 91\.103/), 30);
+  await expect(rows(app)).toHaveCount(4);
+  await swipeLeft(page, app.button(/^§ 91\.103/));
+  await expect(rows(app)).toHaveCount(3);
+  await page.waitForTimeout(6000);
+  await app.launch('/saved');
+  await expect(rows(app)).toHaveText([/61\.57/, /91\.185/, /91\.3/]);
+
+  await swipeLeft(page, app.button(/^§ 91\.185/));
+  await app.button('Undo').click();
+  await app.button('Delete bookmark in § 61.57').click();
+  await app.button('Delete bookmark in § 91.3').click();
+  await expect(app.text('2 items deleted')).toBeVisible();
+  await app.button('Undo').click();
+  await page.waitForTimeout(6000);
+  await app.launch('/saved');
+  await expect(rows(app)).toHaveText([/61\.57/, /91\.185/, /91\.3/]);
+
+  await app.button(/^§ 91\.185/).click();
+  await app.button('Remove bookmark').click();
+  await app.button('Back').click();
+  await expect(rows(app)).toHaveText([/61\.57/, /91\.3/]);
+});
+
+test('a selection across italics and paragraphs is saved as it reads', async ({ app, page }) => {
+  await becomePro(app);
+  await app.openSection('14CFR-91.185');
+  await longPress(app.text('Unless otherwise authorized'));
+  await word(app, 'rules').click();
+  await word(app, 'occurs').first().click();
+  await app.button('Highlight').click();
+  await choose(app, 'Green');
+  await note(app).pressSequentially('VFR');
+  await expect(app.text('3/500')).toBeVisible();
+  await saveHighlight(app);
+  expect((await page.getByTestId('green').allTextContents()).join('')).toBe(
+    'rules of this section.(b)VFR conditions. If the failure occurs',
+  );
+
+  await app.launch('/saved');
+  await choose(app, 'Highlights');
+  await rows(app).click();
+  expect(
+    await sheet(app)
+      .getByText(/^rules/)
+      .textContent(),
+  ).toBe('rules of this section.\n(b) VFR conditions. If the failure occurs');
+  await expect(page.getByRole('radio', { name: 'Green' })).toBeChecked();
+
+  await test.step('a note stops at 500 characters, and closing the sheet keeps it', async () => {
+    await note(app).fill('n'.repeat(499));
+    await note(app).pressSequentially('ab');
+    await expect(app.text('500/500')).toBeVisible();
+    await app.button('Close').click();
+    await expect(rows(app)).toContainText(`${'n'.repeat(499)}a`);
+  });
+
+  await test.step('going to the text keeps the edits too', async () => {
+    await rows(app).click();
+    await note(app).fill("Land <soon>; don't wait");
+    await choose(app, 'Pink');
+    await app.button('Open in text').click();
+    await expect(sheet(app)).toBeHidden();
+    await page.getByTestId('pink').first().click();
+    await expect(note(app)).toHaveValue("Land <soon>; don't wait");
+    await app.button('Delete').click();
+    await expect(page.getByTestId('pink')).toHaveCount(0);
+    await app.button('Undo').click();
+    await expect(page.getByTestId('pink').first()).toBeVisible();
+  });
+});
+
+test.describe(() => {
+  test.use({ build: 'older' });
+
+  test('an update to the newer corpus leaves everything on its own text', async ({ app, page }) => {
+    const painted = async () => (await page.getByTestId('yellow').allTextContents()).join('');
+    await becomePro(app);
+    for (const id of ['AIM-5-1-4', 'AIM-5-6-14', '14CFR-91.705']) {
+      await app.openSection(id);
+      await bookmark(app);
+    }
+    for (const [id, text, noteText] of [
+      ['AIM-5-1-5', 'maintains a website', 'Renumbered'],
+      ['14CFR-91.903', 'An application for', 'Pushed down'],
+      ['14CFR-61.8', 'Any action conducted', 'Reworded'],
+    ]) {
+      await app.openSection(id);
+      await highlightParagraph(app, text, noteText);
+    }
+    await app.openSection('14CFR-91.185', { path: '(c)(2)' });
+    await longPress(app.text('The altitude or'));
+    await word(app, 'last').last().click();
+    await word(app, 'received;').last().click();
+    await app.button('Highlight').click();
+    await saveHighlight(app);
+
+    const updates = await startUpdateServer(page, fixtureStore('both'), SERVERS['the backend']);
+    await app.launch('/settings');
+    await app.button('Apply update').click({ timeout: 120_000 });
+    await expect(app.text('Your library is updated.')).toBeVisible();
+    await updates.close();
+
+    await app.tab('Saved').click();
+    await expect(rows(app)).toHaveText([
+      /91\.705.*Removed in latest edition/,
+      /5-6-14.*Law Enforcement.*Removed in latest edition/,
+      /5-1-5.*VFR Flights/,
+    ]);
+    await app.button(/^AIM 5-6-14/).click();
+    await expect(app.text('Special law enforcement operations')).toBeVisible();
+    await app.button('Back').click();
+
+    await choose(app, 'Highlights');
+    await expect(rows(app)).toHaveText([
+      /91\.185.*last ATC clearance received;/,
+      /61\.8.*Subpart E.*Reworded.*Text changed/,
+      /91\.903.*Pushed down/,
+      /5-1-4.*Renumbered/,
+    ]);
+    await expect(rows(app).filter({ hasText: 'Text changed' })).toHaveCount(1);
+
+    await app.openSection('AIM-5-1-4');
+    await expect.poll(painted).toMatch(/^a\.The FAA's .* flight plan\.$/);
+    await app.openSection('14CFR-91.903');
+    await expect.poll(painted).toMatch(/^\(b\)An application .* FAA office\.$/);
+    await app.openSection('14CFR-91.185', { path: '(c)(2)' });
+    await expect.poll(painted).toBe('last ATC clearance received;');
+    const [mark, second] = [page.getByTestId('yellow').last(), app.text('The altitude or')];
+    expect((await mark.boundingBox()).y).toBeGreaterThanOrEqual((await second.boundingBox()).y);
+    await app.openSection('14CFR-61.8');
+    await expect(app.text('Any action conducted')).toBeVisible();
+    expect(await painted()).toBe('');
+  });
+});
