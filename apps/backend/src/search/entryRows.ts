@@ -5,8 +5,6 @@ import type { Entry } from './entries';
 import type { IndexTerms } from './searchData';
 
 const MAX_PHRASES = 2 ** (PHRASE_CODE.bits - PHRASE_CODE.slotShift);
-/** The text adds headings and subjects to the entries that the index terms alone would count. */
-const ENTRIES_PER_INDEXED = 1.5;
 
 const stemsIn = (text: string) =>
   new Set(
@@ -15,22 +13,25 @@ const stemsIn = (text: string) =>
       .map(stem),
   );
 
-/** Weighs phrases by our own data alone, so that an amendment elsewhere changes no entry. */
-function massBy(written: IndexTerms[]): (text: string) => number {
+/** Words are weighed by our own data alone, so that an amendment elsewhere changes no entry. */
+export function countIndexed(written: IndexTerms[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const { heading, terms, paragraphs } of written) {
     for (const one of stemsIn([heading, terms, Object.values(paragraphs)].join(' '))) {
-      counts.set(one, (counts.get(one) ?? 0) + ENTRIES_PER_INDEXED);
+      counts.set(one, (counts.get(one) ?? 0) + 1);
     }
   }
-  return (text) => {
-    const mass = [...stemsIn(text)].reduce((sum, one) => sum + rarity(counts.get(one) ?? 0), 0);
-    return Math.max(1, Math.min(PHRASE_CODE.maxMass, Math.round(mass)));
-  };
+  return counts;
 }
 
-export function entryRows(entries: Entry[], written: IndexTerms[]): EditionRows['search_entry'] {
-  const massOf = massBy(written);
+export function entryRows(
+  entries: Entry[],
+  counts: Map<string, number>,
+): EditionRows['search_entry'] {
+  const massOf = (text: string) => {
+    const mass = [...stemsIn(text)].reduce((sum, one) => sum + rarity(counts.get(one) ?? 0), 0);
+    return Math.max(1, Math.min(PHRASE_CODE.maxMass, Math.floor(mass)));
+  };
   return entries.map(({ section, use, niche, phrases }) => {
     const coded = phrases
       .filter(({ text }) => text.trim() !== '')

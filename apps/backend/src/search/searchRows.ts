@@ -6,7 +6,7 @@ import type { Reporter } from '../sources/draft';
 import { sectionTexts, type BookRows } from './bookText';
 import { englishRows } from './englishRows';
 import { glossaryEntries, textEntries } from './entries';
-import { entryRows } from './entryRows';
+import { countIndexed, entryRows } from './entryRows';
 import { equivalentRows } from './equivalentRows';
 import { passagesOf } from './passages';
 import { readEquivalents, readIndexTerms } from './searchData';
@@ -27,9 +27,11 @@ export function searchListings(book: Book, rows: BookRows, report: Reporter) {
     ? glossaryEntries(sections)
     : textEntries(sections, rows.toc, own, report);
   const general = isGlossary ? readEquivalents() : [];
+  const counts = countIndexed(written);
+  const extraWords = tokenize(general.map(([source]) => source).join(' '));
   return {
-    search_entry: entryRows(entries, written),
-    search_word: wordRows(entries, tokenize(general.map(([source]) => source).join(' '))),
+    search_entry: entryRows(entries, counts),
+    search_word: wordRows(entries, extraWords, counts),
     search_equivalent: equivalentRows(book, sections, general),
     search_english: isGlossary ? englishRows() : [],
   };

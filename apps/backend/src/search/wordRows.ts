@@ -75,12 +75,17 @@ function splitForms(texts: string[], known: Map<string, unknown>): [split: strin
 }
 
 /** `extraWords` are in no text, but can be completed and repaired to, as they have equivalents. */
-export function wordRows(entries: Entry[], extraWords: string[]): EditionRows['search_word'] {
+export function wordRows(
+  entries: Entry[],
+  extraWords: string[],
+  counts: Map<string, number>,
+): EditionRows['search_word'] {
   return [...tallyWords(entries, extraWords)]
     .filter(([key, tally]) => !/\d/.test(key) || tally.entries || tally.passages >= COMMON_NUMBER)
     .map(([key, tally]) => ({
       stem: key,
       words: tally.words.sort((a, b) => a.length - b.length || (a < b ? -1 : 1)).join(' '),
+      indexings: counts.get(key) ?? 0,
       entries: rounded(tally.entries, 1),
       passages: rounded(tally.passages, 4),
       split: tally.split,

@@ -57,6 +57,8 @@ const SEARCH_WORD = {
     stem: 'TEXT',
     /** Separated by spaces, the shortest first. */
     words: 'TEXT',
+    /** In how many sections' index terms it is, in all books. A phrase's weight comes from this. */
+    indexings: 'INTEGER',
     entries: 'INTEGER',
     passages: 'INTEGER',
     /** How the book also writes it apart: `ads b` for `adsb`. */

@@ -1,12 +1,9 @@
 import { PHRASE_CODE, PHRASE_KINDS } from '../format';
+import { anyOf, narrowPassages, narrowPhrases, type Narrowing } from './narrowing';
 import { MAX_TERMS, type Plan, type Term } from './plan';
 import { PASSAGE_BITS } from './schema';
 import { TUNING } from './weights';
-import type { Form } from './words';
 
-/** Common words are looked for only in the passages that hold a rarer one, up to about this many. */
-const SEED_PASSAGES = 800;
-const COMMON_PASSAGES = 2500;
 /** Below this share of the query, a match is an accident. */
 const LEAST_COVER = 0.3;
 
@@ -20,9 +17,6 @@ const pairsIn = (mask: string, { pairs }: Plan) =>
   `(${mask} >> ${PAIR_BIT}) / ${Math.max(1, pairs.length)}.0`;
 export const holds = (mask: string, term: number) => `(${mask} >> ${term} & 1)`;
 
-/** Forms hold letters, digits and spaces only, and are quoted, so none is ever FTS5 syntax. */
-const anyOf = (forms: Form[]) => `(${forms.map((form) => `"${form}"`).join(' OR ')})`;
-
 const shareOf = (term: Term, terms: Term[]) =>
   term.weight / terms.reduce((sum, { weight }) => sum + weight, 0);
 
@@ -34,15 +28,15 @@ export const coverSql = (terms: Term[], value: (term: number) => string) =>
 const maskSql = (terms: Term[], count: (term: number) => string) =>
   `(${terms.map((_, i) => `(${count(i)} > 0) * ${2 ** i}`).join(' + ')})`;
 
-/** A row for each match in `index`. `narrow` gives a term's further condition, or leaves it out. */
-function matches(index: string, plan: Plan, narrow: (term?: Term) => string | undefined) {
+/** A row for each match in `index`. */
+function matches(index: string, plan: Plan, narrow: Narrowing) {
   const { terms, pairs, sentence } = plan;
   const params: string[] = [];
   const select = (query: string, bit: number, term?: Term, strength = 1) => {
     const condition = narrow(term);
     if (condition === undefined) return [];
     params.push(`(${query})${condition}`);
-    const [cover, mass] = term ? [shareOf(term, terms), term.rarity] : [0, 0];
+    const [cover, mass] = term ? [shareOf(term, terms), term.mass] : [0, 0];
     return `SELECT rowid AS id, ${(cover * strength).toFixed(4)} AS cover,
       ${(mass * strength).toFixed(2)} AS mass, ${2 ** bit} AS bit FROM ${index}(?)`;
   };
@@ -64,7 +58,7 @@ function matches(index: string, plan: Plan, narrow: (term?: Term) => string | un
 /** How the short phrases of each entry match. `columns` are to be selected from `from`. */
 export function phraseMatches(plan: Plan) {
   const { terms } = plan;
-  const { sql, params } = matches('phrase_index', plan, () => '');
+  const { sql, params } = matches('phrase_index', plan, narrowPhrases(terms));
   const { heading, definedTerm, audience, context } = PHRASE_KINDS;
   const { kindShift, maxMass, bits } = PHRASE_CODE;
   const uses = terms.map((_, i) => `total(own & ${holds('mask', i)}) AS n${i}`);
@@ -110,32 +104,10 @@ export function phraseMatches(plan: Plan) {
   return { columns, from, params };
 }
 
-const eitherWay = (term: Term) => anyOf([...term.exact, ...term.loose]);
-
-/**
- * Says in which passages each term is looked for, so that a common word never costs a full scan:
- * those with a quoted phrase, or else with one of the rarest terms, or else with all the terms.
- */
-function narrowing(allTerms: Term[], isFiltered: boolean): (term?: Term) => string | undefined {
-  const terms = allTerms.filter((term) => term.inText).sort((a, b) => a.passages - b.passages);
-  const quoted = terms.filter((term) => term.required);
-  let passages = 0;
-  const rarest = terms.filter((term, i) => (passages += term.passages) <= SEED_PASSAGES || i === 0);
-  const isCommon = quoted.length === 0 && (terms[0]?.passages ?? 0) > COMMON_PASSAGES;
-  const seeds = quoted.length > 0 ? quoted : isCommon ? [] : rarest;
-  const among = isCommon ? terms.map(eitherWay).join(' AND ') : seeds.map(eitherWay).join(' OR ');
-  // So common a word is in more headings than can be shown, unless a filter leaves few of them.
-  const isNeedless = isCommon && terms.length === 1 && !isFiltered;
-  return (term) => {
-    if (term && (!term.inText || isNeedless)) return undefined;
-    return term && seeds.includes(term) ? '' : ` AND (${among})`;
-  };
-}
-
 /** How the passages of each body match. `table` defines `passage`, which `from` reads. */
 export function passageMatches(plan: Plan, isFiltered: boolean) {
   const { terms } = plan;
-  const { sql, params } = matches('passage_index', plan, narrowing(terms, isFiltered));
+  const { sql, params } = matches('passage_index', plan, narrowPassages(terms, isFiltered));
   const table = `passage AS MATERIALIZED (
     SELECT id, cover, mask, cover + 0.2 * (${pairsIn('mask', plan)} + ${typedIn('mask')}) AS fit
     FROM (${sql}))`;

@@ -18,9 +18,11 @@ export interface Term {
   exact: Form[];
   /** Equivalents, and longer words that a whole last word might still become. */
   loose: Form[];
-  rarity: number;
+  /** What it weighs within a phrase, and within the query. */
+  mass: number;
   weight: number;
-  /** About how many passages hold it. */
+  /** About how many entries and passages hold it. */
+  entries: number;
   passages: number;
   /** False for a word that tells index terms apart but would only be noise in the text. */
   inText: boolean;
@@ -65,7 +67,7 @@ function runsOf(words: QueryWord[]) {
   );
 }
 
-function termOf(exact: Form[], loose: Form[], usageOf: Vocabulary) {
+function termOf(tokens: string[], exact: Form[], loose: Form[], usageOf: Vocabulary) {
   const count = (forms: Form[], field: 'entries' | 'passages') =>
     forms.reduce((sum, form) => {
       const counts = form.split(' ').map((token) => usageOf(token)?.[field] ?? 0);
@@ -76,8 +78,10 @@ function termOf(exact: Form[], loose: Form[], usageOf: Vocabulary) {
   const weight = rarity(
     TUNING.leastUses + uses('entries') + (TUNING.textUses * uses('passages')) / PASSAGES_PER_ENTRY,
   );
-  const passages = count([...exact, ...loose], 'passages');
-  return { exact, loose, rarity: rarity(count(exact, 'entries')), weight, passages };
+  const all = [...exact, ...loose];
+  const spread = { entries: count(all, 'entries'), passages: count(all, 'passages') };
+  const mass = tokens.reduce((sum, token) => sum + rarity(usageOf(token)?.indexings ?? 0), 0);
+  return { exact, loose, mass, weight, ...spread };
 }
 
 async function lookUp(
@@ -142,14 +146,19 @@ export async function planQuery(sql: Sql, query: string, respellings?: Respellin
     }
     const isRare = usage?.entries === 0 && usage.passages <= RARE_PASSAGES;
     if (isRare && longer.length + loose.length === 0) doubtful.push(word);
-    const term = termOf(unique(exact).filter(Boolean), unique(loose), usageOf);
+    const term = termOf(
+      ((!isWhole && longer[0]) || word.text).split(' '),
+      unique(exact).filter(Boolean),
+      unique(loose),
+      usageOf,
+    );
 
     const weight = term.weight * (ASKING_WORDS.has(word.text) ? TUNING.askingWord : 1);
 
     terms.set(term.exact.join(), { ...term, weight, inText: !isAside(word), required: false });
   }
   const quoted = phrases.map((forms) => ({
-    ...termOf(forms, [], usageOf),
+    ...termOf(forms[0]?.split(' ') ?? [], forms, [], usageOf),
     inText: true,
     required: true,
   }));

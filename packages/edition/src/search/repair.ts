@@ -63,7 +63,9 @@ async function repairOf(sql: Sql, typed: string, isOpen: boolean): Promise<strin
     candidates.flatMap(([text]) => text.split(' ')),
   );
   const popularity = (word: string, usage: Usage | undefined) =>
-    usage?.words.includes(word) ? Math.log(1 + usage.entries + usage.passages / 50) : -Infinity;
+    usage?.words.includes(word)
+      ? Math.log(1 + 2 * usage.indexings + usage.entries + usage.passages / 200)
+      : -Infinity;
   const scored = candidates.map(([text, cost]) => {
     const least = Math.min(...text.split(' ').map((word) => popularity(word, usageOf(word))));
     // Only a word that people look for is worth a guess from far off or from few letters.

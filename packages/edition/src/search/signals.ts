@@ -4,7 +4,7 @@ import type { WEIGHTS } from './weights';
 
 /** From three words on, finding the query word for word is less and less likely to be chance. */
 export const sentenceStrength = ({ sentence: [form = ''] }: Plan) =>
-  Math.min(1.5, Math.max(0, (form.split(' ').length - 2) / 5));
+  Math.min(2, Math.max(0, (form.split(' ').length - 2.5) / 4));
 
 const saturated = (value: string, half: number) => `${value} / (${value} + ${half}.0)`;
 
@@ -31,14 +31,12 @@ export function signalsOf(plan: Plan): Record<keyof typeof WEIGHTS, string> {
     passageCover: `passage_cover + ${contextBeyond('passage_mask')}`,
     passagePairs: 'passage_pairs',
     passageSupport: saturated('passage_support', 2),
-    sentence: `${sentenceStrength(plan)} * passage_typed`,
+    sentence: `${sentenceStrength(plan)} * (passage_typed OR heading_typed > 0.1)`,
     use: 's.use / 3',
     indexed: 'min(1, s.use)',
     niche: `s.niche * NOT (audience OR ${isSteered})`,
     audience: 'audience',
-    manual: `s.book = 'AIM'`,
     glossary: isGlossary,
-    glossaryTerm: `${isGlossary} * min(1, heading_tight)`,
     defined: wantsDefinition ? `min(1, ${isGlossary} * heading_tight + 0.7 * defines)` : '0',
     steered: `${isSteered} OR s.book = '${book}'`,
     cited: 's.section_id IN steered',

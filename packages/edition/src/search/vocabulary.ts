@@ -4,6 +4,7 @@ import { stem, type Form } from './words';
 /** What the active editions, taken together, hold of one stem. */
 export interface Usage {
   words: string[];
+  indexings: number;
   entries: number;
   passages: number;
   split: Form;
@@ -14,7 +15,7 @@ export type Vocabulary = (word: string) => Usage | undefined;
 type UsageRow = Omit<Usage, 'words'> & { stem: string; words: string };
 
 const USAGE = `SELECT stem, group_concat(words, ' ') AS words, sum(entries) AS entries,
-  sum(passages) AS passages, max(split) AS split FROM search_word`;
+  sum(passages) AS passages, max(indexings) AS indexings, max(split) AS split FROM search_word`;
 const LISTED = 'IN (SELECT value FROM json_each(?))';
 const MAX_COMPLETIONS = 6;
 
