@@ -1,12 +1,12 @@
 import type { Book } from '@avregs/edition/format';
 
+import { aimReader } from './aim/aimReader';
 import { ecfrReader } from './ecfr/ecfrReader';
+import { glossaryReader } from './glossary/glossaryReader';
 import type { BookReader } from './source';
-
-const unwritten = () => Promise.reject(new Error('This book has no reader yet.'));
 
 export const READERS: Record<Book, BookReader> = {
   REG: ecfrReader,
-  AIM: { findIssue: unwritten, read: unwritten },
-  GLOSSARY: { findIssue: unwritten, read: unwritten },
+  AIM: aimReader,
+  GLOSSARY: glossaryReader,
 };
