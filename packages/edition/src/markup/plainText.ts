@@ -10,6 +10,7 @@ const TAG = /<[^>]*>/g;
  * that 1,000 with footnote 1 never reads as 1,0001.
  */
 export function toPlainText(html: string): string {
+  if (!/[<&]/.test(html)) return html;
   return unescapeHtml(
     html
       .replace(CELL_BREAK, '\t')

@@ -74,9 +74,11 @@ export function readTable(block: BodyBlock): Grid {
 }
 
 function placedCell(passage: Passage, element: string, row: number, column: number): GridCell {
-  const attributes = readAttributes(element);
+  const attributes = element.charAt(3) === '>' ? {} : readAttributes(element);
   return {
-    ...passage,
+    html: passage.html,
+    text: passage.text,
+    start: passage.start,
     isHeader: element.startsWith('<th'),
     indent: Number(attributes['data-indent'] ?? 0),
     row,

@@ -20,4 +20,4 @@ export type OpenSection = NonNullable<Awaited<ReturnType<typeof loadSection>>>;
 
 /** Undefined while it loads, and null when the active edition has no such section. */
 export const useSection = (id: string) =>
-  useQuery({ queryKey: ['section', id], queryFn: () => loadSection(id), gcTime: 10_000 }).data;
+  useQuery({ queryKey: ['section', id], queryFn: () => loadSection(id), gcTime: 0 }).data;

@@ -12,23 +12,42 @@ const WORTH_SQUEEZING = 1.45;
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-/** A little over the system fonts' averages, so that no word or number is broken. */
-function emsOf(text: string): number {
-  const wide = text.replace(/[^A-Zmw%&@—]/g, '').length;
-  const digits = text.replace(/\D/g, '').length;
-  const narrow = text.replace(/[^iltfjr.,:;()' /-]/g, '').length;
-  return text.length * 0.57 + wide * 0.19 + digits * 0.05 - narrow * 0.26;
-}
+const AVERAGE_EMS = 0.57;
 
-const longest = (pieces: string[]) =>
-  pieces.reduce((best, piece) => (piece.length > best.length ? piece : best), '');
+/** By character code. A little over the system fonts' widths, so that no word or number is broken. */
+const ASCII_EMS = Array.from({ length: 128 }, (_, code) => {
+  const character = String.fromCharCode(code);
+  if (/[A-Zmw%&@]/.test(character)) return 0.76;
+  if (/\d/.test(character)) return 0.62;
+  return /[iltfjr.,:;()' /-]/.test(character) ? 0.31 : AVERAGE_EMS;
+});
+
+const SPACE = 32;
+const NEWLINE = 10;
+
+/** One pass with no allocation: the largest appendices have 200,000 characters in tables. */
+function widestWordAndLine(text: string) {
+  const widest = { word: 0, line: 0 };
+  let word = 0;
+  let line = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    const code = text.charCodeAt(index);
+    const ems = ASCII_EMS[code] ?? AVERAGE_EMS;
+    word = code === SPACE || code === NEWLINE ? 0 : word + ems;
+    line = code === NEWLINE ? 0 : line + ems;
+    if (word > widest.word) widest.word = word;
+    if (line > widest.line) widest.line = line;
+  }
+  return widest;
+}
 
 /** The width at which a cell is just legible, at which it reads well, and at which it stops wrapping. */
 function needsOf({ text, html, isHeader, indent }: GridCell) {
   if (html.includes('<img')) return { tight: 6, easy: 8, most: 12 };
   const weight = isHeader || html.includes('<b>') ? 1.06 : 1;
-  const word = Math.min(emsOf(longest(text.split(/[ \n]/))) * weight, LONGEST_UNBROKEN);
-  const line = Math.min(emsOf(longest(text.split('\n'))) * weight, WIDEST_PROSE);
+  const widest = widestWordAndLine(text);
+  const word = Math.min(widest.word * weight, LONGEST_UNBROKEN);
+  const line = Math.min(widest.line * weight, WIDEST_PROSE);
   const within = (prose: number) => Math.max(word, Math.min(line, prose)) + indent;
   return {
     tight: within(isHeader ? 0 : NARROWEST_PROSE),
@@ -42,14 +61,15 @@ function needsOf({ text, html, isHeader, indent }: GridCell) {
 export function columnWidths({ cells, columnCount }: Grid, available: number, em: number) {
   const needs = [...cells]
     .sort((a, b) => a.colSpan - b.colSpan)
-    .map((cell) => ({ column: cell.column, span: cell.colSpan, ...needsOf(cell) }));
+    .map((cell) => ({ cell, need: needsOf(cell) }));
 
   const widthsFor = (level: 'tight' | 'easy' | 'most') => {
     const ems = Array<number>(columnCount).fill(0);
-    for (const need of needs) {
-      const spanned = ems.slice(need.column, need.column + need.span);
-      const lack = (need[level] - sum(spanned)) / need.span;
-      if (lack > 0) ems.splice(need.column, need.span, ...spanned.map((width) => width + lack));
+    for (const { cell, need } of needs) {
+      const { column, colSpan } = cell;
+      const spanned = ems.slice(column, column + colSpan);
+      const lack = (need[level] - sum(spanned)) / colSpan;
+      if (lack > 0) ems.splice(column, colSpan, ...spanned.map((width) => width + lack));
     }
     return ems.map((width) => Math.ceil(width * em) + 2 * CELL_PADDING + 1);
   };
