@@ -51,7 +51,10 @@ function parseManifest(text: string): Manifest {
 export async function fetchManifest(): Promise<Manifest> {
   const watch = watchForStall();
   try {
-    const response = await fetch(addressOf('manifest'), { signal: watch.signal });
+    const response = await fetch(addressOf('manifest'), {
+      signal: watch.signal,
+      cache: 'no-cache',
+    });
     if (!response.ok) {
       throw new UpdateFault('server', `The update server answered ${response.status}.`);
     }
