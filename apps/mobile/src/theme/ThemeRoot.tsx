@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
@@ -21,6 +22,7 @@ interface Props {
 export function ThemeRoot({ choice, children }: Props) {
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = choice === 'system' ? systemScheme : choice;
+  const barContent = scheme === 'dark' ? 'light' : 'dark';
 
   useLayoutEffect(() => overrideSystemScheme(choice === 'system' ? undefined : choice), [choice]);
   // The window behind the screens shows during transitions and rotation.
@@ -30,7 +32,8 @@ export function ThemeRoot({ choice, children }: Props) {
     <SchemeContext value={scheme}>
       <View style={VARIABLES[scheme]} className="flex-1">
         <View className="flex-1 bg-ground">{children}</View>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <StatusBar style={barContent} />
+        <NavigationBar style={barContent} />
       </View>
     </SchemeContext>
   );

@@ -1,0 +1,27 @@
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import palettes from '../apps/mobile/src/theme/palettes.json';
+import { MOBILE, runScript } from './workspace';
+
+const asset = (name: string) => path.join(MOBILE, 'assets', name);
+
+/** `margin` is cut from each side of the mark, which leaves room for Android's masks. */
+const ICONS = [
+  { name: 'icon.png', size: 1024, margin: 160, isOpaque: true },
+  { name: 'favicon.png', size: 48, margin: 208, isOpaque: true },
+  { name: 'mark.png', size: 1024, margin: 0, isOpaque: false },
+];
+
+runScript(async () => {
+  for (const { name, size, margin, isOpaque } of ICONS) {
+    const side = 1024 - 2 * margin;
+    await sharp(asset('mark.svg'))
+      .extract({ left: margin, top: margin, width: side, height: side })
+      .resize(size)
+      .flatten(isOpaque && { background: palettes.dark.surface })
+      .png({ palette: true })
+      .toFile(asset(name));
+  }
+});
