@@ -2,7 +2,7 @@
 import { BOOKS } from '@avregs/edition/format';
 
 import { audioModule } from './native/audio';
-import { assetModule, assetRegistry } from './native/bundle';
+import { assetModule, assetRegistry, registerBook } from './native/bundle';
 import { cryptoModule, fileSystemModule } from './native/files';
 import { speechModule } from './native/speech';
 import { sqliteModule } from './native/sqlite';
@@ -26,7 +26,7 @@ jest.doMock('expo-modules-core', () => ({
 jest.doMock('@react-native/assets-registry/registry', () => assetRegistry);
 jest.doMock('@bundled/build.json', () => phone.build, { virtual: true });
 for (const book of BOOKS) {
-  const id = assetRegistry.registerAsset({ name: book, type: 'db', hash: book });
+  const id = registerBook(book);
   jest.doMock(`@bundled/${book}.db`, () => id, { virtual: true });
 }
 

@@ -16,9 +16,8 @@ export function bundle(folder, editions) {
   build.editions = editions;
 }
 
-function unpack(book, target) {
-  const entry = build.editions.find((edition) => edition.book === book);
-  if (!entry) throw new Error(`No ${book} edition is bundled. Run "npm run fixtures sample".`);
+function unpack(id, target) {
+  const entry = build.editions.find((edition) => edition.id === id);
   copyFileSync(path.join(store, entry.url), target);
   return pathToFileURL(target).href;
 }
@@ -30,6 +29,16 @@ export const assetRegistry = {
   registerAsset: (asset) => assets.push(asset) - 1,
   getAssetByID: (id) => ({ httpServerLocation: '/assets', scales: [1], ...assets[id] }),
 };
+
+/** Like a real asset's hash, an edition's id changes with its content. */
+export const registerBook = (name) =>
+  assetRegistry.registerAsset({
+    name,
+    type: 'db',
+    get hash() {
+      return build.editions.find(({ book }) => book === name).id;
+    },
+  });
 
 export const assetModule = () =>
   nativeModule({

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream, existsSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -66,6 +66,7 @@ export function fileSystemModule() {
 
 export const cryptoModule = () =>
   nativeModule({
+    randomUUID,
     digest(algorithm, output, data) {
       if (!ArrayBuffer.isView(data)) throw new Error('The data must be a typed array');
       output.set(createHash(algorithm).update(data).digest());

@@ -29,11 +29,9 @@ export function ReadAloudBar() {
         <AppText kind="smallStrong" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {citation}
         </AppText>
-        {heading !== citation && (
-          <AppText kind="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {heading}
-          </AppText>
-        )}
+        <AppText kind="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {heading}
+        </AppText>
       </Pressable>
       <GlyphAction
         icon="play-skip-back"

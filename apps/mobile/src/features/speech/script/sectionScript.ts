@@ -7,7 +7,7 @@ import { footnotesOf } from './superscripts';
 import { tableLines } from './tableLines';
 import { markupToWords, textToWords } from './words';
 
-type Readable = Pick<Section, 'citation' | 'heading' | 'bodyHtml'>;
+type Readable = Pick<Section, 'book' | 'citation' | 'heading' | 'bodyHtml'>;
 
 const LABEL = /<span class="label">(.*?)<\/span> /;
 const SIMPLE_LABEL = /^\(?(\w+)[.)]$/;
@@ -19,12 +19,12 @@ function paragraphLine({ html, path = '', depth }: BodyBlock, say: (html: string
   return `${depth === 0 ? 'Paragraph ' : ''}${name}: ${say(html.replace(LABEL, ''))}`;
 }
 
-function* linesOf({ citation, heading, bodyHtml }: Readable): Generator<string> {
+function* linesOf({ book, citation, heading, bodyHtml }: Readable): Generator<string> {
   const footnotes = footnotesOf(bodyHtml);
   const say = (html: string) => markupToWords(html, footnotes);
   let wasPending = false;
 
-  yield textToWords(citation === heading ? heading : `${citation}, ${heading}`);
+  yield textToWords(book === 'GLOSSARY' ? heading : `${citation}, ${heading}`);
   for (const block of readBlocks(bodyHtml)) {
     if (block.apparatus === 'source') continue;
     const isPending = block.apparatus === 'pending';

@@ -55,9 +55,10 @@ const IN_CONTEXT: readonly (readonly [RegExp, string])[] = [
   [/(° ?[\d.]{1,8}) ?[′'] ?([\d.]{1,8}) ?[″"]/g, '$1 minutes $2 seconds '],
   [/(° ?[\d.]{1,8}) ?[′']/g, '$1 minutes '],
   [/\$([\d,.]{0,20}\d(?: [mb]illion)?)/g, '$1 dollars'],
+  [/(× ?10)−(?=\d)/g, '$1 to the power of −'],
   // The FAA also types the minus sign for a hyphen.
   [/([A-Za-z]{2})−(?=\w)/g, '$1-'],
-  [/(\d)−(?=\d)/g, '$1 dash '],
+  [/(\d)−(?=\d+\b(?!\.\d))/g, '$1 dash '],
   [/(^|[ (])[-–](?=\d)/g, '$1−'],
   [/_{2,}/g, ' blank '],
 ];
