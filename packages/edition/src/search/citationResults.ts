@@ -2,7 +2,7 @@ import { closestPath, type Citation } from '../citations';
 import { sectionIds, type Book, type Passage } from '../format';
 import type { Sql, SqlValue } from '../sql';
 import { inFilter, MAX_RESULTS, type SearchFilter, type SearchResult } from './results';
-import { cutSnippet } from './snippet';
+import { openingSnippet } from './snippet';
 import { startingWith } from './vocabulary';
 
 interface SectionRow {
@@ -26,7 +26,7 @@ function sectionsWhere(sql: Sql, filter: SearchFilter, condition: string, params
 }
 
 function toResult({ opening, ...section }: SectionRow): SearchResult {
-  return { kind: 'section', ...section, snippet: cutSnippet(opening, []).snippet };
+  return { kind: 'section', ...section, snippet: openingSnippet(opening) };
 }
 
 async function atParagraph(sql: Sql, row: SectionRow, labels: string[]): Promise<SearchResult> {

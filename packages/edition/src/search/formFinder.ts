@@ -20,6 +20,7 @@ function tokenFrom(folded: string, offset: number) {
 /** Looks natively for words that start with `root`; `endOf` says where a hit there would end. */
 function findFrom(folded: string, root: string, endOf: (start: number) => number | undefined) {
   const ranges: TextRange[] = [];
+  if (root === '') return ranges;
   for (let at = folded.indexOf(root); at >= 0; at = folded.indexOf(root, at + 1)) {
     const end = LETTER.test(folded.charAt(at - 1)) ? undefined : endOf(at);
     if (end) ranges.push({ start: at, end });

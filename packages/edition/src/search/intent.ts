@@ -26,7 +26,7 @@ const CITED = /\b\d{1,4}\.\d{1,4}|\baim \d{1,2}\W\d{1,2}\W\d{1,2}/gi;
 
 /** A number that happens to be a part's, but that nobody would take for one. */
 export const isBareNumber = (query: string) =>
-  /^\d+$/.test(query.trim()) && !KNOWN_PARTS.test(query.trim());
+  /^\d{3,}$/.test(query.trim()) && !KNOWN_PARTS.test(query.trim());
 
 export function intentOf(query: string, parsed: ParsedQuery): Intent {
   const { words } = parsed;

@@ -23,7 +23,8 @@ const WORD =
 const QUOTED = /["“”„«»]([^"“”„«»]*)["“”„«»]/g;
 const GROUPED_NUMBER = /\b\d{1,3}(?:,\d{3})+\b/g;
 /** After these, `a` and `i` are names and not words. */
-const TAKES_A_LETTER = /^(?:class|appendix|category|cat|subpart|mode|type|group|level|stage)$/;
+const TAKES_A_LETTER =
+  /^(?:class|appendix|category|cat|subpart|mode|type|group|level|stage|ads|[ft]is)$/;
 
 const ungroup = (text: string) => text.replace(GROUPED_NUMBER, (n) => n.replaceAll(',', ''));
 const group = (text: string) =>

@@ -14,6 +14,8 @@ export interface RankedRow {
   heading: string;
   /** 1 when one of the section's own phrases holds the whole query. */
   exact: number;
+  /** 1 for a glossary entry found by its name. Its passage is then the first. */
+  named: number;
   /** JSON: the `Passage` to show, and the `PhrasePlace` in it that the matching phrase names. */
   passage: string | null;
   place: string | null;
@@ -53,6 +55,7 @@ export function rankSections(sql: Sql, plan: Plan, filter: SearchFilter): Promis
     plan,
     filter,
     `${score} AS score, s.section_id, row_key, phrase_id, passage_id, phrase_cover > 0.99 AS exact,
+     s.book = 'GLOSSARY' AND heading_fit > 0.3 AS named,
      phrase_cover + 0.2 > passage_cover + passage_typed * ${sentenceStrength(plan)}
        AND (heading_fit < 0.5 OR phrase_fit > 0.85) AS by_phrase`,
   );
@@ -69,11 +72,11 @@ export function rankSections(sql: Sql, plan: Plan, filter: SearchFilter): Promis
        SELECT id >> ${PASSAGE_BITS} AS key, ${indexIn('id')} AS at, fit FROM passage
        WHERE id >> ${PASSAGE_BITS} IN (SELECT key FROM best WHERE place ->> 2 < place ->> 3)),
      shown AS MATERIALIZED (
-       SELECT best.*, b.passages -> iif(place ISNULL, ${indexIn('passage_id')}, ifnull((
+       SELECT best.*, b.passages -> iif(place ISNULL, iif(named, 0, ${indexIn('passage_id')}), ifnull((
          SELECT at FROM near WHERE near.key = best.key AND at BETWEEN place ->> 2 AND place ->> 3
          ORDER BY fit DESC, at), place ->> 2)) AS passage
        FROM best CROSS JOIN body b USING (key))
-     SELECT s.id, s.book, s.citation, s.heading, exact, passage, place,
+     SELECT s.id, s.book, s.citation, s.heading, exact, named, passage, place,
        ${passageText('b.plain', 'passage')} AS text
      FROM shown CROSS JOIN section s ON s.id = section_id CROSS JOIN body b USING (key)
      ORDER BY score DESC, s.id`,

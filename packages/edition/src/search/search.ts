@@ -1,4 +1,5 @@
 import { parseCitation } from '../citations';
+import { foldDashes } from '../format';
 import type { Sql } from '../sql';
 import { citationResults } from './citationResults';
 import { isBareNumber } from './intent';
@@ -31,6 +32,14 @@ async function searchText(sql: Sql, query: string, filter: SearchFilter) {
   };
 }
 
+/** The sections whose text cites this one by its number. */
+async function mentionsOf(sql: Sql, { citation }: SearchResult, filter: SearchFilter) {
+  const number = /\d+\.\d+[a-z]?$|\d+-\d+-\d+$/.exec(citation)?.[0];
+  if (!number) return [];
+  const { results } = await searchText(sql, number, filter);
+  return results.filter(({ snippet }) => foldDashes(snippet.text).includes(number));
+}
+
 function firstOfEach(results: SearchResult[]): SearchResult[] {
   const isFirst = ({ id }: SearchResult, index: number) =>
     results.findIndex((result) => result.id === id) === index;
@@ -52,16 +61,15 @@ export async function search(
   const typed = query.replace(/\s+/g, ' ');
   const { named, near } = await citationResults(sql, parseCitation(typed), filter);
   const [first] = named;
-  // After a cited section come the sections that mention its number.
-  const mention = /\d+[.-]\d[\d-]*/.exec(first?.kind === 'section' ? first.citation : '')?.[0];
-  const isSettled = first !== undefined && !isBareNumber(typed);
-  const text = await searchText(sql, isSettled ? (mention ?? '') : typed, filter);
+  if (first && !isBareNumber(typed)) {
+    const mentions = await mentionsOf(sql, first, filter);
+    return { results: firstOfEach([first, ...near, ...mentions]), suggestions: [] };
+  }
+
+  const text = await searchText(sql, typed, filter);
   // 121.5 starts a citation and 1200 is a part, but to a pilot they are a frequency and a code.
-  const isSlang = !isSettled && text.isExact;
-  const [best = [], next = []] = isSlang
-    ? [text.results.slice(0, 1), text.results.slice(1, 4)]
-    : [];
-  const results = firstOfEach([...best, ...named, ...next, ...near, ...text.results]);
+  const slang = text.isExact ? text.results.slice(0, 3) : [];
+  const results = firstOfEach([...slang.slice(0, 1), ...named, ...slang, ...near, ...text.results]);
   return {
     results,
     repairedQuery: named.length + near.length > 0 ? undefined : text.repairedQuery,

@@ -3,7 +3,7 @@ import { mergeRanges, type TextRange } from './ranges';
 import type { Snippet } from './results';
 
 const LENGTH = 180;
-/** How much is shown before the first hit, unless its sentence starts sooner. */
+/** How much is shown on either side of the hits, at the least. */
 const LEAD = 45;
 
 export interface Hit extends TextRange {
@@ -30,29 +30,26 @@ function richestRun(hits: Hit[]): Hit[] {
   return best.run;
 }
 
-function startBefore(text: string, hit: number, floor: number): number {
-  const earliest = Math.max(floor, hit - LEAD);
-  const line = text.lastIndexOf('\n', hit) + 1;
-  if (line >= earliest || earliest === floor) return Math.min(hit, Math.max(line, floor));
-  const lead = text.slice(earliest, hit);
-  const sentence = lead.lastIndexOf('. ');
-  return earliest + (sentence < 0 ? lead.indexOf(' ') + 1 : sentence + 2);
+/** The start of the run's line or sentence if the run still fits after it, or else of a word. */
+function startBefore(text: string, run: TextRange, floor: number): number {
+  const earliest = Math.min(run.start - LEAD, run.end + LEAD - LENGTH);
+  const line = Math.max(floor, text.slice(0, run.start).lastIndexOf('\n') + 1);
+  if (line >= earliest) return line;
+  const sentence = text.slice(0, run.start).lastIndexOf('. ') + 2;
+  if (sentence > Math.max(1, earliest)) return sentence;
+  return run.start - LEAD + text.slice(run.start - LEAD, run.start).indexOf(' ') + 1;
 }
 
 export function pathAt([, , , paragraphs]: Passage, offset: number): string | undefined {
   return paragraphs.filter(([start]) => start <= offset).at(-1)?.[1] || undefined;
 }
 
-/** Cuts the best part out of `text` from `floor` on, and says where its first hit is. */
-export function cutSnippet(text: string, hits: Hit[], floor = 0): { snippet: Snippet; at: number } {
-  const run = richestRun([...hits].sort((a, b) => a.start - b.start));
-  const at = run[0]?.start ?? floor;
-  const start = startBefore(text, at, floor);
-  const limit = Math.max(start + LENGTH, run[0]?.end ?? 0);
+/** About a snippet's length from `start`, and on at least to `through`, ending with a word. */
+function snippetFrom(text: string, hits: TextRange[], start: number, through: number): Snippet {
+  const limit = Math.max(start + LENGTH, through);
   const space = text.slice(limit).search(/\s/);
   const end = space < 0 ? text.length : limit + space;
-
-  const opening = start > floor && !/(?:\n|\. )$/.test(text.slice(0, start)) ? '…' : '';
+  const opening = /(?:^|\n|\. )$/.test(text.slice(Math.max(0, start - 3), start)) ? '' : '…';
   const shown = text.slice(start, end).replace(/\s/g, ' ').trimEnd();
   const shift = opening.length - start;
   const bold = mergeRanges(text, hits)
@@ -62,7 +59,21 @@ export function cutSnippet(text: string, hits: Hit[], floor = 0): { snippet: Sni
       end: Math.min(hit.end, start + shown.length) + shift,
     }));
   const closing = text.slice(end).trim() === '' ? '' : '…';
-  return { snippet: { text: opening + shown + closing, bold }, at };
+  return { text: opening + shown + closing, bold };
+}
+
+export const openingSnippet = (text: string, hits: TextRange[] = []) =>
+  snippetFrom(text, hits, 0, 0);
+
+/** Cuts the best part out of `text` from `floor` on, and says where its first hit is. */
+export function cutSnippet(text: string, hits: Hit[], floor: number) {
+  const run = richestRun([...hits].sort((a, b) => a.start - b.start));
+  const at = run[0]?.start ?? floor;
+  const end = run.at(-1)?.end ?? at;
+  return {
+    snippet: snippetFrom(text, hits, startBefore(text, { start: at, end }, floor), end),
+    at,
+  };
 }
 
 /** The snippet as pieces to print in order. */

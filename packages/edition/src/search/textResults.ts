@@ -4,7 +4,7 @@ import { foldInPlace, formFinder } from './formFinder';
 import type { Plan } from './plan';
 import type { RankedRow } from './rankSql';
 import type { SearchResult } from './results';
-import { cutSnippet, pathAt, type Hit } from './snippet';
+import { cutSnippet, openingSnippet, pathAt, type Hit } from './snippet';
 import { TUNING } from './weights';
 import { STOP_WORDS, tokenize, type Form } from './words';
 
@@ -55,6 +55,8 @@ export function textResults(rows: RankedRow[], plan: Plan): SearchResult[] {
     hits.push(...find(text, missing));
     if (hits.length > 0) return hits;
     // Slang found the section through an index term, so its subject stands in for the query.
+    const named = find(text, [{ form: tokenize(heading).join(' '), term: 0, weight: 1 }]);
+    if (named.length > 0) return named;
     const subject = tokenize(heading).filter((word) => word.length > 2 && !STOP_WORDS.has(word));
     return find(
       text,
@@ -63,6 +65,12 @@ export function textResults(rows: RankedRow[], plan: Plan): SearchResult[] {
   }
 
   return rows.map(({ id, book, citation, heading, ...row }) => {
+    const section = { kind: 'section', id, book, citation, heading } as const;
+    if (row.named) {
+      // A definition seldom repeats its term, so it is shown from its start, under its name.
+      const entry = `${heading}: ${row.text ?? ''}`;
+      return { ...section, snippet: openingSnippet(entry, hitsIn(foldInPlace(entry), heading)) };
+    }
     const passage = JSON.parse(row.passage ?? '[0,0,0,[]]') as Passage;
     const base = passage[2];
     const [from = 0, to = Infinity] = JSON.parse(row.place ?? '[]') as Partial<PhrasePlace>;
@@ -76,6 +84,6 @@ export function textResults(rows: RankedRow[], plan: Plan): SearchResult[] {
     const { snippet, at } = cutSnippet(text, hits, floor);
     const hitQuery = withForms(plan.typed, hits);
     const place = { path: pathAt(passage, at), offset: base + at };
-    return { kind: 'section', id, book, citation, heading, ...place, snippet, hitQuery };
+    return { ...section, ...place, snippet, hitQuery };
   });
 }

@@ -1,9 +1,9 @@
 import { BOOK_NAMES } from '@avregs/edition/format';
 
-import { CenteredMessage } from '../../ui/CenteredMessage';
 import { PageScroll } from '../../ui/PageScroll';
 import { TextAction } from '../../ui/TextAction';
 import { QueryChoices } from './QueryChoices';
+import { SearchMessage } from './SearchMessage';
 import type { AnsweredSearch } from './useSearch';
 
 interface Props {
@@ -21,9 +21,9 @@ export function NoMatches({ answer: { query, filter, suggestions, message }, onS
   return (
     <PageScroll>
       {message ? (
-        <CenteredMessage icon="alert-circle-outline" title={message} />
+        <SearchMessage icon="alert-circle-outline" title={message} />
       ) : (
-        <CenteredMessage
+        <SearchMessage
           icon="search"
           title="No matches"
           detail={isFiltered ? `Nothing in the ${BOOK_NAMES[filter]}. ${advice}` : advice}
@@ -32,7 +32,7 @@ export function NoMatches({ answer: { query, filter, suggestions, message }, onS
           {isFiltered && (
             <TextAction look="quiet" label="Search all books" onPress={() => onSearchAll(query)} />
           )}
-        </CenteredMessage>
+        </SearchMessage>
       )}
     </PageScroll>
   );

@@ -1,9 +1,9 @@
-import { CenteredMessage } from '../../ui/CenteredMessage';
 import { EntryRow } from '../../ui/EntryRow';
 import { GroupTitle } from '../../ui/GroupTitle';
 import { PageScroll } from '../../ui/PageScroll';
 import { TextAction } from '../../ui/TextAction';
 import { QueryChoices } from './QueryChoices';
+import { SearchMessage } from './SearchMessage';
 import { forgetSearches, useRecentSearches } from './recentSearches';
 
 const EXAMPLES = ['61.57(c)', 'AIM 4-3-13', 'night currency', 'How low can I fly?'];
@@ -16,13 +16,13 @@ export function SearchStart({ onPick }: { onPick(query: string): void }) {
   return (
     <PageScroll>
       {recent.length === 0 ? (
-        <CenteredMessage
+        <SearchMessage
           icon="search"
           title="Search all three books"
           detail="Type a citation, a topic or a question. Put an exact phrase in quotes."
         >
           <QueryChoices queries={EXAMPLES} onPick={onPick} />
-        </CenteredMessage>
+        </SearchMessage>
       ) : (
         <GroupTitle
           title="Recent searches"

@@ -62,3 +62,15 @@ it('ranks a heading above a body, and requires a quoted phrase', async () => {
   expect(await ids(db, '“box kite”')).toEqual(['14CFR-901.2', '14CFR-901.1']);
   expect(await ids(db, '"box kite" "reel"')).toEqual(['14CFR-901.1']);
 });
+
+it.each(['ADS-B', 'adsb', 'ads b'])(
+  'finds %s in text written with a typographic hyphen',
+  async (query) => {
+    const { db, update } = await storeAndDevice(newFolder);
+    await update(
+      regulations('2024-01-01', [rule('901.1', 'Kites.', 'ADS\u2010B on. ADS\u2010B off.')]),
+    );
+    const { results } = await search(db, query);
+    expect(results[0].snippet.bold[0]).toEqual({ start: 0, end: 5 });
+  },
+);
