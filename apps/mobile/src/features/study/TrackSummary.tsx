@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import type { Tally, TrackSection } from '../../db/studyRepository';
+import { useOpen } from '../../navigation/routes';
+import { AppText } from '../../ui/AppText';
+import { Callout } from '../../ui/Callout';
+import { Panel } from '../../ui/Panel';
+import { TextAction } from '../../ui/TextAction';
+import { useIsPro } from '../pro/entitlement';
+import { isReady, percentOf } from './progress';
+import { ProgressRing } from './ProgressRing';
+
+interface Props {
+  name: string;
+  progress: Tally;
+  next?: TrackSection;
+  onSwitch(): void;
+}
+
+export function TrackSummary({ name, progress, next, onSwitch }: Props) {
+  const open = useOpen();
+  const isPro = useIsPro();
+
+  return (
+    <Panel>
+      <View className="flex-row flex-wrap items-center gap-4">
+        <ProgressRing percent={percentOf(progress)} />
+        <View className="min-w-32 flex-1 gap-1">
+          <AppText role="heading" kind="strong">
+            {name}
+          </AppText>
+          <AppText tone="muted">
+            {progress.studied} of {progress.total} sections studied
+          </AppText>
+        </View>
+      </View>
+      {isReady(progress) && <Callout tone="success" icon="ribbon" text="Checkride-ready" />}
+      {!isPro && (
+        <Callout
+          tone="warning"
+          icon="lock-closed"
+          text="Your progress is kept. Marking more sections needs Pro."
+        />
+      )}
+      {next && (
+        <>
+          <AppText kind="small" tone="muted" numberOfLines={2}>
+            Next: {next.citation} {next.heading}
+          </AppText>
+          <TextAction label="Continue" onPress={() => open('Reader', { id: next.id })} />
+        </>
+      )}
+      <TextAction look="secondary" icon="swap-horizontal" label="Switch track" onPress={onSwitch} />
+    </Panel>
+  );
+}

@@ -1,0 +1,135 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { becomePro, buyOnPaywall } from './support/pro';
+import { expect, test } from './support/test';
+
+const ring = (app) => app.page.getByRole('progressbar', { name: 'Study progress' });
+const toggle = (app) => app.page.getByRole('checkbox', { name: 'Mark studied' });
+const checkOf = (app, citation) =>
+  app.page.getByRole('checkbox', { name: `${citation} studied`, exact: true });
+const paywall = (app) => app.page.getByRole('heading', { name: 'Unlock Pro' });
+const counter = (app) => app.text(/^\d+ of \d+ sections studied$/);
+const totalOf = async (app) => Number((await counter(app).innerText()).split(' ')[2]);
+
+const pick = (app, rating) =>
+  app.page
+    .getByRole('button')
+    .filter({ has: app.page.getByText(rating, { exact: true }) })
+    .click();
+
+async function switchTo(app, rating) {
+  await app.button('Switch track').click();
+  await pick(app, rating);
+}
+
+async function expectAccessible(app) {
+  const { violations } = await new AxeBuilder({ page: app.page }).analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+}
+
+/** The reader draws the end of a long text only once it is near. */
+async function scrollTo(app, locator) {
+  await app.page.mouse.move(195, 400);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 600);
+    await expect(locator).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+}
+
+test('check 4: study progress, and check 5: track switch', async ({ app }) => {
+  await app.tab('Study').click();
+  await expect(app.page.getByRole('button', { name: /\d+ sections/ })).toHaveCount(10);
+  await expectAccessible(app);
+  await pick(app, 'Private');
+  await expect(paywall(app)).toBeVisible();
+  await buyOnPaywall(app);
+  await pick(app, 'Private');
+  const total = await totalOf(app);
+
+  for (const number of ['61.102', '61.103', '61.105']) {
+    await app.button('Continue').click();
+    await expect(app.page).toHaveURL(new RegExp(`section/14CFR-${number}`));
+    await scrollTo(app, toggle(app));
+    await toggle(app).click();
+    await expect(toggle(app)).toBeChecked();
+    await app.page.goBack();
+  }
+  const percent = `${Math.floor(300 / total)}%`;
+  await expect(ring(app)).toHaveText(percent);
+  await expect(checkOf(app, '§ 61.105')).toBeChecked();
+  await expectAccessible(app);
+  await app.button('Continue').click();
+  await expect(app.page).toHaveURL(/section\/14CFR-61\.107/);
+  await app.page.goBack();
+
+  await switchTo(app, 'Instrument');
+  await expect(counter(app)).toHaveText(/^0 of/);
+  // Private lists this section too, and must not count the mark.
+  await checkOf(app, '§ 61.3').click();
+  await expect(counter(app)).toHaveText(/^1 of/);
+  await switchTo(app, 'Private');
+  await app.page.reload();
+  await expect(counter(app)).toHaveText(`3 of ${total} sections studied`);
+  await expect(ring(app)).toHaveText(percent);
+
+  await app.launch('/library/14CFR-Part-61-E');
+  await expect(app.button(/§ 61\.103/)).toContainText('Private · Studied');
+  await expect(app.button(/§ 61\.107/)).toContainText('Private track');
+  await expect(app.button(/§ 61\.111/)).not.toContainText('Private track');
+  await app.launch('/');
+  await app.tab('Search').click();
+  await app.page.getByRole('searchbox').fill('91.103');
+  await expect(app.button(/§ 91\.103/)).toContainText('Private track');
+  await app.openSection('14CFR-61.121');
+  await expect(app.text(/^Press and hold/)).toBeVisible();
+  await expect(toggle(app)).toHaveCount(0);
+});
+
+test('a finished track is checkride-ready, and lapsed Pro can unmark but not mark', async ({
+  app,
+}) => {
+  await app.launch('/pro');
+  await buyOnPaywall(app);
+  await app.tab('Study').click();
+  await pick(app, 'Remote');
+  const total = await totalOf(app);
+
+  // Clicks whatever is drawn, since the list reuses its rows as it scrolls.
+  const unchecked = app.page.getByRole('checkbox', { checked: false });
+  await app.page.mouse.move(195, 400);
+  await expect(async () => {
+    await unchecked.evaluateAll((boxes) => boxes.forEach((box) => box.click()));
+    await expect(unchecked).toHaveCount(0);
+    await app.page.mouse.wheel(0, 500);
+    expect(await ring(app).innerText()).toBe('100%');
+  }).toPass({ intervals: [0] });
+  await expect(app.text('Checkride-ready')).toBeVisible();
+  await expect(app.button('Continue')).toHaveCount(0);
+
+  await app.page.clock.setFixedTime(Date.now() + 800 * 24 * 3600 * 1000);
+  await app.page.reload();
+  await expect(app.text(/Marking more sections needs Pro/)).toBeVisible();
+  await checkOf(app, '§ 107.1').click();
+  await expect(ring(app)).toHaveText(`${Math.floor(((total - 1) * 100) / total)}%`);
+  await expect(app.page.getByText('Checkride-ready')).toHaveCount(0);
+  await checkOf(app, '§ 107.1').click();
+  await expect(paywall(app)).toBeVisible();
+  await app.page.goBack();
+  await expect(checkOf(app, '§ 107.1')).not.toBeChecked();
+  await switchTo(app, 'Private');
+  await expect(paywall(app)).toBeVisible();
+});
+
+test.describe('on the sample', () => {
+  test.use({ build: 'sample' });
+
+  test('a track with no sections says so, and is not ready', async ({ app }) => {
+    await becomePro(app);
+    await app.tab('Study').click();
+    await expect(app.text(/has none of the sections/)).toBeVisible();
+    await pick(app, 'Private');
+    await expect(app.text('No Private sections in this edition')).toBeVisible();
+    await expect(ring(app)).toHaveCount(0);
+    await expect(app.page.getByText('Checkride-ready')).toHaveCount(0);
+  });
+});
