@@ -8,7 +8,7 @@ const squeezed = (text) =>
   text
     .normalize('NFKC')
     .replace(/−|–/g, '-')
-    .replace(/[\s^(),˒]/g, '');
+    .replace(/[\s\u200b^(),˒]/g, '');
 
 /** Opens a section as a link would, scrolls to its end, and says what was wrong on the way. */
 window.sweepSection = async ({ id, heading, plainText }) => {

@@ -1,5 +1,6 @@
 import { escapeHtml, toPlainText, unescapeHtml, type Passage } from '@avregs/edition/markup';
 
+import { withBreakableSlashes, withUnbreakableSpaces } from './lineBreaks';
 import { shiftText } from './scripts';
 
 export const PAINTS = [
@@ -18,9 +19,6 @@ export interface Mark {
   paint: (typeof PAINTS)[number];
   highlightId?: string;
 }
-
-/** After a section sign, and between a whole number and its fraction. */
-const UNBREAKABLE_SPACE = /(§(?= )|\d(?= <span class="fraction">)) /g;
 
 const SHIFTED = /<(su[bp])>((?:<[bi]>)*)([^<]*)((?:<\/[bi]>)*)<\/\1>/g;
 
@@ -41,7 +39,7 @@ function paintText(text: string, start: number, marks: Mark[]): string {
     .sort((a, b) => a - b)
     .map((to) => {
       const covering = marks.filter((mark) => mark.start <= from && mark.end >= to).reverse();
-      const piece = escapeHtml(text.slice(from - start, to - start));
+      const piece = escapeHtml(withBreakableSlashes(text.slice(from - start, to - start)));
       from = to;
       if (!covering[0]) return piece;
       const highlightId = covering.find((mark) => mark.highlightId)?.highlightId;
@@ -66,9 +64,9 @@ export function paintHtml(passage: Passage, marks: readonly Mark[], selecting: b
   const end = passage.start + passage.text.length;
   const touching = marks.filter((mark) => mark.start < end && mark.end > passage.start);
   let offset = passage.start;
-  const painted = withShiftedText(passage.html)
-    .replace(UNBREAKABLE_SPACE, '$1\u00a0')
-    .replace(/<[^>]*>|[^<]+/g, (token) => {
+  const painted = withUnbreakableSpaces(withShiftedText(passage.html)).replace(
+    /<[^>]*>|[^<]+/g,
+    (token) => {
       const start = offset;
       if (token.startsWith('<')) {
         offset += toPlainText(token).length;
@@ -77,7 +75,8 @@ export function paintHtml(passage: Passage, marks: readonly Mark[], selecting: b
       const text = unescapeHtml(token);
       offset += text.length;
       return (selecting ? paintWords : paintText)(text, start, touching);
-    });
+    },
+  );
   // A superscript with no raised form gets a caret, or it would read as a subscript.
   return painted
     .replace(/<(su[bp])><\/\1>/g, '')

@@ -1,5 +1,7 @@
 import type { Grid, GridCell } from '@avregs/edition/markup';
 
+import { breaksAfterSlash } from '../html/lineBreaks';
+
 export const CELL_PADDING = 5;
 
 // In ems.
@@ -24,6 +26,7 @@ const ASCII_EMS = Array.from({ length: 128 }, (_, code) => {
 
 const SPACE = 32;
 const NEWLINE = 10;
+const SLASH = 47;
 
 /** One pass with no allocation: the largest appendices have 200,000 characters in tables. */
 function widestWordAndLine(text: string) {
@@ -37,6 +40,7 @@ function widestWordAndLine(text: string) {
     line = code === NEWLINE ? 0 : line + ems;
     if (word > widest.word) widest.word = word;
     if (line > widest.line) widest.line = line;
+    if (code === SLASH && breaksAfterSlash(text, index)) word = 0;
   }
   return widest;
 }
