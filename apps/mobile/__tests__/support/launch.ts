@@ -12,10 +12,12 @@ export function quitApp() {
  * Starts the app in a new process on the same phone, and returns that process's Testing Library.
  * Modules imported before it belong to an earlier process, so `require` any that a test needs.
  */
-export function launchApp() {
+export function launchApp(link = null) {
   quitApp();
   jest.resetModules();
-  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+  // Answers from native code arrive at any time, as they do on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  require('react-native').Linking.getInitialURL.mockResolvedValue(link);
   running = require('@testing-library/react-native/pure');
   running.configure({ asyncUtilTimeout: 20_000 });
   running.render(require('react').createElement(require('../../App').default));

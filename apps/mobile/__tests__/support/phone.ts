@@ -9,6 +9,7 @@ import { build, bundle } from './native/bundle';
 import { disk } from './native/disk';
 import { speech } from './native/speech';
 import { dropConnections } from './native/sqlite';
+import { dropTimers } from './native/timers';
 
 /** Everything that outlives the app's process. */
 export const phone = {
@@ -26,6 +27,7 @@ export const phone = {
 
   endProcess() {
     dropConnections();
+    dropTimers();
     speech.queue = [];
     audio.reset();
   },

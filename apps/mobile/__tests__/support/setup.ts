@@ -35,12 +35,20 @@ jest.doMock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.doMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 40 }),
+}));
 jest.doMock('../../global.css', () => ({}));
 // These want a development server.
 jest.doMock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
 
 // Expo's fetch is native. Node's own, which it replaced, takes its place.
 globalThis.fetch = globalThis.originalfetch;
+const nodeFetch = { fetch };
+jest.doMock('expo/src/winter/fetch', () => nodeFetch);
 
 // The same phone serves every launch of the app.
 jest.doMock('./phone', () => ({ phone }));
