@@ -65,7 +65,7 @@ test('check 3: combined search', async ({ app, page }) => {
   await filter('Regulations');
   await (await rowsFor('"clear of clouds" 91.155')).first().click();
   await expect(app.text(/^\d of \d+$/)).toBeVisible();
-  await expect(app.text(/^Clear of Clouds\.?$/)).toBeInViewport();
+  await expect(page.getByTestId('currentHit')).toBeInViewport();
 });
 
 test('typing, repairs, suggestions and recent searches', async ({ app, page }) => {

@@ -1,7 +1,8 @@
 import { PHRASE_CODE, PHRASE_KINDS } from '../format';
 import { anyOf, narrowPassages, narrowPhrases, type Narrowing } from './narrowing';
-import { MAX_TERMS, type Plan, type Term } from './plan';
+import { MAX_TERMS, type Plan } from './plan';
 import { PASSAGE_BITS } from './schema';
+import type { Term } from './terms';
 import { TUNING } from './weights';
 
 /** Below this share of the query, a match is an accident. */

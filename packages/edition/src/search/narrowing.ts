@@ -1,4 +1,4 @@
-import type { Term } from './plan';
+import type { Term } from './terms';
 import { TUNING } from './weights';
 import type { Form } from './words';
 

@@ -23,7 +23,7 @@ export interface RankedRow {
 }
 
 /** Every matching section of the active editions, as `SELECT columns`, and the tables it needs. */
-export function candidatesSql(plan: Plan, filter: SearchFilter, columns: string) {
+function candidatesSql(plan: Plan, filter: SearchFilter, columns: string) {
   const [phrases, passages] = [phraseMatches(plan), passageMatches(plan, filter !== 'ALL')];
   // Grouping a union joins the two kinds of match without relying on an automatic index.
   const names = Object.keys({ ...phrases.columns, ...passages.columns });
