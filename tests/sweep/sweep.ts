@@ -19,7 +19,7 @@ async function storedSections(idPrefix) {
   const db = await openDevice(':memory:');
   await installStore(db, fixtureStore('newer'));
   return db.all(
-    `SELECT id, heading, reserved, plain AS plainText FROM section JOIN body ON hash = body_hash
+    `SELECT id, heading, plain AS plainText FROM section JOIN body ON hash = body_hash
      WHERE instr(id, ?) = 1 ORDER BY book, order_key`,
     [idPrefix],
   );
@@ -36,7 +36,8 @@ async function sweepWith(browser, origin, queue, faults) {
   };
   page.on('pageerror', (error) => report(`threw: ${error.message}`));
   while ((section = queue.shift())) {
-    if (section.plainText === '' && !section.reserved) report('has an empty body');
+    // By its heading, since § 93.323 is reserved but lacks the closing bracket.
+    if (section.plainText === '' && !/reserved/i.test(section.heading)) report('has an empty body');
     const fault = await page.evaluate((one) => globalThis.sweepSection(one), section);
     if (fault) report(fault);
     if (queue.length % 500 === 0) console.log(`${queue.length} to go`);
