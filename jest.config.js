@@ -48,6 +48,7 @@ const phoneProject = (platform) => ({
   // Metro gives phones these packages' sources, which behave differently from their builds.
   moduleNameMapper: {
     '^(@gorhom/bottom-sheet|react-native-render-html)$': '$1/src',
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
   },
 });
 

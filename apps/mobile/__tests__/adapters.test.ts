@@ -5,6 +5,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { database } from '../src/db/database';
 import { openConnection } from '../src/device/sqlite';
 import { startApp, useStartup } from '../src/features/startup/startup';
+import { isAndroid } from './support/native/nativeModule';
 import { phone } from './support/phone';
 
 const USE_FTS = "CREATE VIRTUAL TABLE words USING fts5(text); INSERT INTO words VALUES ('lift')";
@@ -19,10 +20,10 @@ test('a connection that has used FTS5 closes without the crash of a default one'
   await expect(ours.close()).resolves.toBeUndefined();
 });
 
-test('numbers are bound as doubles, and bytes come back as they went in', async () => {
+test('iOS binds whole numbers as doubles, and bytes come back as they went in', async () => {
   const bytes = new Uint8Array([0, 255]);
   const row = await database.get('SELECT typeof(?) AS type, ? AS bytes', [1, bytes]);
-  expect(row).toEqual({ type: 'real', bytes });
+  expect(row).toEqual({ type: isAndroid ? 'integer' : 'real', bytes });
 });
 
 test('the bundled books install and leave no copy in the cache', async () => {

@@ -46,6 +46,12 @@ test('check 10: read-aloud', async () => {
   expect([speaking(), audio.keepsAppAwake]).toEqual([undefined, false]);
   await app.press('Stop reading aloud');
   expect([app.isShown('1.25×'), audio.player]).toEqual([false, undefined]);
+
+  await app.press('Read aloud');
+  await app.press('Back');
+  expect(speaking()).toMatch(/^section 9000 point 21/);
+  await app.closeWindow();
+  expect([speaking(), audio.player]).toEqual([undefined, undefined]);
 });
 
 test('Settings offers the English voices that work offline, and says when one has gone', async () => {

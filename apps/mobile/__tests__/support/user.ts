@@ -3,7 +3,7 @@ import { nativeTurns } from './native/nativeModule';
 
 /** Launches the app, by a link if one is given, and works it as a user does. */
 export function openApp(link = undefined) {
-  const { act, fireEvent, screen, waitFor } = launchApp(link);
+  const { act, fireEvent, screen } = launchApp(link);
 
   /** Does something outside the app, or on its screen, and lets all that follows from it happen. */
   const perform = (action) =>
@@ -19,7 +19,8 @@ export function openApp(link = undefined) {
 
   return {
     perform,
-    waitFor,
+    /** As when Android destroys the activity and keeps the process. */
+    closeWindow: () => perform(screen.unmount),
     press: (name) => tap('button', name),
     choose: (name) => tap('radio', name),
     openTab: (name) => tap('tab', name),

@@ -44,7 +44,8 @@ export function fileSystemModule() {
     /** Writes straight to the destination as Android does, so a failure leaves part of a file. */
     async downloadFileAsync(url, to, options, uuid) {
       downloads.set(uuid, new AbortController());
-      const response = await fetch(url, { signal: downloads.get(uuid).signal });
+      const { signal } = downloads.get(uuid);
+      const response = await fetch(url, { signal });
       if (!response.ok) throw new Error(`response has status ${response.status}`);
       if (to.exists && !options?.idempotent) throw new Error('Destination already exists');
       async function* reported() {
@@ -55,7 +56,7 @@ export function fileSystemModule() {
           module.emit('downloadProgress', { uuid, data: { bytesWritten, totalBytes: -1 } });
         }
       }
-      await pipeline(reported(), createWriteStream(fileURLToPath(to.uri)));
+      await pipeline(reported(), createWriteStream(fileURLToPath(to.uri)), { signal });
       return to.uri;
     },
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import { disk } from './disk';
-import { nativeModule, nativeTurn } from './nativeModule';
+import { isAndroid, nativeModule, nativeTurn } from './nativeModule';
 
 const connections = new Set();
 
@@ -49,13 +49,15 @@ class NativeDatabase {
   }
 }
 
-const asColumn = (value) => (Buffer.isBuffer(value) ? new Uint8Array(value) : value);
+/** iOS binds every number as a double, as better-sqlite3 does. Android keeps whole ones whole. */
+const asBound = (value) => (isAndroid && Number.isInteger(value) ? BigInt(value) : value);
+
+const asColumn = (value) => (Buffer.isBuffer(value) ? new Uint8Array(value).buffer : value);
 
 class NativeStatement {
-  /** Like both phones, better-sqlite3 binds every number as a double. */
   runAsync(_database, primitives, blobs) {
     return onNativeQueue(() => {
-      const values = Object.values({ ...primitives, ...blobs });
+      const values = Object.values({ ...primitives, ...blobs }).map(asBound);
       this.rows = [];
       if (!this.prepared.reader) {
         const { changes, lastInsertRowid } = this.prepared.run(values);

@@ -1,16 +1,18 @@
+import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
 import { GlyphAction } from '../../ui/GlyphAction';
 import { useProGate } from '../pro/useProGate';
-import { pause, play, resume, stop, usePlayer } from './player';
+import { attachControls, pause, play, resume, stop, usePlayer } from './player';
 import { SpeedAction } from './SpeedAction';
 
 export function ReadAloudBar() {
   const open = useOpen();
   const passes = useProGate();
   const { section, isPlaying } = usePlayer();
+  useEffect(attachControls, []);
   if (!section) return null;
 
   const { id, citation, heading, previousId, nextId } = section;

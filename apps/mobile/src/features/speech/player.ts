@@ -9,7 +9,6 @@ import {
 } from '../../device/audioSession';
 import { messageOf, showToast } from '../../ui/toast';
 import { usePreferences } from '../settings/preferences';
-import { useStartup } from '../startup/startup';
 import { useUpdates } from '../updates/updates';
 import { recite, type Delivery, type Recital } from './recital';
 import { sectionScript } from './script/sectionScript';
@@ -29,6 +28,7 @@ let session: AudioSession | undefined;
 let voices: Voice[] = [];
 /** Counts presses, so that a section which is still loading gives way to a later one. */
 let request = 0;
+let attachedControls = 0;
 
 /** Stops the voice and leaves the session as it is: after a call, the system restarts that. */
 function hush() {
@@ -113,6 +113,18 @@ export const play = (id: string) => start(id);
 
 export const resume = () => start();
 
+/**
+ * Call while a bar is mounted. Speech ends with the last one: on the recovery screen, or when
+ * Android destroys the activity and the engine with it, nothing could stop it.
+ */
+export function attachControls(): () => void {
+  attachedControls += 1;
+  return () => {
+    attachedControls -= 1;
+    if (attachedControls === 0) stop();
+  };
+}
+
 /** Says a line in the chosen voice, unless a section is already being heard in it. */
 export async function previewVoice(): Promise<void> {
   voices = await listEnglishVoices();
@@ -125,6 +137,5 @@ usePreferences.subscribe((now, before) => {
   if (soundsDifferent && usePlayer.getState().isPlaying) void resume();
 });
 
-// After an update or a repair, the loaded text may no longer be the rule.
+// After an update the loaded text may no longer be the rule.
 useUpdates.subscribe(({ activity }) => activity === 'applying' && stop());
-useStartup.subscribe(({ phase }) => phase !== 'ready' && stop());

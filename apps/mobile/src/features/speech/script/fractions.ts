@@ -19,7 +19,7 @@ function spokenFraction(_: string, whole: string | undefined, above: string, bel
   const part = PARTS[below];
   const one = whole && below === '2' ? 'a' : 'one';
   const counted = above === '1' ? `${one} ${part}` : `${above} ${part}s`;
-  return `${whole ? `${whole} and ` : ''}${part ? counted : `${above} over ${below}`}`;
+  return `${whole ? `${whole} and ` : ''}${part ? counted : `${above} over ${below}`} `;
 }
 
 export const speakFractions = (text: string): string =>

@@ -1,10 +1,11 @@
 import { toPlainText } from '@avregs/edition/markup';
 
-const ORDINAL_OR_MARK = /^(?:st|nd|rd|th|TM|[®*†°]*)$/;
+const ORDINAL_OR_MARK = /^(?:st|nd|rd|th|TM|[®*†°º∘]*)$/;
 const MARKERS = /^(?:\d{1,2}|[a-h])(?:[ ,]{1,2}(?:\d{1,2}|[a-h]))*$/;
 const SHORT_UNIT = /\b(?:[ckm]?m|ft|in|s|sec)\.?$/;
+/** Not X, which in a table is a tick. */
 const BASE_OF_A_POWER =
-  /(?:\)|(?<![\w,.])(?:10|[A-Za-z])|\b(?:[Mm]iles?|feet|inch(?:es)?|meters?)) ?$/;
+  /(?:\)|(?<![\w,.])(?:10|[A-WYZa-z])|\b(?:[Mm]iles?|feet|inch(?:es)?|meters?)) ?$/;
 const NAMED_POWERS: Record<string, string> = { 2: 'squared', 3: 'cubed' };
 
 /** A footnote's own text opens with its marker. */
