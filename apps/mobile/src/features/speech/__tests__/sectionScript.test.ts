@@ -35,6 +35,7 @@ test.each([
   ['<span class="fraction">9/32</span> inch', '9 over 32 inch'],
   ['1½ or ¼ or 1/8 NM', '1 and a half or one quarter or one eighth NM'],
   ['1<sup>3</sup>/<sub>8</sub>SM at 180<sup>∘</sup>', '1 and 3 eighths SM at 180 degrees'],
+  ['1 <sup>1/</sup><sub>2,</sub> 2', '1 and a half, 2'],
   ['20/40 vision in CAT 2/3', '20/40 vision in CAT 2/3'],
   ['<i>V</i><sub><i>S1</i></sub>.', 'V sub S1.'],
   ['1,000<sup>1</sup> feet', '1,000 (footnote 1) feet'],

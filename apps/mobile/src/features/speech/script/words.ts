@@ -9,7 +9,7 @@ import { speakSymbols } from './symbols';
 const LOOK_BACK = 16;
 
 /** The manual sets some fractions by hand, with the slash raised or not. */
-const RAISED_FRACTION = /<sup>(\d+)(?:<\/sup>\/|\/<\/sup>)<sub>(\d+)s?<\/sub>/g;
+const RAISED_FRACTION = /<sup>(\d+)(?:<\/sup>\/|\/<\/sup>)<sub>(\d+)s?([.,]?)<\/sub>/g;
 
 const tidy = (text: string) =>
   text
@@ -30,7 +30,7 @@ export function markupToWords(html: string, footnotes: Set<string>): string {
     .replace(/<span class="fraction">([^<]*)<\/span>/g, (_, fraction: string) =>
       ` ${fraction}`.replace('/', FRACTION_SLASH),
     )
-    .replace(RAISED_FRACTION, ` $1${FRACTION_SLASH}$2`)
+    .replace(RAISED_FRACTION, ` $1${FRACTION_SLASH}$2$3`)
     .replace(/<sub>(.*?)<\/sub>/g, ' sub $1 ')
     .replace(/<sup>(.*?)<\/sup>/g, (_, raised: string, at: number, all: string) =>
       spokenSuperscript(raised, all.slice(Math.max(0, at - LOOK_BACK), at), footnotes),
