@@ -4,7 +4,7 @@ import { isTag, type AnyNode, type Element } from 'domhandler';
 import type { Block } from '../../markup/blocks';
 import type { Dialect } from '../parsing/dialect';
 import { isNamed } from '../parsing/dom';
-import { boxed, withUniquePaths } from '../parsing/placement';
+import { asHeadings, boxed, withUniquePaths } from '../parsing/placement';
 import { blocksOfRuns, readFlow } from '../parsing/readFlow';
 import { readRuns } from '../parsing/readRuns';
 import { readTable } from '../parsing/readTable';
@@ -74,11 +74,7 @@ export function readBody(nodes: AnyNode[], body: Body, dialect: Dialect): Block[
       const outlined = outline(blocks, { isFreeForm: true, heading: '', flush });
       return boxed(withRunInTitle(element, outlined), box);
     }
-    if (HEADING_TAG.test(name)) {
-      return blocks.map((block) =>
-        block.kind === 'paragraph' ? { ...block, kind: 'heading' } : block,
-      );
-    }
+    if (HEADING_TAG.test(name)) return asHeadings(blocks);
     if (FLUSH_TAG.test(name)) blocks.forEach((block) => flush.add(block));
     return blocks;
   }

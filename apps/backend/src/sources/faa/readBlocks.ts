@@ -4,7 +4,7 @@ import type { AnyNode, Element } from 'domhandler';
 import type { Block } from '../../markup/blocks';
 import type { Dialect } from '../parsing/dialect';
 import { classesOf, hasClass, isNamed, lineOf } from '../parsing/dom';
-import { boxed, indented } from '../parsing/placement';
+import { asHeadings, boxed, indented } from '../parsing/placement';
 import { blocksOfRuns, readFlow } from '../parsing/readFlow';
 import { readRuns } from '../parsing/readRuns';
 import { readTable } from '../parsing/readTable';
@@ -55,10 +55,7 @@ function readBlock(element: Element, dialect: Dialect): Block[] {
   if (hasClass(element, 'block-title')) return blocksOfRuns(readRuns([element], dialect));
   const blocks = readBlocks(element.children, dialect);
   if (element.name === 'aside') return boxed(outdented(blocks), boxOf(element) ?? 'note');
-  if (!/^h\d$/.test(element.name)) return blocks;
-  return blocks.map((block) =>
-    block.kind === 'paragraph' ? { ...block, kind: 'heading' } : block,
-  );
+  return /^h\d$/.test(element.name) ? asHeadings(blocks) : blocks;
 }
 
 /** The outermost list of a paragraph or a box is not indented. */

@@ -16,6 +16,7 @@ const withoutBrackets = (term: string) => term.replace(/\([^()]*\)/g, '');
 /** The ways that a pointer may name a term, closest first. */
 const SPELLINGS = [
   keyOf,
+  (term: string) => keyOf(term.replace(/\[ICAO [^\]]*\]/, '[ICAO]')),
   (term: string) => keyOf(withoutBrackets(term)),
   (term: string) => keyOf(withoutBrackets(term).replace(/S\b/gi, '')),
 ];
@@ -30,9 +31,14 @@ function termFinder(entries: DraftSection[]): (name: string) => string | undefin
     return (name: string) => ids.get(spell(name));
   });
   const exact = new Map(entries.map(({ id, heading }) => [heading, id]));
+  // "See AIRMET" names the term that ends in "(AIRMET)".
+  const abbreviations = new Map(
+    entries.map(({ id, heading }) => [/\(([^()]+)\)$/.exec(heading)?.[1], id]),
+  );
   return (written) => {
     const name = foldDashes(written).replace(/^ICAO term (.*?)(?: \[ICAO\])?$/i, '$1 [ICAO]');
-    return exact.get(name) ?? indexes.map((find) => find(name)).find(Boolean);
+    const close = indexes.map((find) => find(name)).find(Boolean);
+    return exact.get(name) ?? close ?? abbreviations.get(name);
   };
 }
 

@@ -5,6 +5,12 @@ import type { Block } from '../../markup/blocks';
 export const indented = (blocks: Block[], levels: number): Block[] =>
   blocks.map((block) => ({ ...block, depth: block.depth + levels }));
 
+/** A labelled paragraph stays one, since a heading has no label. */
+export const asHeadings = (blocks: Block[]): Block[] =>
+  blocks.map((block) =>
+    block.kind === 'paragraph' && !block.label ? { ...block, kind: 'heading' } : block,
+  );
+
 /** Frames the blocks. Frames don't nest: an inner box interrupts the outer, which then resumes. */
 export function boxed(blocks: Block[], box: Box): Block[] {
   return blocks.map((block, index) => {

@@ -4,7 +4,7 @@ const MINOR_WORDS = wordSet('a an and as at but by for from in into nor of on or
 
 /** Those with a vowel. A word without one, such as VFR, is known for an acronym by its shape. */
 const ACRONYMS = wordSet(
-  'ADS ATC DC DOD DOT EO FAA FOIA GAO GAAP ICAO IFR II III IV NAS NASA NEPA OMB RNAV UAS US USA',
+  'ADS ATC DC DOD DOT EO FAA FOIA GAO GAAP ICAO IFR II III IV NAS NASA NEPA OMB RNAV UAS US USA VI VII',
 );
 
 function recase(word: string, before: string, after: string): string {
