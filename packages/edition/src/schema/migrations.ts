@@ -8,7 +8,9 @@ const STEPS = [[USER_TABLES, HISTORY_TABLES].join('\n')];
 
 /** Content tables are missing on first launch, and after a repair that was cut short. */
 export async function ensureContentTables(database: Database): Promise<void> {
-  if (await database.get(`SELECT 1 FROM sqlite_schema WHERE name = 'body'`)) return;
+  // If only some are there, that is damage, and must not stop the repair that clears them all.
+  const anyTable = `SELECT 1 FROM sqlite_schema WHERE instr(?, 'TABLE ' || name || ' ')`;
+  if (await database.get(anyTable, [CONTENT_SCHEMA])) return;
   await database.transaction((tx) => tx.exec(CONTENT_SCHEMA));
 }
 

@@ -93,3 +93,18 @@ test('absent rows come back in an edition later than the one they were made in',
   });
   expect(await shown(marks[0])).toContain('after [the] gusts');
 });
+
+test.each(['body', 'section_row'])(
+  'a device that has lost the table %s is repaired',
+  async (table) => {
+    const { db, dbPath, storeDir } = await updatedDevice();
+    const content = await activeContent(db);
+    await db.exec(`DROP TABLE ${table}`);
+    await db.close();
+
+    const reopened = await openDevice(dbPath);
+    await clearContent(reopened);
+    await installStore(reopened, storeDir);
+    expect(await activeContent(reopened)).toEqual(content);
+  },
+);

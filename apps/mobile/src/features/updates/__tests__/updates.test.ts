@@ -8,7 +8,6 @@ import { REPO_ROOT } from '../../../../../../tests/support/shared';
 import { phone } from '../../../../__tests__/support/phone';
 
 const inScratch = (name) => path.join(phone.disk.app, name);
-const nodeFetch = fetch;
 let server, requests, spoil;
 
 /** Builds a store of the sample, and then one in which a rule has a new sentence. */
@@ -42,8 +41,6 @@ async function launch(store, backendUrl = `http://127.0.0.1:${server.address().p
   phone.installBuild(inScratch(store));
   phone.build.backendUrl = backendUrl;
   await require('../../startup/startup').startApp();
-  // Each new process installs Expo's native fetch again.
-  globalThis.fetch = nodeFetch;
   const { database } = require('../../../db/database');
   return {
     ...require('../updates'),
