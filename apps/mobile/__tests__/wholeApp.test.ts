@@ -92,7 +92,7 @@ test('an update comes from the server, keeps the bookmark and leaves no file beh
 });
 
 test.each([
-  ['a missing content table', (db) => db.exec('DROP TABLE section_row')],
+  ['a missing content table', (db) => db.exec('DROP TABLE body')],
   [
     'a content table whose page is overwritten',
     (db, file) => {
