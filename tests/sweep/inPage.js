@@ -24,6 +24,11 @@ window.sweepSection = async ({ id, heading, plainText }) => {
     if (Date.now() > deadline) return `did not open: ${document.body.innerText.slice(0, 200)}`;
   } while (!list || list === before || !list.textContent.includes(heading));
 
+  // Reserved numbers and a few bare headings have no text in the source either, and must say so.
+  if (plainText === '' && !/holds no rule|nothing under this heading/.test(list.textContent)) {
+    return 'is blank';
+  }
+
   let unseen = plainText
     .split(/[\n\t]/)
     .map(squeezed)

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { View } from 'react-native';
 
 import { usePageColumn } from './pageColumn';
@@ -6,7 +7,7 @@ import { usePageColumn } from './pageColumn';
 const Gap = () => <View className="h-2" />;
 
 /** A virtualised list of rows in the page's column. */
-export function PageList<Item>(props: FlashListProps<Item>) {
+export function PageList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   const { margin, bottomPadding } = usePageColumn();
   return (
     <FlashList

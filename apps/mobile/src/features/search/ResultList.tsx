@@ -34,7 +34,7 @@ export const ResultList = memo(function ResultList({ answer }: { answer: Answere
   const count = countOf(results);
   return (
     <PageList
-      {...{ ref }}
+      ref={ref}
       data={results}
       ListHeaderComponent={
         <AppText role="status" kind="small" tone="muted" className="px-1 pb-2">

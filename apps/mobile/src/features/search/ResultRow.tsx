@@ -4,13 +4,11 @@ import { Text } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { EntryRow } from '../../ui/EntryRow';
+import { shortCitation } from '../reader/citation';
 import { TrackMark } from '../study/TrackMark';
 
-/** `§ 61.57(c)(1)`, `AIM 5-3-8 j2`. */
-function placeOf({ book, citation, path = '' }: SearchResult): string {
-  if (book === 'GLOSSARY') return BOOK_NAMES.GLOSSARY;
-  return citation.startsWith('§') ? citation + path : `${citation} ${path}`.trim();
-}
+const placeOf = (result: SearchResult) =>
+  result.book === 'GLOSSARY' ? BOOK_NAMES.GLOSSARY : shortCitation(result, result.path);
 
 export function ResultRow({ result, onPress }: { result: SearchResult; onPress(): void }) {
   return (
