@@ -21,7 +21,7 @@ export function ResultRow({ result, onPress }: { result: SearchResult; onPress()
                 {text}
               </Text>
             ) : (
-              text
+              text.replace(/\s*\t\s*/g, ' · ')
             ),
           )}
         </AppText>

@@ -11,6 +11,7 @@ const FACTS = {
     'Title 14 comes from the eCFR (ecfr.gov), which is not the official legal edition. The ' +
     'Aeronautical Information Manual and the Pilot/Controller Glossary come from the FAA ' +
     '(faa.gov). Study tracks and search terms are model-labelled, and are not the FAA’s.',
+  Credit: 'Typo repair uses the SCOWL word lists, copyright 2000–2016 by Kevin Atkinson.',
   Privacy: 'There are no accounts. Searches, notes and highlights stay on this device.',
   Version: Constants.expoConfig?.version,
 };
