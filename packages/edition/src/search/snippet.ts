@@ -51,7 +51,10 @@ function snippetFrom(text: string, hits: TextRange[], start: number, through: nu
   const end = space < 0 ? text.length : limit + space;
   const opening = /(?:^|\n|\. )$/.test(text.slice(Math.max(0, start - 3), start)) ? '' : '…';
   // Tabs stay, so that the cells of a table can be shown apart.
-  const shown = text.slice(start, end).replace(/[^\S\t]/g, ' ').trimEnd();
+  const shown = text
+    .slice(start, end)
+    .replace(/[^\S\t]/g, ' ')
+    .trimEnd();
   const shift = opening.length - start;
   const bold = mergeRanges(text, hits)
     .filter((hit) => hit.start >= start && hit.start < start + shown.length)
