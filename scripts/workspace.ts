@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-export const ROOT = path.resolve(__dirname, '..');
+const ROOT = path.resolve(__dirname, '..');
 export const MOBILE = path.join(ROOT, 'apps/mobile');
 
 /** Where a path that the user typed points. npm keeps their folder in INIT_CWD. */

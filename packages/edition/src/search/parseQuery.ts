@@ -75,7 +75,7 @@ export function ownForms(word: QueryWord, words: QueryWord[]): Form[] {
 }
 
 /** The word with the one before it, and with the one after it. */
-export function pairsAround(word: QueryWord, words: QueryWord[]): [Form, Form][] {
+function pairsAround(word: QueryWord, words: QueryWord[]): [Form, Form][] {
   const index = words.indexOf(word);
   const [before, after] = [words[index - 1], words[index + 1]];
   const pairs: [Form, Form][] = [];

@@ -36,7 +36,7 @@ const ORDINARY_WORDS = new Set(
 /** A glossary heading is all capitals, so only its length tells VORTAC from STOPWAY. */
 const MAX_ABBREVIATION = 6;
 
-export const keyOf = (name: string) => foldDashes(name).toLowerCase().replace(/[ -]+/g, ' ');
+const keyOf = (name: string) => foldDashes(name).toLowerCase().replace(/[ -]+/g, ' ');
 
 function splitName(written: string): [key: string, abbreviation?: string] {
   const [, name = '', abbreviation] = NAME_AND_ABBREVIATION.exec(foldDashes(written)) ?? [];
@@ -44,7 +44,7 @@ function splitName(written: string): [key: string, abbreviation?: string] {
 }
 
 /** The name of the term that a path such as `(b)(Flight time)` defines. */
-export function nameDefinedAt(path: string): ReturnType<typeof splitName> | undefined {
+function nameDefinedAt(path: string): ReturnType<typeof splitName> | undefined {
   const name = DEFINED_NAME.exec(path)?.[1];
   return name && !name.includes(')(') ? splitName(name) : undefined;
 }
