@@ -7,9 +7,13 @@ export async function bookmark(app) {
 
 export const longPress = (locator) => locator.click({ delay: 700 });
 
-/** The pressable words of the open section, while a selection is being made. */
-export const word = (app, text) =>
-  app.page.getByTestId('word').filter({ hasText: new RegExp(`^\\s*${text}\\s*$`), visible: true });
+/** The paragraph that holds `text`. The list's order in the page is not its order on screen. */
+export const paragraph = (app, text) =>
+  app.page.locator('div[dir]').filter({ hasText: text, visible: true }).last();
+
+/** A pressable word of a paragraph, while a selection is being made. */
+export const word = (within, text) =>
+  within.getByTestId('word').filter({ hasText: new RegExp(`^\\s*${text}\\s*$`) });
 
 export const sheet = (app) => app.page.getByRole('dialog');
 

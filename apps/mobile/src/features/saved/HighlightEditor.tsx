@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { View } from 'react-native';
 
 import { findHighlight, restyleHighlight } from '../../db/savedRepository';
 import { PillAction } from '../../ui/PillAction';
@@ -40,17 +39,17 @@ export function HighlightEditor({ id, offersSection, onClose }: Props) {
       write={(style) => restyleHighlight(id, style)}
       onDelete={closeAnd(() => deleteWithUndo(id, 'Highlight'))}
       onClose={onClose}
-    >
-      <StatusTags item={highlight} />
-      {offersSection && openSection && (
-        <View className="items-start">
+      tags={<StatusTags item={highlight} />}
+      link={
+        offersSection &&
+        openSection && (
           <PillAction
             icon={highlight.present ? 'book-outline' : 'git-compare'}
             label={highlight.present ? 'Open in text' : 'See what was removed'}
             onPress={closeAnd(openSection)}
           />
-        </View>
-      )}
-    </HighlightForm>
+        )
+      }
+    />
   );
 }

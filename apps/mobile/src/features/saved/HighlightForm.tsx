@@ -3,38 +3,47 @@ import { View } from 'react-native';
 
 import { Callout } from '../../ui/Callout';
 import { Drawer } from '../../ui/Drawer';
+import { PillAction } from '../../ui/PillAction';
 import { TextAction } from '../../ui/TextAction';
 import { ColorChoice } from './ColorChoice';
 import { NoteField } from './NoteField';
 import { Quote } from './Quote';
 import { useHighlightDraft, type DraftOptions } from './useHighlightDraft';
 
-const SHORT_QUOTE = 160;
+const LONG_QUOTE = 200;
+const SHORTENED_QUOTE = 110;
 
 interface Props extends DraftOptions {
   title: string;
   quote: string;
-  /** Under the quote. */
-  children?: ReactNode;
+  tags?: ReactNode;
+  /** A `PillAction` under the quote. */
+  link?: ReactNode;
   onDelete?(): void;
 }
 
-export function HighlightForm({ title, quote, children, onDelete, ...options }: Props) {
+export function HighlightForm({ title, quote, tags, link, onDelete, ...options }: Props) {
   const { style, failure, openings, edit, save, dismiss, discard } = useHighlightDraft(options);
-  const [isWhole, setWhole] = useState(quote.length <= SHORT_QUOTE);
+  const [isWhole, setWhole] = useState(quote.length <= LONG_QUOTE);
 
   return (
     <Drawer key={openings} title={title} onClose={dismiss}>
+      {tags}
       <Quote
-        text={isWhole ? quote : `${quote.slice(0, SHORT_QUOTE).trimEnd()}…`}
+        text={isWhole ? quote : `${quote.slice(0, SHORTENED_QUOTE).trimEnd()}…`}
         color={style.color}
       />
-      {!isWhole && (
-        <TextAction look="quiet" label="Show whole passage" onPress={() => setWhole(true)} />
+      {(!isWhole || link) && (
+        <View className="flex-row flex-wrap gap-2">
+          {!isWhole && (
+            <PillAction icon="chevron-down" label="Show all" onPress={() => setWhole(true)} />
+          )}
+          {link}
+        </View>
       )}
-      {children}
-      <ColorChoice value={style.color} onChange={(color) => edit({ color })} />
+      {/* Above the colours, so that it stays in view over the keyboard of a small phone. */}
       <NoteField note={style.note} onChange={(note) => edit({ note })} />
+      <ColorChoice value={style.color} onChange={(color) => edit({ color })} />
       {failure && (
         <Callout
           tone="danger"

@@ -27,7 +27,7 @@ export function NoteField({ note, onChange }: { note: string; onChange(note: str
         selectionColor={palette.accentFill}
         textAlignVertical="top"
         style={{
-          height: 96,
+          height: 84,
           padding: 12,
           fontSize: 16,
           color: palette.ink,

@@ -10,8 +10,12 @@ interface Props {
 
 export function Quote({ text, color, lines }: Props) {
   return (
-    <AppText numberOfLines={lines}>
-      <AppText style={{ backgroundColor: usePalette()[color] }}>{text}</AppText>
+    <AppText
+      numberOfLines={lines}
+      className="overflow-hidden rounded-md px-1.5"
+      style={{ backgroundColor: usePalette()[color] }}
+    >
+      {text}
     </AppText>
   );
 }

@@ -14,8 +14,6 @@ import { startApp } from '../../startup/startup';
 import { deleteWithUndo, finishDeletions, useDeleted } from '../deletions';
 import { useHighlightDraft } from '../useHighlightDraft';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-
 const toast = () => useToast.getState().toast;
 const sectionIds = async () => (await listBookmarks()).map(({ sectionId }) => sectionId);
 
