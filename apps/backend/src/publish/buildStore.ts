@@ -12,8 +12,7 @@ export type BookOutcome = { book: Book } & (
   | { status: 'failed'; error: string }
 );
 
-const messageOf = (error: unknown) =>
-  error instanceof Error ? error.message : String(error);
+const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
 
 /** A book that was not downloaded, or was refused, is linked to as the store has it. */
 function linkerOver({ storeDir, today }: BuildPlan, ledger: Ledger, fetched: FetchedBook[]) {

@@ -7,11 +7,13 @@ import { readLedger, utcToday } from './store';
 import { commitLedger, writeManifest } from './storeFiles';
 
 const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+const ONE_DAY_MS = 24 * HOUR_MS;
 
 /** Daily, but sooner after a failure: an import in progress is over within hours. */
 export function delayAfterCheck(failuresInARow: number): number {
-  return failuresInARow === 0 ? DAY_MS : Math.min(DAY_MS, HOUR_MS * 2 ** (failuresInARow - 1));
+  return failuresInARow === 0
+    ? ONE_DAY_MS
+    : Math.min(ONE_DAY_MS, HOUR_MS * 2 ** (failuresInARow - 1));
 }
 
 /** A build that crashed or never started could not say so itself. */

@@ -14,7 +14,7 @@ import { linking } from './linking';
 import type { AppRoutes } from './routes';
 import { TabShell } from './TabShell';
 
-const Stack = createNativeStackNavigator<AppRoutes>();
+const Screens = createNativeStackNavigator<AppRoutes>();
 
 export function AppNavigation() {
   const palette = usePalette();
@@ -38,15 +38,15 @@ export function AppNavigation() {
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={TabShell} />
-          <Stack.Screen name="Contents" component={ContentsScreen} />
-          <Stack.Screen name="Reader" component={ReaderScreen} />
-          <Stack.Screen name="Figure" component={FigureScreen} options={{ animation: 'fade' }} />
-          <Stack.Screen name="Changes" component={ChangesScreen} />
-          <Stack.Screen name="Diff" component={DiffScreen} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} />
-        </Stack.Navigator>
+        <Screens.Navigator screenOptions={{ headerShown: false }}>
+          <Screens.Screen name="Tabs" component={TabShell} />
+          <Screens.Screen name="Contents" component={ContentsScreen} />
+          <Screens.Screen name="Reader" component={ReaderScreen} />
+          <Screens.Screen name="Figure" component={FigureScreen} options={{ animation: 'fade' }} />
+          <Screens.Screen name="Changes" component={ChangesScreen} />
+          <Screens.Screen name="Diff" component={DiffScreen} />
+          <Screens.Screen name="Paywall" component={PaywallScreen} />
+        </Screens.Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

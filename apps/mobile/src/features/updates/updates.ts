@@ -11,7 +11,7 @@ import { messageOf, showToast } from '../../ui/toast';
 import { EDITIONS_KEY } from '../library/editions';
 import { fetchEdition } from './fetchEdition';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface Problem {
   text: string;
@@ -83,7 +83,7 @@ export async function checkForUpdates(): Promise<void> {
 export function checkIfDue(): void {
   // The distance counts either way, so that setting the clock back doesn't stop the checks.
   const { checkedAt = 0 } = useUpdates.getState();
-  if (Math.abs(Date.now() - checkedAt) >= DAY_MS) void checkForUpdates();
+  if (Math.abs(Date.now() - checkedAt) >= ONE_DAY_MS) void checkForUpdates();
 }
 
 export async function applyUpdate(): Promise<void> {
