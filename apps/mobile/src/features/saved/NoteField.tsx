@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { SheetTextInput } from '../../device/SheetTextInput';
@@ -8,6 +9,8 @@ const LONGEST_NOTE = 500;
 
 export function NoteField({ note, onChange }: { note: string; onChange(note: string): void }) {
   const palette = usePalette();
+  // Phones apply a changed `defaultValue` too, and a late one would undo what was just typed.
+  const [opening] = useState(note);
   return (
     <View className="gap-1">
       <View className="flex-row justify-between">
@@ -21,7 +24,7 @@ export function NoteField({ note, onChange }: { note: string; onChange(note: str
         multiline
         maxLength={LONGEST_NOTE}
         // Uncontrolled: a sheet gets its props a render late, which would move the caret.
-        defaultValue={note}
+        defaultValue={opening}
         onChangeText={onChange}
         keyboardAppearance={useScheme()}
         selectionColor={palette.accentFill}
