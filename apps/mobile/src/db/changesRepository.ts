@@ -1,5 +1,5 @@
 import type { ChangeExtent, ChangeKind } from '@avregs/edition/changes';
-import type { Book } from '@avregs/edition/format';
+import type { Book, TrackId } from '@avregs/edition/format';
 
 import { database } from './database';
 
@@ -45,16 +45,16 @@ export function listPairs(): Promise<EditionPair[]> {
   );
 }
 
-/** In reading order. A section is the user's if it is saved, or in a track that they have begun. */
-export function listChanges(book: Book) {
+/** In reading order. A section is the user's if it is saved, or in a track they chose or began. */
+export function listChanges(book: Book, activeTrackId: TrackId | null = null) {
   return database.all<ChangeSummary & { isMine: number }>(
     `SELECT ${SUMMARY_COLUMNS}, c.current_id IN (
        SELECT section_id FROM bookmark UNION SELECT section_id FROM highlight
        UNION SELECT section_id FROM study_progress
        UNION SELECT section_id FROM track_section
-         WHERE track_id IN (SELECT track_id FROM study_progress)) AS isMine
+         WHERE track_id = ? OR track_id IN (SELECT track_id FROM study_progress)) AS isMine
      FROM ${APPLIED} WHERE p.book = ? ORDER BY c.order_key`,
-    [book],
+    [activeTrackId, book],
   );
 }
 

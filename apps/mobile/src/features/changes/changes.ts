@@ -10,12 +10,17 @@ import {
   type EditionPair,
 } from '../../db/changesRepository';
 import { formatDay } from '../../ui/formatDay';
+import { usePreferences } from '../settings/preferences';
 
 export const usePairs = () => useQuery({ queryKey: ['pairs'], queryFn: listPairs }).data;
 
 // Read afresh on each visit, since the order depends on what the user has saved.
 export const useChanges = (book: Book) =>
-  useQuery({ queryKey: ['changes', book], queryFn: () => listChanges(book), gcTime: 0 }).data;
+  useQuery({
+    queryKey: ['changes', book],
+    queryFn: () => listChanges(book, usePreferences.getState().activeTrackId),
+    gcTime: 0,
+  }).data;
 
 /** Null if there is no such record. */
 export const useChange = (id: number) =>
