@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-
+import { seriousFaults } from './support/look';
 import { expect, test } from './support/test';
 
 async function openSearch(app) {
@@ -27,10 +26,7 @@ const boldIn = (row) =>
         .map((span) => span.textContent),
     );
 
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
+const expectAccessible = async (page) => expect(await seriousFaults(page)).toEqual([]);
 
 test('check 2: citation search', async ({ app, page }) => {
   const { rowsFor } = await openSearch(app);
@@ -84,6 +80,8 @@ test('typing, repairs, suggestions and recent searches', async ({ app, page }) =
   await app.button('wilco').click();
   await expect(field).toHaveValue('wilco');
   await app.button(/WILCO/).click();
+  // Reads queue behind the write, so the search is stored once the entry shows.
+  await app.button('Next section').waitFor();
 
   await app.launch('/search');
   await app.button('supplemental oxigen').waitFor();
