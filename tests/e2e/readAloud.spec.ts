@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-
+import { seriousFaults } from './support/look';
 import { becomePro } from './support/pro';
 import { expect, test } from './support/test';
 
@@ -20,11 +19,6 @@ function installEngine() {
     cancel: () => queue.splice(0).forEach((utterance) => utterance.onerror({})),
   };
   Object.defineProperty(window, 'speechSynthesis', { value: engine });
-}
-
-async function seriousFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
 }
 
 test('the read-aloud bar fits a small phone and follows the user to Settings', async ({

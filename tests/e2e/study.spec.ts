@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-
+import { seriousFaults } from './support/look';
 import { becomePro, buyOnPaywall } from './support/pro';
 import { expect, test } from './support/test';
 
@@ -22,19 +21,7 @@ async function switchTo(app, rating) {
   await pick(app, rating);
 }
 
-async function expectAccessible(app) {
-  const { violations } = await new AxeBuilder({ page: app.page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
-
-/** The reader draws the end of a long text only once it is near. */
-async function scrollTo(app, locator) {
-  await app.page.mouse.move(195, 400);
-  await expect(async () => {
-    await app.page.mouse.wheel(0, 600);
-    await expect(locator).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [0] });
-}
+const expectAccessible = async (app) => expect(await seriousFaults(app.page)).toEqual([]);
 
 test('check 4: study progress, and check 5: track switch', async ({ app }) => {
   await app.tab('Study').click();
@@ -49,7 +36,6 @@ test('check 4: study progress, and check 5: track switch', async ({ app }) => {
   for (const number of ['61.102', '61.103', '61.105']) {
     await app.button('Continue').click();
     await expect(app.page).toHaveURL(new RegExp(`section/14CFR-${number}`));
-    await scrollTo(app, toggle(app));
     await toggle(app).click();
     await expect(toggle(app)).toBeChecked();
     await app.page.goBack();
@@ -97,10 +83,12 @@ test('a finished track is checkride-ready, and lapsed Pro can unmark but not mar
   // Clicks whatever is drawn, since the list reuses its rows as it scrolls.
   const unchecked = app.page.getByRole('checkbox', { checked: false });
   await app.page.mouse.move(195, 400);
+  let turns = 0;
   await expect(async () => {
     await unchecked.evaluateAll((boxes) => boxes.forEach((box) => box.click()));
-    await expect(unchecked).toHaveCount(0);
-    await app.page.mouse.wheel(0, 500);
+    await expect(unchecked).toHaveCount(0, { timeout: 1000 });
+    // Back to the top now and then, for any row that went by before it was drawn.
+    await app.page.mouse.wheel(0, ++turns % 30 === 0 ? -50_000 : 500);
     expect(await ring(app).innerText()).toBe('100%');
   }).toPass({ intervals: [0] });
   await expect(app.text('Checkride-ready')).toBeVisible();

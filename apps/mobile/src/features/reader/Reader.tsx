@@ -8,6 +8,7 @@ import { TopBar } from '../../ui/TopBar';
 import { useProGate } from '../pro/useProGate';
 import { BookmarkAction } from '../saved/BookmarkAction';
 import { ReadAloudBar } from '../speech/ReadAloudBar';
+import { StudiedAction } from '../study/StudiedAction';
 import { FindBar } from './FindBar';
 import { TextInteractionContext } from './html/textInteraction';
 import { useMeasure, useReadingColumn } from './measure';
@@ -95,6 +96,7 @@ export function Reader({ section, params, onTurn }: Props) {
       </TextInteractionContext>
       <BottomDock>
         <ReadAloudBar />
+        {!selection && <StudiedAction sectionId={id} />}
         {selection ? (
           <SelectionBar
             section={section}

@@ -7,7 +7,6 @@ import { EntryRow } from '../../ui/EntryRow';
 import { GroupTitle } from '../../ui/GroupTitle';
 import { TextAction } from '../../ui/TextAction';
 import { DISCLAIMER } from '../settings/disclaimer';
-import { StudiedAction } from '../study/StudiedAction';
 import type { OpenSection } from './useSection';
 
 const CITING_AT_FIRST = 3;
@@ -27,7 +26,6 @@ export function SectionFoot({ section }: { section: OpenSection }) {
             : 'The official text has nothing under this heading.'}
         </AppText>
       )}
-      <StudiedAction sectionId={section.id} />
       {citing.length > 0 && <GroupTitle title="Referenced by" />}
       {shown.map(({ id, citation, heading }) => (
         <EntryRow key={id} lead={citation} title={heading} onPress={() => open('Reader', { id })} />
