@@ -54,5 +54,8 @@ const phoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // On two cores Jest would run everything in one process, whose heap only grows.
+  maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
+  workerIdleMemoryLimit: '1500MB',
   projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
 };
