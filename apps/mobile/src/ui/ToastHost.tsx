@@ -7,7 +7,7 @@ import { usePageColumn } from './pageColumn';
 import { TextAction } from './TextAction';
 import { TOAST_MS, useToast } from './toast';
 
-const ABOVE_BOTTOM_BARS = 76;
+const ABOVE_BOTTOM_BARS = 108;
 
 const hide = () => useToast.setState({ toast: undefined });
 

@@ -86,7 +86,10 @@ export function columnWidths({ cells, columnCount }: Grid, available: number, em
 
   const easy = widthsFor('easy');
   if (sum(easy) <= available) return stretched(easy, widthsFor('most'));
-  if (sum(easy) > available * WORTH_SQUEEZING) return easy;
   const tight = widthsFor('tight');
-  return sum(tight) <= available ? stretched(tight, easy) : easy;
+  if (sum(easy) <= available * WORTH_SQUEEZING && sum(tight) <= available) {
+    return stretched(tight, easy);
+  }
+  // With large text, one column must still leave its neighbour some of the screen.
+  return easy.map((width, index) => Math.max(tight[index] ?? 0, Math.min(width, available * 0.6)));
 }
