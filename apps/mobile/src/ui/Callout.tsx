@@ -3,16 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
-
-const FILLS = {
-  accent: 'bg-accentSoft',
-  warning: 'bg-warningSoft',
-  danger: 'bg-dangerSoft',
-  success: 'bg-successSoft',
-};
+import { SOFT_FILLS } from './Tag';
 
 interface Props {
-  tone: keyof typeof FILLS;
+  tone: Exclude<keyof typeof SOFT_FILLS, 'muted'>;
   icon: GlyphName;
   text: string;
   action?: ReactNode;
@@ -22,7 +16,7 @@ export function Callout({ tone, icon, text, action }: Props) {
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      className={`flex-row items-center gap-2 rounded-xl px-3 py-2 ${FILLS[tone]}`}
+      className={`flex-row items-center gap-2 rounded-xl px-3 py-2 ${SOFT_FILLS[tone]}`}
     >
       <Glyph name={icon} size={18} tone={tone} />
       <AppText kind="smallStrong" tone={tone} className="flex-1">

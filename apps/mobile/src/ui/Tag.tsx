@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 
-const FILLS = {
+export const SOFT_FILLS = {
   muted: 'bg-raised',
   accent: 'bg-accentSoft',
   warning: 'bg-warningSoft',
@@ -10,9 +10,9 @@ const FILLS = {
   success: 'bg-successSoft',
 };
 
-export function Tag({ text, tone = 'muted' }: { text: string; tone?: keyof typeof FILLS }) {
+export function Tag({ text, tone = 'muted' }: { text: string; tone?: keyof typeof SOFT_FILLS }) {
   return (
-    <View className={`self-start rounded-lg px-2 py-0.5 ${FILLS[tone]}`}>
+    <View className={`self-start rounded-lg px-2 py-0.5 ${SOFT_FILLS[tone]}`}>
       <AppText kind="smallStrong" tone={tone}>
         {text}
       </AppText>

@@ -5,7 +5,7 @@ import { usePalette } from '../../../theme/palette';
 import { RichText } from '../html/RichText';
 import { Selectable } from '../html/Selectable';
 import { useTextStyles } from '../html/textStyles';
-import { CELL_PADDING } from './columnWidths';
+import { CELL_PADDING, sum } from './columnWidths';
 
 /**
  * Every row draws every column at the same width, so no cell can drift from under its heading. A
@@ -30,7 +30,7 @@ export function TableRow({ row, widths }: { row: GridRow; widths: number[] }) {
       <View
         key={column}
         style={{
-          width: cell ? covered.reduce((total, width) => total + width) : ownWidth,
+          width: cell ? sum(covered) : ownWidth,
           padding: CELL_PADDING,
           paddingLeft: CELL_PADDING + (cell?.indent ?? 0) * em,
           backgroundColor: cell?.isHeader ? palette.raised : palette.surface,

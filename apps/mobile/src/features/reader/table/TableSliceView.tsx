@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../../ui/AppText';
 import { TextInteractionContext } from '../html/textInteraction';
+import { sum } from './columnWidths';
 import type { TableSlice } from './sliceTable';
 import { TableRow } from './TableRow';
 
@@ -11,7 +12,7 @@ function leftEdgeOf({ rows, widths }: TableSlice, offset = -1): number {
   const cell = rows
     .flatMap((row) => row.columns)
     .find((cell) => cell && cell.start <= offset && offset < cell.start + cell.text.length);
-  const before = widths.slice(0, cell?.column ?? 0).reduce((total, width) => total + width, 0);
+  const before = sum(widths.slice(0, cell?.column ?? 0));
   return Math.max(0, before - 64);
 }
 

@@ -12,7 +12,7 @@ const LONGEST_UNBROKEN = 11;
 /** A table that is comfortable within this many screen widths is squeezed into one if it can be. */
 const WORTH_SQUEEZING = 1.45;
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 const AVERAGE_EMS = 0.57;
 

@@ -1,6 +1,6 @@
 import type { Grid, GridRow } from '@avregs/edition/markup';
 
-import { columnWidths } from './columnWidths';
+import { columnWidths, sum } from './columnWidths';
 
 /** Some rows of a table, few enough to draw within a frame or two. */
 export interface TableSlice {
@@ -21,7 +21,7 @@ const standsAlone = ({ columns, start }: GridRow) =>
 
 export function sliceTable(grid: Grid, available: number, em: number): TableSlice[] {
   const widths = columnWidths(grid, available, em);
-  const scrolls = widths.reduce((total, width) => total + width, 0) > available + 1;
+  const scrolls = sum(widths) > available + 1;
   const mode = scrolls ? 'scrolling' : 'fitting';
   const head = grid.rows.filter((row) => row.group === 'thead');
 
