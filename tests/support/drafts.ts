@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { ROOT_TOC_IDS, sectionIds, tocIds } from '@avregs/edition/format';
+import { BOOK_TRAITS, sectionIds, tocIds } from '@avregs/edition/format';
 
 import { buildStore } from '../../apps/backend/src/publish/buildStore';
 import { withFolderLock } from '../../apps/backend/src/publish/lock';
@@ -56,7 +56,7 @@ function groupsBy(sections, keyOf, toGroup) {
 export const bookDraft = (book, effectiveDate, children) => ({
   book,
   effectiveDate,
-  root: group(ROOT_TOC_IDS[book], book, children),
+  root: group(BOOK_TRAITS[book].rootTocId, book, children),
 });
 
 const numberAt = (place) => (one) => one.id.split(/[-.]/)[place];

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { BOOK_NAMES, OFFICIAL_SOURCE, type Book } from '@avregs/edition/format';
+import { BOOK_TRAITS, OFFICIAL_SOURCE, type Book } from '@avregs/edition/format';
 import writeFileAtomic from 'write-file-atomic';
 
 import { builderVersion } from '../publish/builderVersion';
@@ -43,7 +43,7 @@ async function buildAndReport(storeDir: string, options: BuildOptions): Promise<
     readers: READERS,
     today: utcToday(),
     builder: builderVersion(),
-    onProgress: (book, step) => console.error(`[${seconds()}] ${BOOK_NAMES[book]}: ${step}`),
+    onProgress: (book, step) => console.error(`[${seconds()}] ${BOOK_TRAITS[book].name}: ${step}`),
     onReport: (book, line) => notes[book].push(line),
   });
 

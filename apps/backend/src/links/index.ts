@@ -1,4 +1,4 @@
-import { bookOf, type EditionRows } from '@avregs/edition/format';
+import { traitsOf, type EditionRows } from '@avregs/edition/format';
 
 import { runListsOf, type Block } from '../markup/blocks';
 import { groupsOf, sectionsOf, type BookDraft, type Reporter } from '../sources/draft';
@@ -40,7 +40,7 @@ export function createLinker(linkable: Linkable) {
         const text = matchableText(runs);
         const found = [
           ...findRuleReferences(text, place),
-          ...(bookOf(id) === 'REG' ? [] : findManualReferences(text, place, targets)),
+          ...(traitsOf(id).isCode ? [] : findManualReferences(text, place, targets)),
         ];
         const given = spansOf(runs);
         const references = [...checkPublisherLinks(given, found, text, place, targets), ...found];

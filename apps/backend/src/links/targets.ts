@@ -1,4 +1,4 @@
-import { bookOf, ROOT_TOC_IDS, sectionIds } from '@avregs/edition/format';
+import { BOOK_TRAITS, sectionIds, traitsOf } from '@avregs/edition/format';
 import { readAttributes, type LinkTarget } from '@avregs/edition/markup';
 
 /** Everything that can be linked to, in all three books. */
@@ -13,8 +13,8 @@ const LAST_LABEL = /(?:\([^()]*\)|\[\w+\]|\d+|[a-z]+)$/;
 
 /** The part that holds a section or toc node of the regulations. */
 export function partOf(id: string): string | undefined {
-  if (bookOf(id) !== 'REG') return undefined;
-  return /^-(?:Part-)?(\d+[a-z]?)\b/.exec(id.slice(ROOT_TOC_IDS.REG.length))?.[1];
+  if (!traitsOf(id).isCode) return undefined;
+  return /^-(?:Part-)?(\d+[a-z]?)\b/.exec(id.slice(BOOK_TRAITS.REG.rootTocId.length))?.[1];
 }
 
 /** `(a)(1)` gives itself and `(a)`; the manual's `c3(a)` gives itself, `c3` and `c`. */

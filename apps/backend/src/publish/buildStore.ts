@@ -1,3 +1,4 @@
+import { messageOf } from '@avregs/edition/errors';
 import { BOOKS, type Book, type ManifestEntry } from '@avregs/edition/format';
 
 import { createLinker } from '../links';
@@ -11,8 +12,6 @@ export type BookOutcome = { book: Book } & (
   | { status: 'published' | 'withheld' | 'unchanged'; edition: ManifestEntry }
   | { status: 'failed'; error: string }
 );
-
-const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
 
 /** A book that was not downloaded, or was refused, is linked to as the store has it. */
 function linkerOver({ storeDir, today }: BuildPlan, ledger: Ledger, fetched: FetchedBook[]) {

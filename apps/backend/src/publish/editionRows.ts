@@ -6,7 +6,7 @@ import { searchBodyColumns, searchListings } from '../search/searchRows';
 import type { BookDraft, Reporter } from '../sources/draft';
 import { trackRows } from '../tracks/trackRows';
 import { sha256 } from './hashing';
-import { outlineRows } from './outline';
+import { flattenTree } from './flattenTree';
 
 const BODY_HASH_DIGITS = 32;
 
@@ -26,12 +26,12 @@ export function editionRows(
   report: Reporter,
 ): EditionRows {
   const bodies: EditionRows['body'] = [];
-  const outline = outlineRows(draft.root, (section) => {
+  const tree = flattenTree(draft.root, (section) => {
     const body = bodyRow(toBodyHtml(section.blocks));
     bodies.push(body);
     return body.hash;
   });
-  const text = { ...outline, body: uniqueByHash(bodies) };
+  const text = { ...tree, body: uniqueByHash(bodies) };
   const figures = uniqueByHash(figure).sort((a, b) => (a.hash < b.hash ? -1 : 1));
 
   return {

@@ -1,4 +1,4 @@
-import { BOOK_NAMES } from '@avregs/edition/format';
+import { BOOK_TRAITS } from '@avregs/edition/format';
 
 import type { BookOutcome } from './buildStore';
 
@@ -32,7 +32,7 @@ export function summarise(lines: string[]): string[] {
 }
 
 export function describeOutcome(outcome: BookOutcome): string {
-  const name = BOOK_NAMES[outcome.book];
+  const name = BOOK_TRAITS[outcome.book].name;
   if (outcome.status === 'failed') return `${name}: FAILED, nothing published: ${outcome.error}`;
   const { id, revision, effectiveDate, size } = outcome.edition;
   const megabytes = `${(size / 1e6).toFixed(1)} MB`;

@@ -1,4 +1,4 @@
-import { bookOf, PHRASE_KINDS, sectionIds } from '@avregs/edition/format';
+import { PHRASE_KINDS, sectionIds, traitsOf } from '@avregs/edition/format';
 
 import type { Reporter } from '../sources/draft';
 import type { BookRows, SectionText } from './bookText';
@@ -58,7 +58,7 @@ export function textEntries(
     const audience = [section, ...ancestors].flatMap(({ id }) => audiences.get(id) ?? [])[0];
     const division = ancestors.findIndex(({ id }) => id === section.division_id);
     const titles = ancestors.slice(0, division + 1).map(({ title }) => title);
-    const part = bookOf(section.id) === 'REG' ? /\d+/.exec(section.division_id.slice(5)) : null;
+    const part = traitsOf(section.id).isCode ? /\d+/.exec(section.division_id.slice(5)) : null;
     const isConsulted = terms.length > 0;
     const phrases = [
       ...headingPhrases(section),

@@ -1,4 +1,4 @@
-import { sectionIds, type Book, type EditionRows } from '@avregs/edition/format';
+import { BOOK_TRAITS, sectionIds, type Book, type EditionRows } from '@avregs/edition/format';
 import { stemsOf, STOP_WORDS, tokenize } from '@avregs/edition/search';
 
 import type { SectionText } from './bookText';
@@ -12,7 +12,7 @@ const POINTED = /^([A-Z/&\u2010-]{2,7})\n\(See ([^(\n]+ [^(\n]+?)\.?\)$/;
 
 /** The abbreviations that the book itself explains, each with its meaning. */
 function abbreviationsIn(book: Book, sections: SectionText[]): Pair[] {
-  if (book !== 'GLOSSARY') {
+  if (!BOOK_TRAITS[book].isAlphabetical) {
     return sections
       .filter(({ id }) => LISTS_OF_ABBREVIATIONS.includes(id))
       .flatMap(({ plain }) => [...plain.matchAll(LISTED)])

@@ -5,7 +5,7 @@ import type { BodyBlock } from '@avregs/edition/markup';
 const SHORTEST = 250;
 const LONGEST = 900;
 
-interface Piece {
+interface Stretch {
   text: string;
   start: number;
   path: string;
@@ -13,7 +13,7 @@ interface Piece {
 }
 
 /** A block whole, or a long one by its rows and sentences, so that no sentence is ever cut. */
-function piecesOf(block: BodyBlock, path: string): Piece[] {
+function stretchesOf(block: BodyBlock, path: string): Stretch[] {
   const whole = `${block.text}\n`;
   const texts = whole.length > LONGEST ? whole.split(/(?<=\n)|(?<=[a-z]{3}\. )(?=[A-Z])/) : [whole];
   const opensTopic = block.depth === 0 && !block.box;
@@ -31,18 +31,18 @@ export function passagesOf(blocks: BodyBlock[]): Passage[] {
   for (const block of blocks) {
     path = block.apparatus || block.tag === 'h3' ? '' : path;
     path = block.path ?? path;
-    for (const piece of piecesOf(block, path)) {
+    for (const stretch of stretchesOf(block, path)) {
       let passage = passages.at(-1);
-      const length = piece.start - (passage?.[2] ?? 0);
-      const isFull = piece.opensTopic || length + piece.text.length > LONGEST;
+      const length = stretch.start - (passage?.[2] ?? 0);
+      const isFull = stretch.opensTopic || length + stretch.text.length > LONGEST;
       if (!passage || (isFull && length >= SHORTEST)) {
-        passage = [byte, 0, piece.start, []];
+        passage = [byte, 0, stretch.start, []];
         passages.push(passage);
       }
       const [firstByte, , start, paragraphs] = passage;
-      byte += Buffer.byteLength(piece.text);
+      byte += Buffer.byteLength(stretch.text);
       passage[1] = byte - firstByte;
-      if (path !== (paragraphs.at(-1)?.[1] ?? '')) paragraphs.push([piece.start - start, path]);
+      if (path !== (paragraphs.at(-1)?.[1] ?? '')) paragraphs.push([stretch.start - start, path]);
     }
   }
   return passages;

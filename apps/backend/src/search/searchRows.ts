@@ -1,4 +1,4 @@
-import { bookOf, type Book } from '@avregs/edition/format';
+import { BOOK_TRAITS, bookOf, type Book } from '@avregs/edition/format';
 import { readBlocks } from '@avregs/edition/markup';
 import { tokenize } from '@avregs/edition/search';
 
@@ -19,7 +19,7 @@ export function searchBodyColumns(bodyHtml: string) {
 
 /** The rows of `SEARCH_LISTINGS` for one book. The glossary carries what belongs to no book. */
 export function searchListings(book: Book, rows: BookRows, report: Reporter) {
-  const isGlossary = book === 'GLOSSARY';
+  const isGlossary = BOOK_TRAITS[book].isAlphabetical;
   const sections = sectionTexts(rows);
   const written = readIndexTerms();
   const own = written.filter(({ id }) => bookOf(id) === book);

@@ -1,4 +1,4 @@
-import { bookOf } from '@avregs/edition/format';
+import { traitsOf } from '@avregs/edition/format';
 import { stem, STOP_WORDS, tokenize } from '@avregs/edition/search';
 
 export interface SectionRef {
@@ -36,11 +36,11 @@ export function sectionFinder(sections: SectionRef[]): (ref: SectionRef) => stri
     .filter(({ heading }) => !/^\W*reserved\W*$/i.test(heading))
     .map(({ id, heading }) => ({ id, words: wordsOf(heading) }));
   const byId = new Map(live.map((section) => [section.id, section]));
-  const manual = live.filter(({ id }) => bookOf(id) === 'AIM');
+  const manual = live.filter(({ id }) => traitsOf(id).reusesNumbers);
 
   return (ref) => {
     const words = wordsOf(ref.heading);
-    if (bookOf(ref.id) !== 'AIM') {
+    if (!traitsOf(ref.id).reusesNumbers) {
       const section = byId.get(ref.id);
       if (!section) return undefined;
       // Amendments often shorten or extend a heading: "Maintenance records: Falsification".

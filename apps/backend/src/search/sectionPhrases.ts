@@ -1,4 +1,4 @@
-import { bookOf, PHRASE_KINDS, type PhrasePlace } from '@avregs/edition/format';
+import { PHRASE_KINDS, traitsOf, type PhrasePlace } from '@avregs/edition/format';
 import { toPlainText } from '@avregs/edition/markup';
 
 import type { SectionText } from './bookText';
@@ -27,7 +27,7 @@ function placeOf({ blocks, passages, plain }: SectionText, index: number): Phras
 
 /** `MISSED APPROACH POINT (MAP)` has two names; a rule's heading may have two halves. */
 export function headingPhrases({ id, heading }: SectionText): SectionPhrase[] {
-  if (bookOf(id) === 'GLOSSARY') {
+  if (traitsOf(id).isAlphabetical) {
     const names = heading.replace(/\[.*\]/, '').split(/[()]/);
     return names
       .filter((name, index) => index === 0 || /^[^\sa-z]+$/.test(name.trim()))

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { ReadAloudBar } from '../features/speech/ReadAloudBar';
 import { AppText } from '../ui/AppText';
 import { BottomDock } from '../ui/BottomDock';
-import { Glyph } from '../ui/Glyph';
+import { AppIcon } from '../ui/AppIcon';
 import type { TabRoutes } from './routes';
 
 const ICONS = {
@@ -38,7 +38,7 @@ export function TabStrip({ state, navigation }: BottomTabBarProps) {
               onPress={onPress}
               className={`min-h-12 flex-1 items-center justify-center rounded-xl py-1 active:opacity-70 ${selected ? 'bg-accentSoft' : 'bg-transparent'}`}
             >
-              <Glyph name={selected ? icon : `${icon}-outline`} size={22} tone={tone} />
+              <AppIcon name={selected ? icon : `${icon}-outline`} size={22} tone={tone} />
               <AppText kind="tab" tone={tone} maxFontSizeMultiplier={1.3}>
                 {name}
               </AppText>

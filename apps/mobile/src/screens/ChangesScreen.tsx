@@ -1,4 +1,4 @@
-import { BOOK_NAMES, BOOKS, type Book } from '@avregs/edition/format';
+import { BOOK_TRAITS, BOOKS, type Book } from '@avregs/edition/format';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -33,7 +33,7 @@ function ChangesByBook() {
           <View className="pb-1 pt-3" style={{ paddingHorizontal: margin }}>
             <SegmentPicker
               label="Book"
-              options={books.map((value) => ({ value, label: BOOK_NAMES[value] }))}
+              options={books.map((value) => ({ value, label: BOOK_TRAITS[value].name }))}
               value={book}
               onChange={setChosen}
             />

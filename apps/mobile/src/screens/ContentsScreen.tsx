@@ -1,4 +1,4 @@
-import { ROOT_TOC_IDS } from '@avregs/edition/format';
+import { BOOK_TRAITS } from '@avregs/edition/format';
 import { View } from 'react-native';
 
 import { Breadcrumb, shortName } from '../features/library/Breadcrumb';
@@ -6,7 +6,7 @@ import { useContents } from '../features/library/contents';
 import { ContentsEntry } from '../features/library/ContentsEntry';
 import { LetterGrid } from '../features/library/LetterGrid';
 import { NotInEdition } from '../features/library/NotInEdition';
-import { Excerpt } from '../features/reader/Excerpt';
+import { Excerpt } from '../features/reader/text/Excerpt';
 import type { RouteProps } from '../navigation/routes';
 import { AppText } from '../ui/AppText';
 import { Page } from '../ui/Page';
@@ -23,7 +23,7 @@ export function ContentsScreen({
   if (!contents) return <Page />;
 
   const { id, title, ancestors, rows, notesHtml } = contents;
-  const isAlphabet = id === ROOT_TOC_IDS.GLOSSARY;
+  const isAlphabet = id === BOOK_TRAITS.GLOSSARY.rootTocId;
   return (
     <Page>
       <TopBar title={shortName(contents)} />

@@ -4,7 +4,7 @@ import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-na
 
 import { FigureImage } from '../features/reader/figure/FigureImage';
 import type { RouteProps } from '../navigation/routes';
-import { GlyphAction } from '../ui/GlyphAction';
+import { ToolButton } from '../ui/ToolButton';
 import { Page } from '../ui/Page';
 import { TopBar } from '../ui/TopBar';
 
@@ -19,8 +19,8 @@ export function FigureScreen({ route }: RouteProps<'Figure'>) {
   return (
     <Page>
       <TopBar title={caption}>
-        <GlyphAction icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
-        <GlyphAction icon="add" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
+        <ToolButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <ToolButton icon="add" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
       </TopBar>
       <View
         className="flex-1 overflow-hidden"

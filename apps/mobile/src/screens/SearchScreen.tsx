@@ -1,4 +1,4 @@
-import { BOOK_NAMES, BOOKS } from '@avregs/edition/format';
+import { BOOK_TRAITS, BOOKS } from '@avregs/edition/format';
 import type { SearchFilter } from '@avregs/edition/search';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -15,7 +15,7 @@ import { TabTitle } from '../ui/TabTitle';
 
 const FILTERS: { value: SearchFilter; label: string }[] = [
   { value: 'ALL', label: 'All' },
-  ...BOOKS.map((book) => ({ value: book, label: BOOK_NAMES[book] })),
+  ...BOOKS.map((book) => ({ value: book, label: BOOK_TRAITS[book].name })),
 ];
 
 export function SearchScreen() {

@@ -7,7 +7,7 @@ import { RatingPicker } from '../features/study/RatingPicker';
 import { useActiveTrackId } from '../features/study/tracks';
 import { TrackView } from '../features/study/TrackView';
 import { Page } from '../ui/Page';
-import { PillAction } from '../ui/PillAction';
+import { PillButton } from '../ui/PillButton';
 import { TabTitle } from '../ui/TabTitle';
 
 export function StudyScreen() {
@@ -24,7 +24,7 @@ export function StudyScreen() {
       <TabTitle title="Study">
         {isSwitching && (
           <View className="flex-row">
-            <PillAction
+            <PillButton
               icon="chevron-back"
               label="Keep current track"
               onPress={() => setIsSwitching(false)}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type AppIconName } from './AppIcon';
 import { SOFT_FILLS } from './Tag';
 
 interface Props {
   tone: Exclude<keyof typeof SOFT_FILLS, 'muted'>;
-  icon: GlyphName;
+  icon: AppIconName;
   text: string;
   action?: ReactNode;
 }
@@ -18,7 +18,7 @@ export function Callout({ tone, icon, text, action }: Props) {
       role={tone === 'danger' ? 'alert' : undefined}
       className={`flex-row items-center gap-2 rounded-xl px-3 py-2 ${SOFT_FILLS[tone]}`}
     >
-      <Glyph name={icon} size={18} tone={tone} />
+      <AppIcon name={icon} size={18} tone={tone} />
       <AppText kind="smallStrong" tone={tone} className="flex-1">
         {text}
       </AppText>

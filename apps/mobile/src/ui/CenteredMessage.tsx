@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import type { GlyphName } from './Glyph';
-import { GlyphTile } from './GlyphTile';
+import type { AppIconName } from './AppIcon';
+import { IconTile } from './IconTile';
 
 interface Props {
-  icon: GlyphName;
+  icon: AppIconName;
   title: string;
   detail?: string;
   children?: ReactNode;
@@ -15,7 +15,7 @@ interface Props {
 export function CenteredMessage({ icon, title, detail, children }: Props) {
   return (
     <View className="grow items-center justify-center gap-3 px-6 py-10">
-      <GlyphTile name={icon} large />
+      <IconTile name={icon} large />
       <AppText kind="strong" className="text-center">
         {title}
       </AppText>

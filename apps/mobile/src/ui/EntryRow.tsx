@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Glyph, type GlyphName } from './Glyph';
-import { GlyphTile } from './GlyphTile';
+import { AppIcon, type AppIconName } from './AppIcon';
+import { IconTile } from './IconTile';
 
 interface Props {
   title: string;
@@ -11,7 +11,7 @@ interface Props {
   /** A citation or number above the title. */
   lead?: string;
   subtitle?: string;
-  icon?: GlyphName;
+  icon?: AppIconName;
   /** Takes the chevron's place. Not for controls: a button must not hold another. */
   trailing?: ReactNode;
   /** Sets the title in the muted tone, as for a reserved section. */
@@ -35,7 +35,7 @@ export function EntryRow({
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 rounded-xl border border-line bg-surface p-3 active:bg-raised"
     >
-      {icon && <GlyphTile name={icon} />}
+      {icon && <IconTile name={icon} />}
       <View className="flex-1 gap-0.5">
         {!!lead && (
           <AppText kind="smallStrong" tone={dimmed ? 'muted' : 'accent'}>
@@ -52,7 +52,7 @@ export function EntryRow({
         )}
         {children}
       </View>
-      {trailing ?? <Glyph name="chevron-forward" size={18} />}
+      {trailing ?? <AppIcon name="chevron-forward" size={18} />}
     </Pressable>
   );
 }

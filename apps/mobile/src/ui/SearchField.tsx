@@ -1,8 +1,8 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette, useScheme } from '../theme/palette';
-import { Glyph } from './Glyph';
-import { GlyphAction } from './GlyphAction';
+import { AppIcon } from './AppIcon';
+import { ToolButton } from './ToolButton';
 
 interface Props extends TextInputProps {
   label: string;
@@ -16,7 +16,7 @@ export function SearchField({ label, compact, ...input }: Props) {
   const palette = usePalette();
   return (
     <View className="min-h-12 grow flex-row items-center gap-2 rounded-xl border border-line bg-surface pl-3">
-      {!compact && <Glyph name="search" size={18} />}
+      {!compact && <AppIcon name="search" size={18} />}
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -30,7 +30,7 @@ export function SearchField({ label, compact, ...input }: Props) {
         {...input}
       />
       {!compact && input.value !== '' && (
-        <GlyphAction icon="close" label="Clear text" onPress={() => input.onChangeText('')} />
+        <ToolButton icon="close" label="Clear text" onPress={() => input.onChangeText('')} />
       )}
     </View>
   );

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { usePageColumn } from './pageColumn';
-import { TextAction } from './TextAction';
+import { LabelButton } from './LabelButton';
 import { TOAST_MS, useToast } from './toast';
 
 const ABOVE_BOTTOM_BARS = 108;
@@ -37,7 +37,7 @@ export function ToastHost() {
     >
       <AppText className="flex-1 py-2 pr-3">{text}</AppText>
       {action && (
-        <TextAction
+        <LabelButton
           look="quiet"
           label={action.label}
           onPress={() => {

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { GlyphAction } from './GlyphAction';
+import { ToolButton } from './ToolButton';
 
 interface Props {
   title: ReactNode;
-  /** `GlyphAction`s at the right end. */
+  /** `ToolButton`s at the right end. */
   children?: ReactNode;
 }
 
@@ -16,7 +16,7 @@ export function TopBar({ title, children }: Props) {
   const navigation = useNavigation();
   return (
     <View className="min-h-12 flex-row items-center border-b border-line px-1">
-      <GlyphAction
+      <ToolButton
         icon="chevron-back"
         label="Back"
         onPress={() => navigation.dispatch(StackActions.pop())}

@@ -10,6 +10,3 @@ export const TOAST_MS = 5000;
 export const useToast = create<{ toast?: Toast }>(() => ({}));
 
 export const showToast = (toast: Toast) => useToast.setState({ toast });
-
-export const messageOf = (error: unknown) =>
-  error instanceof Error ? error.message : String(error);

@@ -8,21 +8,21 @@ const TOKEN =
 const SHORTEST_ISLAND = 4;
 
 /** Where `changed` is false the two sides read the same. Either may be empty otherwise. */
-export interface Piece {
+export interface WordRun {
   changed: boolean;
   before: string;
   after: string;
 }
 
 /** Joined in order, the pieces give back exactly the old text and exactly the new one. */
-export function diffWords(oldText: string, newText: string): Piece[] {
+export function diffWords(oldText: string, newText: string): WordRun[] {
   const [olds, news] = [oldText.match(TOKEN) ?? [], newText.match(TOKEN) ?? []];
   const stretches = compareKeys(olds.map(normalise), news.map(normalise)).map((stretch) => {
     const before = olds.slice(...stretch.before).join('');
     const after = news.slice(...stretch.after).join('');
     return { before, after, differs: !stretch.equal && normalise(before) !== normalise(after) };
   });
-  const pieces: Piece[] = [];
+  const pieces: WordRun[] = [];
   stretches.forEach(({ before, after, differs }, index) => {
     const last = pieces.at(-1);
     const isIsland =

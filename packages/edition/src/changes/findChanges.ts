@@ -1,4 +1,4 @@
-import type { Book } from '../format';
+import { BOOK_TRAITS, type Book } from '../format';
 import { inBatches, type Sql } from '../sql';
 import { compareText } from './compareText';
 import { normalise, wordingOf } from './normalise';
@@ -122,7 +122,9 @@ export async function findChanges(sql: Sql, book: Book, generation: number): Pro
     ),
   );
   // Only the manual has shown a different paragraph under the same number and title.
-  const doubtful = new Set(book === 'AIM' ? [olds, news].flatMap(repeatedTitles) : []);
+  const doubtful = new Set(
+    BOOK_TRAITS[book].reusesNumbers ? [olds, news].flatMap(repeatedTitles) : [],
+  );
   const inPlace: Change[] = [];
   const settled = new Set(sameIds.map(({ before }) => before.id));
   for (const change of differing) {

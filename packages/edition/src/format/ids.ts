@@ -1,8 +1,3 @@
-import type { Book } from './books';
-
-/** The toc node at the top of each book. Every id in the book starts with it. */
-export const ROOT_TOC_IDS: Record<Book, string> = { REG: '14CFR', AIM: 'AIM', GLOSSARY: 'PCG' };
-
 export function foldDashes(text: string): string {
   return text.replace(/[\u2010-\u2015\u2212]/g, '-');
 }
@@ -30,8 +25,3 @@ export const tocIds = {
 
 /** § 1.1, which defines the terms of the regulations. */
 export const DEFINITIONS_SECTION_ID = sectionIds.rule('1.1');
-
-export function bookOf(id: string): Book {
-  if (id.startsWith(ROOT_TOC_IDS.REG)) return 'REG';
-  return id.startsWith(ROOT_TOC_IDS.AIM) ? 'AIM' : 'GLOSSARY';
-}

@@ -5,7 +5,7 @@ import type { Database, Sql } from '../sql';
 import { listEditions, type Edition } from './editions';
 import { AWAITED, findMoves } from './findMoves';
 import { inTurn } from './inTurn';
-import { saveOutline } from './outline';
+import { saveInventory } from './inventory';
 import { purge } from './purge';
 import { anchoredBodies, moveRows, type Moves } from './userRows';
 
@@ -41,7 +41,7 @@ async function swapIn(tx: Sql, edition: Edition): Promise<Moves> {
     [edition.id],
   );
   await makeActive(tx, edition);
-  await saveOutline(tx, edition);
+  await saveInventory(tx, edition);
   const moves = await findMoves(tx, edition, last?.id, pair?.id);
   await moveRows(tx, moves);
   if (pair) await applyPair(tx, pair.id);

@@ -1,7 +1,7 @@
 import { absentId } from '../changes/recordChanges';
 import type { Sql } from '../sql';
 import type { Edition } from './editions';
-import { matchOutlines, readOutline } from './outline';
+import { matchInventories, readInventory } from './inventory';
 import { IDS_IN_USE, type Moves } from './userRows';
 
 type Move = [from: string, to: string];
@@ -27,15 +27,15 @@ async function recordedMoves(sql: Sql, pairId: number): Promise<Move[]> {
 }
 
 async function matchesFrom(sql: Sql, oldEditionId: string, edition: Edition) {
-  const before = await readOutline(sql, oldEditionId);
+  const before = await readInventory(sql, oldEditionId);
   return {
     before,
-    matches: matchOutlines(edition.book, before, await readOutline(sql, edition.id)),
+    matches: matchInventories(edition.book, before, await readInventory(sql, edition.id)),
   };
 }
 
-/** After a repair or a change of source, only the last edition's outline is left to go by. */
-async function outlineMoves(sql: Sql, lastId: string, edition: Edition): Promise<Move[]> {
+/** After a repair or a change of source, only the last edition's inventory is left to go by. */
+async function inventoryMoves(sql: Sql, lastId: string, edition: Edition): Promise<Move[]> {
   const { before, matches } = await matchesFrom(sql, lastId, edition);
   const absent = before
     .filter(({ id }) => !matches.has(id))
@@ -83,6 +83,6 @@ export async function findMoves(
   if (lastId === undefined || lastId === edition.id) return new Map();
   const returning = await returningMoves(sql, edition);
   const leaving =
-    pairId === undefined ? outlineMoves(sql, lastId, edition) : recordedMoves(sql, pairId);
+    pairId === undefined ? inventoryMoves(sql, lastId, edition) : recordedMoves(sql, pairId);
   return new Map([...returning, ...(await leaving)]);
 }

@@ -2,13 +2,13 @@ import { toPlainText } from './plainText';
 import { readAttributes, type BodyBlock } from './readBlocks';
 
 /** Inline markup and the place of its text in `plainText`. */
-export interface Passage {
+export interface HtmlSpan {
   html: string;
   text: string;
   start: number;
 }
 
-export interface GridCell extends Passage {
+export interface GridCell extends HtmlSpan {
   isHeader: boolean;
   indent: number;
   row: number;
@@ -26,7 +26,7 @@ export interface GridRow {
 }
 
 export interface Grid {
-  caption?: Passage;
+  caption?: HtmlSpan;
   rows: GridRow[];
   cells: GridCell[];
   columnCount: number;
@@ -73,7 +73,7 @@ export function readTable(block: BodyBlock): Grid {
   return grid;
 }
 
-function placedCell(passage: Passage, element: string, row: number, column: number): GridCell {
+function placedCell(passage: HtmlSpan, element: string, row: number, column: number): GridCell {
   const attributes = element.charAt(3) === '>' ? {} : readAttributes(element);
   return {
     html: passage.html,

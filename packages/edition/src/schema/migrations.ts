@@ -1,10 +1,10 @@
 import type { Database } from '../sql';
 import { CONTENT_SCHEMA } from './contentTables';
-import { HISTORY_TABLES } from './historyTables';
-import { USER_TABLES } from './userTables';
+import { CREATE_HISTORY_TABLES } from './steps/historyTables';
+import { CREATE_USER_TABLES } from './steps/userTables';
 
 /** Step n takes `PRAGMA user_version` from n to n + 1. Released steps never change. */
-const STEPS = [[USER_TABLES, HISTORY_TABLES].join('\n')];
+const STEPS = [[CREATE_USER_TABLES, CREATE_HISTORY_TABLES].join('\n')];
 
 /** Content tables are missing on first launch, and after a repair that was cut short. */
 export async function ensureContentTables(database: Database): Promise<void> {

@@ -2,7 +2,7 @@ import { PHRASE_CODE, PHRASE_KINDS } from '../format';
 import { anyOf, narrowPassages, narrowPhrases, type Narrowing } from './narrowing';
 import { MAX_TERMS, type Plan } from './plan';
 import { PASSAGE_BITS } from './schema';
-import type { Term } from './terms';
+import type { QueryTerm } from './terms';
 import { TUNING } from './weights';
 
 /** Below this share of the query, a match is an accident. */
@@ -18,22 +18,22 @@ const pairsIn = (mask: string, { pairs }: Plan) =>
   `(${mask} >> ${PAIR_BIT}) / ${Math.max(1, pairs.length)}.0`;
 export const holds = (mask: string, term: number) => `(${mask} >> ${term} & 1)`;
 
-const shareOf = (term: Term, terms: Term[]) =>
+const shareOf = (term: QueryTerm, terms: QueryTerm[]) =>
   term.weight / terms.reduce((sum, { weight }) => sum + weight, 0);
 
 /** The share of the query that is covered, given how well each term is, from 0 to 1. */
-export const coverSql = (terms: Term[], value: (term: number) => string) =>
+export const coverSql = (terms: QueryTerm[], value: (term: number) => string) =>
   `(${terms.map((term, i) => `${shareOf(term, terms).toFixed(4)} * ${value(i)}`).join(' + ')})`;
 
 /** The mask of the terms for which `count` is above zero. */
-const maskSql = (terms: Term[], count: (term: number) => string) =>
+const maskSql = (terms: QueryTerm[], count: (term: number) => string) =>
   `(${terms.map((_, i) => `(${count(i)} > 0) * ${2 ** i}`).join(' + ')})`;
 
 /** A row for each match in `index`. */
 function matches(index: string, plan: Plan, narrow: Narrowing) {
   const { terms, pairs, sentence } = plan;
   const params: string[] = [];
-  const select = (query: string, bit: number, term?: Term, strength = 1) => {
+  const select = (query: string, bit: number, term?: QueryTerm, strength = 1) => {
     const condition = narrow(term);
     if (condition === undefined) return [];
     params.push(`(${query})${condition}`);

@@ -2,14 +2,14 @@ import type { Sql } from '../sql';
 import { intentOf, type Intent } from './intent';
 import { parseQuery, spellings, type QueryWord } from './parseQuery';
 import type { Respellings } from './repair';
-import { lookUp, phraseTerm, wordTerm, type Term } from './terms';
+import { lookUp, phraseTerm, wordTerm, type QueryTerm } from './terms';
 import type { Form } from './words';
 
 export interface Plan {
   /** The query, less a frame such as "what does … mean". */
   typed: string;
   intent: Intent;
-  terms: Term[];
+  terms: QueryTerm[];
   /** Neighbouring words of the query, and all of them, as typed. */
   pairs: Form[];
   sentence: Form[];
@@ -22,7 +22,7 @@ export interface Plan {
 export const MAX_TERMS = 10;
 
 /** The quoted phrases, then the weightiest words, each once. One at least is sought in the text. */
-function chooseTerms(quoted: Term[], words: Term[]): Term[] {
+function chooseTerms(quoted: QueryTerm[], words: QueryTerm[]): QueryTerm[] {
   const distinct = new Map(words.map((term) => [term.exact.join(), term]));
   const weightiest = [...distinct.values()].sort((a, b) => b.weight - a.weight);
   const terms = [...quoted, ...weightiest].slice(0, MAX_TERMS);

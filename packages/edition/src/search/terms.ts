@@ -6,7 +6,7 @@ import { TUNING } from './weights';
 import { ASKING_WORDS, rarity, stemsOf, type Form } from './words';
 
 /** One thing that the query asks for, in all the forms that count as it. */
-export interface Term {
+export interface QueryTerm {
   exact: Form[];
   /** Equivalents, and longer words that a whole last word might still become. */
   loose: Form[];
@@ -87,7 +87,7 @@ export async function lookUp(
 
 type Known = Awaited<ReturnType<typeof lookUp>>;
 
-export function phraseTerm(forms: Form[], { usageOf }: Known): Term {
+export function phraseTerm(forms: Form[], { usageOf }: Known): QueryTerm {
   return { ...termOf(forms[0]?.split(' ') ?? [], forms, [], usageOf), required: true };
 }
 

@@ -1,15 +1,15 @@
 import type { Stretch } from '../spans';
-import type { Term } from './dictionary';
+import type { DefinedTerm } from './dictionary';
 
 export interface Vocabulary {
-  phrases: Map<string, Term>;
+  phrases: Map<string, DefinedTerm>;
   /** Every run of words that a phrase starts with. */
   openings: Set<string>;
-  abbreviation(written: string): Term | undefined;
+  abbreviation(written: string): DefinedTerm | undefined;
 }
 
 export interface Mention extends Stretch {
-  term: Term;
+  term: DefinedTerm;
   isAbbreviation: boolean;
 }
 
@@ -17,7 +17,7 @@ export interface Mention extends Stretch {
 const WORD = /[\p{L}\d]+(?:-[\p{L}\d]+)*/gu;
 const SHOUTED = /^[A-Z]{2,}$/;
 
-export function openingsOf(phrases: Map<string, Term>): Set<string> {
+export function openingsOf(phrases: Map<string, DefinedTerm>): Set<string> {
   return new Set(
     [...phrases.keys()].flatMap((key) =>
       Array.from(key.matchAll(/[ /]/g), ({ index }) => key.slice(0, index)),

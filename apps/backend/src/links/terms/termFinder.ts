@@ -1,9 +1,9 @@
-import { bookOf, DEFINITIONS_SECTION_ID } from '@avregs/edition/format';
+import { DEFINITIONS_SECTION_ID, traitsOf } from '@avregs/edition/format';
 import type { LinkTarget } from '@avregs/edition/markup';
 
 import { coverOf, type Place, type Span } from '../spans';
 import { partOf, type Linkable, type Targets } from '../targets';
-import { buildDictionary, isEveryday, type Term } from './dictionary';
+import { buildDictionary, isEveryday, type DefinedTerm } from './dictionary';
 import { matchTerms, openingsOf, type Mention, type Vocabulary } from './matchTerms';
 import { NOT_ATC_IN_RULES, SHARED_ABBREVIATIONS } from './stopLists';
 
@@ -61,13 +61,13 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
     return meansOtherwise && !isAbbreviation ? undefined : { kind: 'term', id: term.id };
   }
 
-  function linkInManual({ id, name }: Term, place: Place): LinkTarget | undefined {
+  function linkInManual({ id, name }: DefinedTerm, place: Place): LinkTarget | undefined {
     const isOwnDefinition = id === place.id || phrases.get(name)?.id === place.id;
     return id && !isOwnDefinition ? { kind: 'term', id } : undefined;
   }
 
   return (sectionId: string) => {
-    const isRule = bookOf(sectionId) === 'REG';
+    const isRule = traitsOf(sectionId).isCode;
     if (isAmong(OTHER_SUBJECTS, parseInt(partOf(sectionId) ?? ''))) return undefined;
     const linked = new Set<string>();
     return (text: string, from: number, place: Place, references: Span[]): Span[] => {

@@ -1,4 +1,4 @@
-import { ROOT_TOC_IDS, sectionIds, tocIds } from '@avregs/edition/format';
+import { BOOK_TRAITS, sectionIds, tocIds } from '@avregs/edition/format';
 
 import { runListsOf } from '../../markup/blocks';
 import { sectionsOf, type DraftGroup, type DraftSection, type Reporter } from '../draft';
@@ -138,7 +138,12 @@ export const aimReader: BookReader = {
     groups.push(await readAppendices(site));
 
     const children = groups.filter((division) => division.children.length > 0);
-    const root = group(ROOT_TOC_IDS.AIM, 'AIM', 'Aeronautical Information Manual', children);
+    const root = group(
+      BOOK_TRAITS.AIM.rootTocId,
+      'AIM',
+      'Aeronautical Information Manual',
+      children,
+    );
     const claimId = uniqueIds(report);
     for (const section of sectionsOf(root)) section.id = claimId(section.id);
     return { ...issue, book: 'AIM', root };

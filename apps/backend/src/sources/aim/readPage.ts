@@ -4,7 +4,7 @@ import { existsOne } from 'domutils';
 
 import type { DraftSection } from '../draft';
 import { outdented, readBlocks } from '../faa/readBlocks';
-import { checkWords, type Passage } from '../parsing/checkWords';
+import { checkWords, type ParsedText } from '../parsing/checkWords';
 import type { Dialect } from '../parsing/dialect';
 import { hasClass, isNamed, lineOf } from '../parsing/dom';
 import { withUniquePaths } from '../parsing/placement';
@@ -14,7 +14,7 @@ export interface Page {
   /** Its `h1` and, on a section's page, the section's title. */
   titles: string[];
   /** What stands before the first numbered paragraph; all of an appendix. */
-  opening: Passage['blocks'];
+  opening: ParsedText['blocks'];
   paragraphs: DraftSection[];
 }
 

@@ -10,7 +10,7 @@ import { readRuns } from '../parsing/readRuns';
 import { readTable } from '../parsing/readTable';
 import { hasMark, tidyRuns } from '../parsing/runs';
 import { FLUSH_TAG, HEADING_TAG } from './dialect';
-import { outline } from './outline';
+import { nestParagraphs } from './nestParagraphs';
 
 const BOXES = new Map<string, Box>([
   ['extract', 'extract'],
@@ -71,13 +71,13 @@ export function readBody(nodes: AnyNode[], body: Body, dialect: Dialect): Block[
     if (apparatus) return withRunInTitle(element, blocks).map((block) => ({ ...block, apparatus }));
     const box = BOXES.get(name);
     if (box) {
-      const outlined = outline(blocks, { isFreeForm: true, heading: '', flush });
-      return boxed(withRunInTitle(element, outlined), box);
+      const nested = nestParagraphs(blocks, { isFreeForm: true, heading: '', flush });
+      return boxed(withRunInTitle(element, nested), box);
     }
     if (HEADING_TAG.test(name)) return asHeadings(blocks);
     if (FLUSH_TAG.test(name)) blocks.forEach((block) => flush.add(block));
     return blocks;
   }
 
-  return withUniquePaths(outline(readAll(nodes), { ...body, flush }));
+  return withUniquePaths(nestParagraphs(readAll(nodes), { ...body, flush }));
 }

@@ -1,4 +1,4 @@
-import { ROOT_TOC_IDS, tocIds } from '@avregs/edition/format';
+import { BOOK_TRAITS, tocIds } from '@avregs/edition/format';
 import { isTag, type AnyNode, type Element } from 'domhandler';
 import { existsOne } from 'domutils';
 
@@ -144,7 +144,7 @@ export function readTitle(url: string, bytes: Uint8Array, report: Reporter): Dra
   const dialect = ecfrDialect(url, report);
   const reading = { dialect, claimId: uniqueIds(dialect.report), rankOf: partRanks() };
   const { label, title, notes, levels } = readContents(unwrap(document), reading);
-  const id = ROOT_TOC_IDS.REG;
+  const id = BOOK_TRAITS.REG.rootTocId;
   const root: DraftGroup = {
     kind: 'group',
     id,

@@ -1,4 +1,4 @@
-import { ROOT_TOC_IDS, sectionIds, tocIds } from '@avregs/edition/format';
+import { BOOK_TRAITS, sectionIds, tocIds } from '@avregs/edition/format';
 
 import type { DraftGroup, DraftSection } from '../draft';
 import { faaDialect } from '../faa/dialect';
@@ -65,7 +65,7 @@ export const glossaryReader: BookReader = {
     linkPointers([...sections.values()]);
 
     const title = 'Pilot/Controller Glossary';
-    const id = ROOT_TOC_IDS.GLOSSARY;
+    const id = BOOK_TRAITS.GLOSSARY.rootTocId;
     const root: DraftGroup = { kind: 'group', id, label: 'P/CG', title, notes: [], children };
     return { ...issue, book: 'GLOSSARY', root };
   },

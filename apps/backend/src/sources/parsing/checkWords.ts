@@ -7,7 +7,7 @@ import { SourceError } from '../source';
 import { INVISIBLE, isNamed } from './dom';
 
 /** A stretch of the parser's result: a section, or a group's own title and notes. */
-export interface Passage {
+export interface ParsedText {
   name: string;
   /** Text that the draft keeps outside the body: the number and heading. */
   lead: string;
@@ -66,7 +66,7 @@ function wordsOf(text: string): string[] {
  * Fails the book unless the passages hold every character of `nodes`, once and in order, and as
  * many images. The parser may split a word, as it splits `(a)(1)`, but may never join two.
  */
-export function checkWords(url: string, nodes: AnyNode[], passages: Passage[]): void {
+export function checkWords(url: string, nodes: AnyNode[], passages: ParsedText[]): void {
   const source = nodes.map(sourceText).join('');
   const expected = wordsOf(source);
   let index = 0;

@@ -9,7 +9,7 @@ import { EntryRow } from '../../ui/EntryRow';
 import { GroupTitle } from '../../ui/GroupTitle';
 import { PageList } from '../../ui/PageList';
 import { Tag } from '../../ui/Tag';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { changeRows, type ChangeRow } from './changeRows';
 import { describeDates, tagOf, useChanges } from './changes';
 
@@ -40,7 +40,7 @@ export function ChangeList({ book, pairs }: { book: Book; pairs: EditionPair[] }
         return <GroupTitle title={row.title} />;
       case 'fold':
         return (
-          <TextAction
+          <LabelButton
             look="secondary"
             icon={row.isOpen ? 'chevron-up' : 'chevron-down'}
             label={row.title}

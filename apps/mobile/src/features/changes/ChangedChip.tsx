@@ -1,5 +1,5 @@
 import { useOpen } from '../../navigation/routes';
-import { PillAction } from '../../ui/PillAction';
+import { PillButton } from '../../ui/PillButton';
 import { useProGate } from '../pro/useProGate';
 import { useRecentChange } from './changes';
 
@@ -10,7 +10,7 @@ export function ChangedChip({ sectionId }: { sectionId: string }) {
   if (!change) return null;
   const onlyNotes = change.extent === 'notes';
   return (
-    <PillAction
+    <PillButton
       active={!onlyNotes}
       icon="git-compare"
       label={onlyNotes ? 'Source notes changed' : 'Changed'}

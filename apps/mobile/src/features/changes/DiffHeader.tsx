@@ -6,7 +6,7 @@ import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
 import { Callout } from '../../ui/Callout';
 import { formatDay } from '../../ui/formatDay';
-import { PillAction } from '../../ui/PillAction';
+import { PillButton } from '../../ui/PillButton';
 import { Tag } from '../../ui/Tag';
 import { TestContentNotice } from '../library/TestContentNotice';
 import { describeDates, tagOf } from './changes';
@@ -63,7 +63,7 @@ export function DiffHeader({ change, isSideBySide }: Props) {
       )}
       {currentId && (
         <View className="flex-row">
-          <PillAction
+          <PillButton
             icon="book"
             label="Read the current text"
             onPress={() => open('Reader', { id: currentId })}

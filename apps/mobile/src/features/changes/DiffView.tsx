@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import type { ChangeDetail } from '../../db/changesRepository';
 import { usePageColumn } from '../../ui/pageColumn';
 import { PageList } from '../../ui/PageList';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { useTextScale } from '../settings/preferences';
 import { DiffHeader } from './DiffHeader';
 import { DiffLine } from './DiffLine';
@@ -35,7 +35,7 @@ export function DiffView({ change }: { change: ChangeDetail }) {
       return <DiffLine pair={row.pair} sides={isSideBySide ? ['before', 'after'] : ['both']} />;
     }
     return (
-      <TextAction
+      <LabelButton
         look="quiet"
         icon="chevron-expand"
         label={`Show ${row.count} unchanged ${row.count === 1 ? 'passage' : 'passages'}`}

@@ -1,4 +1,4 @@
-import { diffWords, type LinePair, type Piece } from '@avregs/edition/changes';
+import { diffWords, type LinePair, type WordRun } from '@avregs/edition/changes';
 import { Fragment } from 'react';
 import { Text, View, type TextStyle } from 'react-native';
 
@@ -10,7 +10,7 @@ export const ADDED_WORDS = 'bg-successSoft text-success underline';
 export type Side = 'before' | 'after' | 'both';
 
 /** The pieces of one cell of a line. A figure is named, since the diff doesn't draw it. */
-export function piecesOf(pair: LinePair, cell: number): Piece[] {
+export function piecesOf(pair: LinePair, cell: number): WordRun[] {
   const [before = '', after = ''] = [pair.before, pair.after].map((line) => {
     const text = line?.cells[cell]?.text;
     return line?.shape === 'figure' ? `[Figure] ${text}` : text;
@@ -21,7 +21,7 @@ export function piecesOf(pair: LinePair, cell: number): Piece[] {
   return isNewPicture ? [{ changed: true, before, after }] : diffWords(before, after);
 }
 
-function spoken(pieces: Piece[], side: Side): string {
+function spoken(pieces: WordRun[], side: Side): string {
   const say = (verb: string, words: string) => (words ? ` (${verb}: ${words}) ` : '');
   const parts = pieces.map(({ changed, before, after }) => {
     if (!changed) return after;
@@ -44,7 +44,7 @@ function Marked({ words, look }: { words: string; look: string }) {
 }
 
 interface Props {
-  pieces: Piece[];
+  pieces: WordRun[];
   side: Side;
   style: TextStyle;
 }

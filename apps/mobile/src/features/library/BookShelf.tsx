@@ -1,4 +1,4 @@
-import { BOOK_NAMES, BOOKS, ROOT_TOC_IDS } from '@avregs/edition/format';
+import { BOOK_TRAITS, BOOKS } from '@avregs/edition/format';
 
 import { useOpen } from '../../navigation/routes';
 import { EntryRow } from '../../ui/EntryRow';
@@ -15,9 +15,9 @@ export function BookShelf() {
   return BOOKS.map((book) => (
     <EntryRow
       key={book}
-      title={BOOK_NAMES[book]}
+      title={BOOK_TRAITS[book].name}
       {...COVERS[book]}
-      onPress={() => open('Contents', { id: ROOT_TOC_IDS[book] })}
+      onPress={() => open('Contents', { id: BOOK_TRAITS[book].rootTocId })}
     >
       <EditionCurrency book={book} />
     </EntryRow>

@@ -1,14 +1,14 @@
-import { BOOK_NAMES, bookOf } from '@avregs/edition/format';
+import { BOOK_TRAITS, bookOf } from '@avregs/edition/format';
 import { Pressable, View } from 'react-native';
 
 import type { TocNode } from '../../db/contentsRepository';
 import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
-import { Glyph } from '../../ui/Glyph';
+import { AppIcon } from '../../ui/AppIcon';
 import { isHeadingGroup } from './contents';
 
 export const shortName = ({ id, parentId, label, title }: TocNode) =>
-  parentId === '' ? BOOK_NAMES[bookOf(id)] : label || title;
+  parentId === '' ? BOOK_TRAITS[bookOf(id)].name : label || title;
 
 /** `nodes` runs from the book's root downwards. */
 export function Breadcrumb({ nodes }: { nodes: TocNode[] }) {
@@ -24,7 +24,7 @@ export function Breadcrumb({ nodes }: { nodes: TocNode[] }) {
           onPress={() => open('Contents', { id: node.id })}
           className="min-h-11 min-w-11 flex-row items-center gap-1 pr-1 active:opacity-60"
         >
-          {index > 0 && <Glyph name="chevron-forward" size={12} />}
+          {index > 0 && <AppIcon name="chevron-forward" size={12} />}
           <AppText kind="smallStrong" tone="accent">
             {shortName(node)}
           </AppText>

@@ -1,4 +1,4 @@
-import { bookOf } from '@avregs/edition/format';
+import { traitsOf } from '@avregs/edition/format';
 
 import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
@@ -39,7 +39,7 @@ export function ContentsEntry({ row }: { row: ContentsRow }) {
   }
   return (
     <EntryRow
-      lead={bookOf(id) === 'GLOSSARY' ? undefined : label.replace(/^Part \w+, /, '')}
+      lead={traitsOf(id).isAlphabetical ? undefined : label.replace(/^Part \w+, /, '')}
       title={title}
       dimmed={!!row.empty}
       onPress={() => open('Reader', { id })}

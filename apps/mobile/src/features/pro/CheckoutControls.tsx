@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { usePalette } from '../../theme/palette';
 import { AppText } from '../../ui/AppText';
 import { Callout } from '../../ui/Callout';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import type { useCheckout } from './useCheckout';
 
 interface Props {
@@ -25,7 +25,7 @@ export function CheckoutControls({ checkout, children }: Props) {
           <ActivityIndicator color={accent} aria-label="Waiting for the store" />
           <AppText tone="muted">Waiting for the store…</AppText>
         </View>
-        <TextAction look="quiet" label="Cancel" onPress={cancel} />
+        <LabelButton look="quiet" label="Cancel" onPress={cancel} />
       </View>
     );
   }
@@ -35,7 +35,7 @@ export function CheckoutControls({ checkout, children }: Props) {
         {notice && <Callout tone={notice.tone} icon="information-circle" text={notice.text} />}
       </View>
       {children}
-      <TextAction look="quiet" label="Restore purchases" onPress={restore} />
+      <LabelButton look="quiet" label="Restore purchases" onPress={restore} />
     </View>
   );
 }

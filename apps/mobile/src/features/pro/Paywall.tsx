@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { BottomDock } from '../../ui/BottomDock';
 import { Callout } from '../../ui/Callout';
-import { Glyph } from '../../ui/Glyph';
+import { AppIcon } from '../../ui/AppIcon';
 import { Page } from '../../ui/Page';
 import { PageScroll } from '../../ui/PageScroll';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { TopBar } from '../../ui/TopBar';
 import type { ProFeature } from './access';
 import type { Product, ProductId } from './billing';
@@ -57,7 +57,7 @@ export function Paywall({ feature, onUnlocked }: Props) {
         <View className="gap-1.5 py-2">
           {Object.values(FEATURE_WORDS).map(({ benefit }) => (
             <View key={benefit} className="flex-row items-center gap-2">
-              <Glyph name="checkmark" tone="accent" size={18} />
+              <AppIcon name="checkmark" tone="accent" size={18} />
               <AppText className="flex-1">{benefit}</AppText>
             </View>
           ))}
@@ -67,7 +67,7 @@ export function Paywall({ feature, onUnlocked }: Props) {
             tone="danger"
             icon="alert-circle"
             text="The plans could not be loaded."
-            action={<TextAction look="quiet" label="Retry" onPress={() => products.refetch()} />}
+            action={<LabelButton look="quiet" label="Retry" onPress={() => products.refetch()} />}
           />
         )}
         <View role="radiogroup" aria-label="Plan" className="gap-2">
@@ -89,7 +89,7 @@ export function Paywall({ feature, onUnlocked }: Props) {
         <View className="px-2 pb-1 pt-2">
           <CheckoutControls checkout={checkout}>
             {chosen && (
-              <TextAction
+              <LabelButton
                 label={ownsLifetime ? 'You have Pro for life' : buyLabel(chosen)}
                 disabled={ownsLifetime}
                 onPress={() => checkout.buy(chosen.id)}

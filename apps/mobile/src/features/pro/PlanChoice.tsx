@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
-import { Glyph } from '../../ui/Glyph';
+import { AppIcon } from '../../ui/AppIcon';
 import { Tag } from '../../ui/Tag';
 import type { Product } from './billing';
 import { PLAN_WORDS } from './wording';
@@ -23,7 +23,7 @@ export function PlanChoice({ product, chosen, disabled, onPress }: Props) {
       onPress={onPress}
       className={`min-h-14 flex-row items-center gap-3 rounded-xl border px-3 py-2 active:opacity-70 ${chosen ? 'border-accentFill bg-accentSoft' : 'border-line bg-surface'}`}
     >
-      <Glyph
+      <AppIcon
         name={chosen ? 'radio-button-on' : 'radio-button-off'}
         tone={chosen ? 'accent' : 'muted'}
         size={22}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
 import { Panel } from '../../ui/Panel';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { standingOf } from './access';
 import { CheckoutControls } from './CheckoutControls';
 import { useEntitlement } from './entitlement';
@@ -27,7 +27,7 @@ export function SubscriptionSetting() {
       </View>
       <CheckoutControls checkout={checkout}>
         {standingOf(entitlement, now).kind !== 'lifetime' && (
-          <TextAction look="secondary" label="See Pro plans" onPress={() => open('Paywall')} />
+          <LabelButton look="secondary" label="See Pro plans" onPress={() => open('Paywall')} />
         )}
       </CheckoutControls>
     </Panel>

@@ -1,6 +1,7 @@
+import { messageOf } from '@avregs/edition/errors';
 import { useEffect, useState } from 'react';
 
-import { messageOf, showToast } from '../../ui/toast';
+import { showToast } from '../../ui/toast';
 import { hasPro } from './access';
 import type { BillingResult, ProductId } from './billing';
 import { useEntitlement } from './entitlement';

@@ -2,25 +2,25 @@ import { useEffect, useMemo, useRef } from 'react';
 
 import type { ReaderParams } from '../../navigation/routes';
 import { BottomDock } from '../../ui/BottomDock';
-import { GlyphAction } from '../../ui/GlyphAction';
+import { ToolButton } from '../../ui/ToolButton';
 import { Page } from '../../ui/Page';
 import { TopBar } from '../../ui/TopBar';
 import { useProGate } from '../pro/useProGate';
-import { BookmarkAction } from '../saved/BookmarkAction';
+import { BookmarkButton } from '../saved/BookmarkButton';
 import { ReadAloudBar } from '../speech/ReadAloudBar';
-import { StudiedAction } from '../study/StudiedAction';
-import { FindBar } from './FindBar';
+import { StudiedButton } from '../study/StudiedButton';
+import { FindBar } from './find/FindBar';
 import { TextInteractionContext } from './html/textInteraction';
-import { useMeasure, useReadingColumn } from './measure';
-import { outlineOf } from './outline';
-import { pieceIndexAt, toPieces } from './pieces';
-import { ReaderControls } from './ReaderControls';
-import { ReaderOverlay } from './ReaderOverlay';
-import { ReaderTitle } from './ReaderTitle';
-import { SectionText, type SectionTextHandle } from './SectionText';
-import { SelectionBar } from './SelectionBar';
-import { useFind } from './useFind';
-import { useReadingPlace } from './useReadingPlace';
+import { useMeasure, useReadingColumn } from './text/measure';
+import { outlineOf } from './sheets/outline';
+import { pieceIndexAt, toPieces } from './text/pieces';
+import { ReaderControls } from './bars/ReaderControls';
+import { ReaderOverlay } from './sheets/ReaderOverlay';
+import { ReaderTitle } from './bars/ReaderTitle';
+import { SectionText, type SectionTextHandle } from './text/SectionText';
+import { SelectionBar } from './selection/SelectionBar';
+import { useFind } from './find/useFind';
+import { useReadingPlace } from './place/useReadingPlace';
 import type { OpenSection } from './useSection';
 import { useTextInteraction } from './useTextInteraction';
 
@@ -72,13 +72,13 @@ export function Reader({ section, params, onTurn }: Props) {
   return (
     <Page>
       <TopBar title={<ReaderTitle section={section} place={place} />}>
-        <GlyphAction
+        <ToolButton
           icon="search"
           label="Find in section"
           active={find.isOpen}
           onPress={find.isOpen ? find.close : () => findFromHere('')}
         />
-        <BookmarkAction sectionId={id} />
+        <BookmarkButton sectionId={id} />
       </TopBar>
       {find.isOpen && <FindBar find={find} onType={findFromHere} />}
       <TextInteractionContext value={interaction}>
@@ -96,7 +96,7 @@ export function Reader({ section, params, onTurn }: Props) {
       </TextInteractionContext>
       <BottomDock>
         <ReadAloudBar />
-        {!selection && <StudiedAction sectionId={id} />}
+        {!selection && <StudiedButton sectionId={id} />}
         {selection ? (
           <SelectionBar
             section={section}

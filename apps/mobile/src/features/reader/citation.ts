@@ -1,10 +1,12 @@
+import { BOOK_TRAITS } from '@avregs/edition/format';
+
 import type { Section } from '../../db/sectionRepository';
 
 type Cited = Pick<Section, 'book' | 'citation' | 'heading'>;
 
 /** `§ 61.57(c)(1)(ii)`, `AIM 5-4-5c3(a)`, or a glossary term. */
 export function shortCitation({ book, citation, heading }: Cited, path = ''): string {
-  if (book === 'GLOSSARY') return heading;
+  if (BOOK_TRAITS[book].isAlphabetical) return heading;
   const joins = /^(§|AIM \d)/.test(citation) && !/^\([A-Z].{3}/.test(path);
   return path && !joins ? `${citation} ${path}` : citation + path;
 }
@@ -12,7 +14,9 @@ export function shortCitation({ book, citation, heading }: Cited, path = ''): st
 export function fullCitation(section: Cited, path = ''): string {
   const short = shortCitation(section, path);
   if (section.book === 'AIM') return short;
-  return section.book === 'REG' ? `14 CFR ${short}` : `Pilot/Controller Glossary, ${short}`;
+  return BOOK_TRAITS[section.book].isCode
+    ? `14 CFR ${short}`
+    : `Pilot/Controller Glossary, ${short}`;
 }
 
 /** The deepest paragraph that holds both. */

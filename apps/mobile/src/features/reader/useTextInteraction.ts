@@ -1,17 +1,17 @@
 import type { TextRange } from '@avregs/edition/search';
 import { useMemo, useState } from 'react';
 
-import type { HighlightSubject } from '../saved/HighlightDrawer';
+import type { HighlightSubject } from '../saved/HighlightSheet';
 import { useSectionHighlights } from '../saved/useSectionHighlights';
-import type { Term } from './definitions';
+import type { TermLink } from './sheets/definitions';
 import type { Mark } from './html/paint';
 import type { TextInteraction } from './html/textInteraction';
-import { afterWordPress, type Selection } from './selection';
+import { afterWordPress, type Selection } from './selection/selection';
 import { useFollowLink } from './useFollowLink';
 import type { OpenSection } from './useSection';
 
 export type Overlay =
-  | { kind: 'definition'; term: Term }
+  | { kind: 'definition'; term: TermLink }
   | { kind: 'highlight'; subject: HighlightSubject }
   | { kind: 'outline' | 'display' };
 

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '../../db/savedRepository';
 import { usePalette } from '../../theme/palette';
 import { AppText } from '../../ui/AppText';
-import { Glyph } from '../../ui/Glyph';
+import { AppIcon } from '../../ui/AppIcon';
 
 const COLOR_NAMES: Record<HighlightColor, string> = {
   yellow: 'Yellow',
@@ -31,7 +31,7 @@ export function ColorChoice({ value, onChange }: Props) {
           className={`min-h-14 grow items-center justify-center rounded-xl border-2 p-1 active:opacity-70 ${color === value ? 'border-ink' : 'border-transparent'}`}
           style={{ backgroundColor: palette[color] }}
         >
-          <Glyph name={color === value ? 'checkmark-circle' : 'ellipse-outline'} tone="ink" />
+          <AppIcon name={color === value ? 'checkmark-circle' : 'ellipse-outline'} tone="ink" />
           <AppText kind="smallStrong">{COLOR_NAMES[color]}</AppText>
         </Pressable>
       ))}

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { findHighlight, restyleHighlight } from '../../db/savedRepository';
-import { PillAction } from '../../ui/PillAction';
+import { PillButton } from '../../ui/PillButton';
 import { deleteWithUndo } from './deletions';
 import { HighlightForm } from './HighlightForm';
 import { SAVED_KEY } from './savedCache';
@@ -43,7 +43,7 @@ export function HighlightEditor({ id, offersSection, onClose }: Props) {
       link={
         offersSection &&
         openSection && (
-          <PillAction
+          <PillButton
             icon={highlight.present ? 'book-outline' : 'git-compare'}
             label={highlight.present ? 'Open in text' : 'See what was removed'}
             onPress={closeAnd(openSection)}

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Callout } from '../../ui/Callout';
-import { Drawer } from '../../ui/Drawer';
-import { PillAction } from '../../ui/PillAction';
-import { TextAction } from '../../ui/TextAction';
+import { AppSheet } from '../../ui/AppSheet';
+import { PillButton } from '../../ui/PillButton';
+import { LabelButton } from '../../ui/LabelButton';
 import { ColorChoice } from './ColorChoice';
 import { NoteField } from './NoteField';
 import { Quote } from './Quote';
@@ -17,7 +17,7 @@ interface Props extends DraftOptions {
   title: string;
   quote: string;
   tags?: ReactNode;
-  /** A `PillAction` under the quote. */
+  /** A `PillButton` under the quote. */
   link?: ReactNode;
   onDelete?(): void;
 }
@@ -27,7 +27,7 @@ export function HighlightForm({ title, quote, tags, link, onDelete, ...options }
   const [isWhole, setWhole] = useState(quote.length <= LONG_QUOTE);
 
   return (
-    <Drawer key={openings} title={title} onClose={dismiss}>
+    <AppSheet key={openings} title={title} onClose={dismiss}>
       {tags}
       <Quote
         text={isWhole ? quote : `${quote.slice(0, SHORTENED_QUOTE).trimEnd()}…`}
@@ -36,7 +36,7 @@ export function HighlightForm({ title, quote, tags, link, onDelete, ...options }
       {(!isWhole || link) && (
         <View className="flex-row flex-wrap gap-2">
           {!isWhole && (
-            <PillAction icon="chevron-down" label="Show all" onPress={() => setWhole(true)} />
+            <PillButton icon="chevron-down" label="Show all" onPress={() => setWhole(true)} />
           )}
           {link}
         </View>
@@ -49,15 +49,15 @@ export function HighlightForm({ title, quote, tags, link, onDelete, ...options }
           tone="danger"
           icon="alert-circle"
           text={failure}
-          action={<TextAction look="quiet" label="Discard" onPress={discard} />}
+          action={<LabelButton look="quiet" label="Discard" onPress={discard} />}
         />
       )}
       <View className="flex-row gap-2">
         {onDelete && (
-          <TextAction look="danger" icon="trash-outline" label="Delete" onPress={onDelete} />
+          <LabelButton look="danger" icon="trash-outline" label="Delete" onPress={onDelete} />
         )}
-        <TextAction label="Save" className="flex-1" onPress={save} />
+        <LabelButton label="Save" className="flex-1" onPress={save} />
       </View>
-    </Drawer>
+    </AppSheet>
   );
 }

@@ -5,8 +5,8 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { SavedItem } from '../../db/savedRepository';
 import { AppText } from '../../ui/AppText';
 import { formatDay } from '../../ui/formatDay';
-import { Glyph } from '../../ui/Glyph';
-import { GlyphAction } from '../../ui/GlyphAction';
+import { AppIcon } from '../../ui/AppIcon';
+import { ToolButton } from '../../ui/ToolButton';
 import { deleteWithUndo } from './deletions';
 import { StatusTags } from './StatusTags';
 
@@ -15,7 +15,7 @@ const DELETE_DISTANCE = 96;
 
 const DeleteGround = () => (
   <View aria-hidden className="flex-1 items-end justify-center rounded-xl bg-dangerSoft pr-5">
-    <Glyph name="trash" size={22} tone="danger" />
+    <AppIcon name="trash" size={22} tone="danger" />
   </View>
 );
 
@@ -58,7 +58,7 @@ export function SavedRow({ item, noun, onPress, children }: Props) {
             {formatDay(item.createdAt)}
           </AppText>
         </Pressable>
-        <GlyphAction
+        <ToolButton
           icon="trash-outline"
           label={`Delete ${noun.toLowerCase()} in ${item.citation}`}
           onPress={remove}

@@ -1,8 +1,9 @@
+import { messageOf } from '@avregs/edition/errors';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { deleteSaved } from '../../db/savedRepository';
-import { messageOf, showToast, TOAST_MS, useToast, type Toast } from '../../ui/toast';
+import { showToast, TOAST_MS, useToast, type Toast } from '../../ui/toast';
 import { refreshSaved } from './savedCache';
 
 /**

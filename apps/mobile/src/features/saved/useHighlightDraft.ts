@@ -1,7 +1,8 @@
+import { messageOf } from '@avregs/edition/errors';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { HighlightStyle } from '../../db/savedRepository';
-import { messageOf, showToast } from '../../ui/toast';
+import { showToast } from '../../ui/toast';
 import { refreshSaved } from './savedCache';
 
 export interface DraftOptions {

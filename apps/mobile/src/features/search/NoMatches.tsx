@@ -1,7 +1,7 @@
-import { BOOK_NAMES } from '@avregs/edition/format';
+import { BOOK_TRAITS } from '@avregs/edition/format';
 
 import { PageScroll } from '../../ui/PageScroll';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { QueryChoices } from './QueryChoices';
 import { SearchMessage } from './SearchMessage';
 import type { AnsweredSearch } from './useSearch';
@@ -26,11 +26,11 @@ export function NoMatches({ answer: { query, filter, suggestions, message }, onS
         <SearchMessage
           icon="search"
           title="No matches"
-          detail={isFiltered ? `Nothing in the ${BOOK_NAMES[filter]}. ${advice}` : advice}
+          detail={isFiltered ? `Nothing in the ${BOOK_TRAITS[filter].name}. ${advice}` : advice}
         >
           <QueryChoices queries={suggestions} onPick={onSearchAll} />
           {isFiltered && (
-            <TextAction look="quiet" label="Search all books" onPress={() => onSearchAll(query)} />
+            <LabelButton look="quiet" label="Search all books" onPress={() => onSearchAll(query)} />
           )}
         </SearchMessage>
       )}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { PillAction } from '../../ui/PillAction';
+import { PillButton } from '../../ui/PillButton';
 
 interface Props {
   queries: string[];
@@ -11,7 +11,7 @@ export function QueryChoices({ queries, onPick }: Props) {
   return (
     <View className="max-w-full flex-row flex-wrap justify-center gap-2">
       {queries.map((query) => (
-        <PillAction key={query} label={query} onPress={() => onPick(query)} />
+        <PillButton key={query} label={query} onPress={() => onPick(query)} />
       ))}
     </View>
   );

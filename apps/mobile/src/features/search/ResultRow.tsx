@@ -1,4 +1,4 @@
-import { BOOK_NAMES } from '@avregs/edition/format';
+import { BOOK_TRAITS } from '@avregs/edition/format';
 import { snippetRuns, type SearchResult } from '@avregs/edition/search';
 import { Text } from 'react-native';
 
@@ -8,7 +8,9 @@ import { shortCitation } from '../reader/citation';
 import { TrackMark } from '../study/TrackMark';
 
 const placeOf = (result: SearchResult) =>
-  result.book === 'GLOSSARY' ? BOOK_NAMES.GLOSSARY : shortCitation(result, result.path);
+  BOOK_TRAITS[result.book].isAlphabetical
+    ? BOOK_TRAITS.GLOSSARY.name
+    : shortCitation(result, result.path);
 
 export function ResultRow({ result, onPress }: { result: SearchResult; onPress(): void }) {
   return (

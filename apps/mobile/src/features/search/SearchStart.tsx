@@ -1,7 +1,7 @@
 import { EntryRow } from '../../ui/EntryRow';
 import { GroupTitle } from '../../ui/GroupTitle';
 import { PageScroll } from '../../ui/PageScroll';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { QueryChoices } from './QueryChoices';
 import { SearchMessage } from './SearchMessage';
 import { forgetSearches, useRecentSearches } from './recentSearches';
@@ -26,7 +26,7 @@ export function SearchStart({ onPick }: { onPick(query: string): void }) {
       ) : (
         <GroupTitle
           title="Recent searches"
-          action={<TextAction look="quiet" label="Clear" onPress={forgetSearches} />}
+          action={<LabelButton look="quiet" label="Clear" onPress={forgetSearches} />}
         />
       )}
       {recent.map((query) => (

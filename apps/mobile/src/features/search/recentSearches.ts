@@ -1,3 +1,4 @@
+import { messageOf } from '@avregs/edition/errors';
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@avregs/edition/search';
 import { useQuery } from '@tanstack/react-query';
 
@@ -7,7 +8,7 @@ import {
   listRecentSearches,
   saveRecentSearch,
 } from '../../db/searchRepository';
-import { messageOf, showToast } from '../../ui/toast';
+import { showToast } from '../../ui/toast';
 
 const queryKey = ['recentSearches'];
 

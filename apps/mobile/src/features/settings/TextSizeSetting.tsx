@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { usePalette } from '../../theme/palette';
 import { AppText } from '../../ui/AppText';
-import { GlyphAction } from '../../ui/GlyphAction';
+import { ToolButton } from '../../ui/ToolButton';
 import { TEXT_SCALE, usePreferences, useTextScale } from './preferences';
 
 const { min, max, step } = TEXT_SCALE;
@@ -22,7 +22,7 @@ export function TextSizeSetting() {
         <AppText kind="strong" tone="muted">{`${percent}%`}</AppText>
       </View>
       <View className="-mx-2 flex-row items-center">
-        <GlyphAction
+        <ToolButton
           icon="remove"
           label="Smaller text"
           disabled={scale <= min}
@@ -43,7 +43,7 @@ export function TextSizeSetting() {
           maximumTrackTintColor={palette.line}
           thumbTintColor={palette.accentFill}
         />
-        <GlyphAction
+        <ToolButton
           icon="add"
           label="Larger text"
           disabled={scale >= max}

@@ -3,10 +3,10 @@ import { Pressable, View } from 'react-native';
 
 import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
-import { GlyphAction } from '../../ui/GlyphAction';
+import { ToolButton } from '../../ui/ToolButton';
 import { useProGate } from '../pro/useProGate';
 import { attachControls, pause, play, resume, stop, usePlayer } from './player';
-import { SpeedAction } from './SpeedAction';
+import { SpeedButton } from './SpeedButton';
 
 export function ReadAloudBar() {
   const open = useOpen();
@@ -35,26 +35,26 @@ export function ReadAloudBar() {
           {heading}
         </AppText>
       </Pressable>
-      <GlyphAction
+      <ToolButton
         icon="play-skip-back"
         label="Skip back"
         disabled={!previousId}
         onPress={() => skipTo(previousId)}
       />
-      <GlyphAction
+      <ToolButton
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause' : 'Play'}
         active
         onPress={() => (isPlaying ? pause() : passes('readAloud') && resume())}
       />
-      <GlyphAction
+      <ToolButton
         icon="play-skip-forward"
         label="Skip forward"
         disabled={!nextId}
         onPress={() => skipTo(nextId)}
       />
-      <SpeedAction />
-      <GlyphAction icon="close" label="Stop reading aloud" onPress={stop} />
+      <SpeedButton />
+      <ToolButton icon="close" label="Stop reading aloud" onPress={stop} />
     </View>
   );
 }

@@ -3,9 +3,9 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { Callout } from '../../ui/Callout';
-import { Drawer } from '../../ui/Drawer';
+import { AppSheet } from '../../ui/AppSheet';
 import { EntryRow } from '../../ui/EntryRow';
-import { Glyph } from '../../ui/Glyph';
+import { AppIcon } from '../../ui/AppIcon';
 import { usePreferences } from '../settings/preferences';
 import { previewVoice } from './player';
 import { useVoiceChoices } from './useVoiceChoices';
@@ -40,7 +40,7 @@ export function VoiceSetting() {
         onPress={() => setChoosing(true)}
       />
       {isChoosing && voices && (
-        <Drawer title="Voice" onClose={() => setChoosing(false)}>
+        <AppSheet title="Voice" onClose={() => setChoosing(false)}>
           <View role="radiogroup" aria-label="Voice">
             {[SYSTEM_VOICE, ...voices].map(({ identifier, name, detail }) => (
               <Pressable
@@ -57,12 +57,12 @@ export function VoiceSetting() {
                   </AppText>
                 </View>
                 {identifier === current.identifier && (
-                  <Glyph name="checkmark" size={22} tone="accent" />
+                  <AppIcon name="checkmark" size={22} tone="accent" />
                 )}
               </Pressable>
             ))}
           </View>
-        </Drawer>
+        </AppSheet>
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { messageOf } from '@avregs/edition/errors';
 import type { Voice } from 'expo-speech';
 import { create } from 'zustand';
 
@@ -7,7 +8,7 @@ import {
   openAudioSession,
   type AudioSession,
 } from '../../device/audioSession';
-import { messageOf, showToast } from '../../ui/toast';
+import { showToast } from '../../ui/toast';
 import { usePreferences } from '../settings/preferences';
 import { useUpdates } from '../updates/updates';
 import { recite, type Delivery, type Recital } from './recital';

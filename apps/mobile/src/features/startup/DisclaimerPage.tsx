@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
-import { GlyphTile } from '../../ui/GlyphTile';
+import { IconTile } from '../../ui/IconTile';
 import { Page } from '../../ui/Page';
 import { PageScroll } from '../../ui/PageScroll';
 import { Panel } from '../../ui/Panel';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { DISCLAIMER } from '../settings/disclaimer';
 import { usePreferences } from '../settings/preferences';
 
@@ -14,7 +14,7 @@ export function DisclaimerPage() {
     <Page>
       <PageScroll>
         <View className="grow justify-center gap-4 py-8">
-          <GlyphTile name="airplane" large />
+          <IconTile name="airplane" large />
           <AppText role="heading" kind="title">
             Aviation Regulations Reference
           </AppText>
@@ -31,7 +31,7 @@ export function DisclaimerPage() {
             </AppText>
           </Panel>
         </View>
-        <TextAction
+        <LabelButton
           label="I understand"
           onPress={() => usePreferences.setState({ disclaimerAccepted: true })}
         />

@@ -1,6 +1,6 @@
+import { messageOf } from '@avregs/edition/errors';
 import { Component, type ReactNode } from 'react';
 
-import { messageOf } from '../../ui/toast';
 import { reportCrash } from '../crashReports/startCrashReports';
 import { RecoveryPage } from './RecoveryPage';
 

@@ -2,7 +2,7 @@ import { AppText } from '../../ui/AppText';
 import { CenteredMessage } from '../../ui/CenteredMessage';
 import { Page } from '../../ui/Page';
 import { PageScroll } from '../../ui/PageScroll';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { repairContent, startApp } from './startup';
 
 export function RecoveryPage({ cause }: { cause: string }) {
@@ -13,8 +13,8 @@ export function RecoveryPage({ cause }: { cause: string }) {
         <AppText kind="small" tone="muted" className="pb-2 text-center">
           Reinstalling needs no network, and keeps your bookmarks, highlights and study progress.
         </AppText>
-        <TextAction label="Try again" onPress={startApp} />
-        <TextAction label="Reinstall content" look="secondary" onPress={repairContent} />
+        <LabelButton label="Try again" onPress={startApp} />
+        <LabelButton label="Reinstall content" look="secondary" onPress={repairContent} />
       </PageScroll>
     </Page>
   );

@@ -1,3 +1,4 @@
+import { messageOf } from '@avregs/edition/errors';
 import { BOOKS } from '@avregs/edition/format';
 import { create } from 'zustand';
 
@@ -8,7 +9,7 @@ import {
   prepareDatabase,
 } from '../../db/editionRepository';
 import { queryCache } from '../../db/queryCache';
-import { messageOf, showToast } from '../../ui/toast';
+import { showToast } from '../../ui/toast';
 import { installBundled } from './installBundled';
 
 type Startup =

@@ -4,14 +4,14 @@ import type { Tally } from '../../db/studyRepository';
 import { AppText } from '../../ui/AppText';
 import { Callout } from '../../ui/Callout';
 import { EntryRow } from '../../ui/EntryRow';
-import { Glyph, type GlyphName } from '../../ui/Glyph';
+import { AppIcon, type AppIconName } from '../../ui/AppIcon';
 import { PageScroll } from '../../ui/PageScroll';
 import { useIsPro } from '../pro/entitlement';
 import { useProGate } from '../pro/useProGate';
 import { isReady, percentOf } from './progress';
 import { useActiveTrackId, useTallies } from './tracks';
 
-const ICONS: Record<TrackId, GlyphName> = {
+const ICONS: Record<TrackId, AppIconName> = {
   SPORT: 'paper-plane-outline',
   PRIVATE: 'airplane-outline',
   INSTRUMENT: 'speedometer-outline',
@@ -61,7 +61,9 @@ export function RatingPicker({ onPick }: { onPick(trackId: TrackId): void }) {
             lead={trackId === activeId ? 'Current track' : undefined}
             title={TRACK_NAMES[trackId]}
             subtitle={progress && describeProgress(progress)}
-            trailing={isPro || isBegun ? undefined : <Glyph name="lock-closed-outline" size={18} />}
+            trailing={
+              isPro || isBegun ? undefined : <AppIcon name="lock-closed-outline" size={18} />
+            }
             onPress={() => {
               if (isBegun || passesGate('study')) onPick(trackId);
             }}

@@ -5,7 +5,7 @@ import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
 import { Callout } from '../../ui/Callout';
 import { Panel } from '../../ui/Panel';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { useIsPro } from '../pro/entitlement';
 import { isReady, percentOf } from './progress';
 import { ProgressRing } from './ProgressRing';
@@ -47,10 +47,15 @@ export function TrackSummary({ name, progress, next, onSwitch }: Props) {
           <AppText kind="small" tone="muted" numberOfLines={2}>
             Next: {next.citation} {next.heading}
           </AppText>
-          <TextAction label="Continue" onPress={() => open('Reader', { id: next.id })} />
+          <LabelButton label="Continue" onPress={() => open('Reader', { id: next.id })} />
         </>
       )}
-      <TextAction look="secondary" icon="swap-horizontal" label="Switch track" onPress={onSwitch} />
+      <LabelButton
+        look="secondary"
+        icon="swap-horizontal"
+        label="Switch track"
+        onPress={onSwitch}
+      />
     </Panel>
   );
 }

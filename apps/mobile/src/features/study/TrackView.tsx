@@ -9,9 +9,9 @@ import { EntryRow } from '../../ui/EntryRow';
 import { GroupTitle } from '../../ui/GroupTitle';
 import { PageList } from '../../ui/PageList';
 import { PageScroll } from '../../ui/PageScroll';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { isSection, nextUnstudied, tally, topicRows, type TopicRow } from './progress';
-import { StudiedGlyph } from './StudiedGlyph';
+import { StudiedIcon } from './StudiedIcon';
 import { useTrackSections } from './tracks';
 import { TrackSummary } from './TrackSummary';
 import { useSetStudied } from './useSetStudied';
@@ -32,7 +32,7 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
           title={`No ${name} sections in this edition`}
           detail="The track fills in once the full regulations and manual are installed. Check for updates in Settings."
         >
-          <TextAction look="secondary" label="Switch track" onPress={onSwitch} />
+          <LabelButton look="secondary" label="Switch track" onPress={onSwitch} />
         </CenteredMessage>
       </PageScroll>
     );
@@ -57,7 +57,7 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
           onPress={() => setStudied(trackId, id, !studied)}
           className="absolute bottom-0 right-0 top-0 w-14 items-center justify-center active:opacity-50"
         >
-          <StudiedGlyph isStudied={!!studied} />
+          <StudiedIcon isStudied={!!studied} />
         </Pressable>
       </View>
     );

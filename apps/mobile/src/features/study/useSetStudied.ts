@@ -1,8 +1,9 @@
+import { messageOf } from '@avregs/edition/errors';
 import type { TrackId } from '@avregs/edition/format';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { markStudied, unmarkStudied } from '../../db/studyRepository';
-import { messageOf, showToast } from '../../ui/toast';
+import { showToast } from '../../ui/toast';
 import { useProGate } from '../pro/useProGate';
 import { refreshStudy } from './tracks';
 

@@ -1,13 +1,13 @@
-import { BOOK_NAMES, BOOKS } from '@avregs/edition/format';
+import { BOOK_TRAITS, BOOKS } from '@avregs/edition/format';
 import { findEdition } from '@avregs/edition/install';
 import { View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { Callout } from '../../ui/Callout';
 import { formatDay } from '../../ui/formatDay';
-import { GlyphTile } from '../../ui/GlyphTile';
+import { IconTile } from '../../ui/IconTile';
 import { Panel } from '../../ui/Panel';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { useEditions } from '../library/editions';
 import { applyUpdate, useUpdates } from './updates';
 
@@ -27,17 +27,17 @@ export function UpdateBanner() {
       {ready.length > 0 && (isIdle || isApplying) && (
         <Panel>
           <View className="flex-row items-center gap-3">
-            <GlyphTile name="cloud-done" />
+            <IconTile name="cloud-done" />
             <View className="flex-1 gap-0.5">
               <AppText kind="strong">An update is ready</AppText>
               {ready.map(({ book, effectiveDate }) => (
                 <AppText key={book} kind="small" tone="muted">
-                  {`${BOOK_NAMES[book]} of ${formatDay(effectiveDate)}`}
+                  {`${BOOK_TRAITS[book].name} of ${formatDay(effectiveDate)}`}
                 </AppText>
               ))}
             </View>
           </View>
-          <TextAction
+          <LabelButton
             label={isApplying ? 'Applying…' : 'Apply update'}
             disabled={isApplying}
             onPress={applyUpdate}

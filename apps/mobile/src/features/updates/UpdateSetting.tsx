@@ -1,4 +1,4 @@
-import { BOOK_NAMES, BOOKS } from '@avregs/edition/format';
+import { BOOK_TRAITS, BOOKS } from '@avregs/edition/format';
 import { findEdition } from '@avregs/edition/install';
 import { View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { AppText } from '../../ui/AppText';
 import { MeterBar } from '../../ui/MeterBar';
 import { Panel } from '../../ui/Panel';
 import { Tag } from '../../ui/Tag';
-import { TextAction } from '../../ui/TextAction';
+import { LabelButton } from '../../ui/LabelButton';
 import { useEditions } from '../library/editions';
 import { EditionCurrency } from './EditionCurrency';
 import { UpdateBanner } from './UpdateBanner';
@@ -20,7 +20,7 @@ function statusOf(
   if (!hasBackend) return 'This build has no update server.';
   if (activity === 'checking') return 'Checking…';
   if (typeof activity === 'object') {
-    return `Updating ${BOOK_NAMES[activity.book]}, ${activity.percent}%`;
+    return `Updating ${BOOK_TRAITS[activity.book].name}, ${activity.percent}%`;
   }
   // The banner above gives a notice, and says when an update is ready.
   if (problem) return problem.level === 'notice' ? '' : problem.text;
@@ -43,13 +43,13 @@ export function UpdateSetting() {
         {BOOKS.map((book) => (
           <View key={book} className="gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-2">
-              <AppText kind="strong">{BOOK_NAMES[book]}</AppText>
+              <AppText kind="strong">{BOOK_TRAITS[book].name}</AppText>
               {findEdition(editions, book, 'failed') && <Tag tone="danger" text="Update failed" />}
             </View>
             <EditionCurrency book={book} />
           </View>
         ))}
-        <TextAction
+        <LabelButton
           look="secondary"
           icon="refresh"
           label="Check for updates"

@@ -1,3 +1,4 @@
+import { messageOf } from '@avregs/edition/errors';
 import type { EditionFile, ManifestEntry } from '@avregs/edition/format';
 import { filesFor } from '@avregs/edition/install';
 
@@ -6,7 +7,6 @@ import { freeBytes } from '../../api/downloadFile';
 import { UpdateFault } from '../../api/updateFault';
 import { installEdition, listEditions } from '../../db/editionRepository';
 import { markAttempt } from '../../db/updateRepository';
-import { messageOf } from '../../ui/toast';
 
 const MB = 1_000_000;
 const DOWNLOAD_SHARE = 0.7;

@@ -1,3 +1,4 @@
+import { messageOf } from '@avregs/edition/errors';
 import { EDITION_FORMAT, type Book, type ManifestEntry } from '@avregs/edition/format';
 import { wantsEdition } from '@avregs/edition/install';
 import { create } from 'zustand';
@@ -7,7 +8,7 @@ import { UpdateFault } from '../../api/updateFault';
 import { activateReadyEditions, listEditions } from '../../db/editionRepository';
 import { queryCache } from '../../db/queryCache';
 import { confirmCurrent } from '../../db/updateRepository';
-import { messageOf, showToast } from '../../ui/toast';
+import { showToast } from '../../ui/toast';
 import { EDITIONS_KEY } from '../library/editions';
 import { fetchEdition } from './fetchEdition';
 

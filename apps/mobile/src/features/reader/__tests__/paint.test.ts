@@ -2,7 +2,7 @@ import { escapeHtml, toPlainText, unescapeHtml } from '@avregs/edition/markup';
 import fc from 'fast-check';
 
 import { paintHtml } from '../html/paint';
-import { afterWordPress } from '../selection';
+import { afterWordPress } from '../selection/selection';
 
 const passageOf = (html, start = 0) => ({ html, text: toPlainText(html), start });
 const shown = (html) => unescapeHtml(html.replace(/<[^>]*>/g, ''));

@@ -2,9 +2,9 @@ import { readBlocks, readTable, toPlainText } from '@avregs/edition/markup';
 import fc from 'fast-check';
 
 import { commonPath, fullCitation } from '../citation';
-import { DEEPEST_INDENT, measureOf } from '../measure';
-import { outlineOf } from '../outline';
-import { toPieces } from '../pieces';
+import { DEEPEST_INDENT, measureOf } from '../text/measure';
+import { outlineOf } from '../sheets/outline';
+import { toPieces } from '../text/pieces';
 
 const PHONE = measureOf(358, 17);
 const table = (rows, head = '') =>

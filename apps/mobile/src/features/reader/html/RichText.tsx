@@ -1,4 +1,4 @@
-import { unescapeHtml, type Passage } from '@avregs/edition/markup';
+import { unescapeHtml, type HtmlSpan } from '@avregs/edition/markup';
 import { memo, useContext } from 'react';
 import { Text } from 'react-native';
 import { TChildrenRenderer, useAmbientTRenderEngine } from 'react-native-render-html';
@@ -14,7 +14,7 @@ const Formatted = memo(function Formatted({ html, kind }: { html: string; kind: 
   return <TChildrenRenderer tchildren={page.children[0]?.children[0]?.children ?? []} />;
 });
 
-export function RichText({ passage, kind }: { passage: Passage; kind: TextKind }) {
+export function RichText({ passage, kind }: { passage: HtmlSpan; kind: TextKind }) {
   const { marks, onWord } = useContext(TextInteractionContext);
   const style = useTextStyles()[kind];
   const html = paintHtml(passage, marks, !!onWord);

@@ -1,4 +1,4 @@
-import { escapeHtml, toPlainText, unescapeHtml, type Passage } from '@avregs/edition/markup';
+import { escapeHtml, toPlainText, unescapeHtml, type HtmlSpan } from '@avregs/edition/markup';
 
 import { withBreakableSlashes, withUnbreakableSpaces } from './lineBreaks';
 import { shiftText } from './scripts';
@@ -60,7 +60,7 @@ function paintWords(text: string, start: number, marks: Mark[]): string {
  * Stored markup as it is drawn. Where marks overlap, the later one shows. While `selecting`, each
  * word is an element of its own, since phones report no offsets for a touch.
  */
-export function paintHtml(passage: Passage, marks: readonly Mark[], selecting: boolean): string {
+export function paintHtml(passage: HtmlSpan, marks: readonly Mark[], selecting: boolean): string {
   const end = passage.start + passage.text.length;
   const touching = marks.filter((mark) => mark.start < end && mark.end > passage.start);
   let offset = passage.start;

@@ -1,3 +1,4 @@
+import { BOOK_TRAITS } from '@avregs/edition/format';
 import { readBlocks, toPlainText, type BodyBlock } from '@avregs/edition/markup';
 
 import type { Section } from '../../../db/sectionRepository';
@@ -24,7 +25,7 @@ function* linesOf({ book, citation, heading, bodyHtml }: Readable): Generator<st
   const say = (html: string) => markupToWords(html, footnotes);
   let wasPending = false;
 
-  yield textToWords(book === 'GLOSSARY' ? heading : `${citation}, ${heading}`);
+  yield textToWords(BOOK_TRAITS[book].isAlphabetical ? heading : `${citation}, ${heading}`);
   for (const block of readBlocks(bodyHtml)) {
     if (block.apparatus === 'source') continue;
     const isPending = block.apparatus === 'pending';

@@ -1,0 +1,36 @@
+import { BOOK_TRAITS } from '@avregs/edition/format';
+import { View } from 'react-native';
+
+import { readingType } from '../../../theme/readingType';
+import { AppText } from '../../../ui/AppText';
+import { formatDay } from '../../../ui/formatDay';
+import { ChangedChip } from '../../changes/ChangedChip';
+import { Breadcrumb } from '../../library/Breadcrumb';
+import { useActiveEdition } from '../../library/editions';
+import { useTextScale } from '../../settings/preferences';
+import type { OpenSection } from '../useSection';
+
+export function SectionHead({ section }: { section: OpenSection }) {
+  const edition = useActiveEdition(section.book);
+  // The heading grows more slowly than the text, so that its longest words still fit a line.
+  const { fontSize } = readingType(0.55 + 0.75 * useTextScale());
+  return (
+    <View className="gap-1 pb-1">
+      <Breadcrumb nodes={section.ancestors} />
+      {!BOOK_TRAITS[section.book].isAlphabetical && (
+        <AppText kind="strong" tone="muted">
+          {section.citation}
+        </AppText>
+      )}
+      <AppText role="heading" kind="heading" style={{ fontSize, lineHeight: fontSize * 1.27 }}>
+        {section.heading}
+      </AppText>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText kind="small" tone="muted">
+          {edition ? `Edition of ${formatDay(edition.effectiveDate)}` : ' '}
+        </AppText>
+        <ChangedChip sectionId={section.id} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { TRACK_NAMES } from '@avregs/edition/format';
+import { Pressable } from 'react-native';
+
+import { AppText } from '../../ui/AppText';
+import { StudiedIcon } from './StudiedIcon';
+import { useTrackStanding } from './tracks';
+import { useSetStudied } from './useSetStudied';
+
+/** Docked under the text, so that it is in reach however long the section is. */
+export function StudiedButton({ sectionId }: { sectionId: string }) {
+  const standing = useTrackStanding(sectionId);
+  const setStudied = useSetStudied();
+  if (!standing) return null;
+
+  const { trackId, isStudied } = standing;
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label="Mark studied"
+      aria-checked={isStudied}
+      onPress={() => setStudied(trackId, sectionId, !isStudied)}
+      className="min-h-11 flex-row items-center gap-2 border-b border-line px-2 active:opacity-70"
+    >
+      <StudiedIcon isStudied={isStudied} />
+      <AppText kind="strong" className="flex-1">
+        {isStudied ? 'Studied' : 'Mark studied'}
+      </AppText>
+      <AppText kind="small" tone="muted" className="shrink">
+        {TRACK_NAMES[trackId]} track
+      </AppText>
+    </Pressable>
+  );
+}
