@@ -1,4 +1,5 @@
 export * from './entities';
+export * from './leadIns';
 export * from './links';
 export * from './plainText';
 export * from './readBlocks';
