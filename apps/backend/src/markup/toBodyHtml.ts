@@ -56,6 +56,7 @@ function placementAttributes(block: Placement): Attributes {
   return {
     'data-depth': block.depth || undefined,
     'data-path': block.path,
+    'data-closes-list': block.closesList ? '' : undefined,
     'data-box': block.box,
     'data-opens-box': block.opensBox ? '' : undefined,
     'data-apparatus': block.apparatus,

@@ -5,3 +5,4 @@ export * from './plainText';
 export * from './readBlocks';
 export * from './vocabulary';
 export * from './readTable';
+export * from './paths';

@@ -36,6 +36,7 @@ export function readBlocks(bodyHtml: string): BodyBlock[] {
       start,
       depth: Number(attributes['data-depth'] ?? 0),
       path: attributes['data-path'],
+      closesList: attributes['data-closes-list'] !== undefined,
       box: attributes['data-box'] as Box | undefined,
       opensBox: attributes['data-opens-box'] !== undefined,
       apparatus: attributes['data-apparatus'] as Apparatus | undefined,

@@ -11,6 +11,8 @@ export interface Placement {
   depth: number;
   /** Set on the block that opens a paragraph: `(c)(1)(ii)`, `(a)(Term)`, or `c3(a)` in the AIM. */
   path?: string;
+  /** The block is no part of the paragraph before it at its depth, only of that one's parent. */
+  closesList?: boolean;
   box?: Box;
   /** True on a box's first block, which tells two neighbouring boxes of one kind apart. */
   opensBox?: boolean;
