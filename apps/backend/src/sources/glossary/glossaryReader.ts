@@ -7,6 +7,7 @@ import { LETTER_PAGE } from '../faa/linkTargets';
 import { findAll, linkedPages, loadContent, loadPage } from '../faa/loadPage';
 import { SourceError, type BookReader } from '../source';
 import { linkPointers } from './linkPointers';
+import { nameItems } from './nameItems';
 import { readLetter, type Entry } from './readLetter';
 
 const GLOSSARY_URL = `${PUBLICATIONS_URL}atpubs/pcg_html/`;
@@ -62,6 +63,7 @@ export const glossaryReader: BookReader = {
         children: addEntries(entries, sections),
       });
     }
+    for (const { blocks } of sections.values()) nameItems(blocks);
     linkPointers([...sections.values()]);
 
     const title = 'Pilot/Controller Glossary';

@@ -1,70 +1,60 @@
-import { foldDashes } from '@avregs/edition/format';
-
 import { isText, type Block, type Run } from '../../markup/blocks';
 import type { DraftSection } from '../draft';
 import { sliceRuns, textOf, tidyRuns } from '../parsing/runs';
+import { entryFinder, itemDefining, type EntryPlace } from './entryFinder';
 
 const POINTER = /^(\((?:See|Refer to) )(.+?)\.?\)\.?$/;
+const AND = ' and ';
 
-const keyOf = (term: string) =>
-  foldDashes(term)
-    .toUpperCase()
-    .replace(/[^A-Z0-9[\]]/g, '');
+const linked = (runs: Run[], place: EntryPlace): Run[] => {
+  const link = { kind: 'section', ...place } as const;
+  return tidyRuns(runs.map((run) => (isText(run) ? { ...run, link } : run)));
+};
 
-const withoutBrackets = (term: string) => term.replace(/\([^()]*\)/g, '');
-
-/** The ways that a pointer may name a term, closest first. */
-const SPELLINGS = [
-  keyOf,
-  (term: string) => keyOf(term.replace(/\[ICAO [^\]]*\]/, '[ICAO]')),
-  (term: string) => keyOf(withoutBrackets(term)),
-  (term: string) => keyOf(withoutBrackets(term).replace(/S\b/gi, '')),
-];
-
-function termFinder(entries: DraftSection[]): (name: string) => string | undefined {
-  const indexes = SPELLINGS.map((spell) => {
-    const ids = new Map<string, string | undefined>();
-    for (const { id, heading } of entries) {
-      // A spelling that two terms share names neither.
-      ids.set(spell(heading), ids.has(spell(heading)) ? undefined : id);
-    }
-    return (name: string) => ids.get(spell(name));
-  });
-  const exact = new Map(entries.map(({ id, heading }) => [heading, id]));
-  // "See AIRMET" names the term that ends in "(AIRMET)".
-  const abbreviations = new Map(
-    entries.map(({ id, heading }) => [/\(([^()]+)\)$/.exec(heading)?.[1], id]),
-  );
-  return (written) => {
-    const name = foldDashes(written).replace(/^ICAO term (.*?)(?: \[ICAO\])?$/i, '$1 [ICAO]');
-    const close = indexes.map((find) => find(name)).find(Boolean);
-    return exact.get(name) ?? close ?? abbreviations.get(name);
-  };
-}
-
-const linked = (runs: Run[], id: string): Run[] =>
-  runs.map((run) => (isText(run) ? { ...run, link: { kind: 'section', id } } : run));
+const isPointer = (block: Block) => block.kind === 'paragraph' && POINTER.test(textOf(block.runs));
 
 /**
  * Links each "(See TERM.)" to its entry. The words decide before the site's own link does, because
- * the site gives a term and its ICAO twin one anchor. A misspelt name stays text.
+ * the site gives a term and its ICAO twin one anchor. A name that no entry has stays text.
  */
 export function linkPointers(entries: DraftSection[]): void {
-  const findTerm = termFinder(entries);
-  const link = (block: Block, ownId: string): Block => {
+  const find = entryFinder(entries);
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+
+  /** An entry that only points is defined at the other end, often by one item there. */
+  const narrowed = (place: EntryPlace, from: DraftSection): EntryPlace => {
+    const entry = from.blocks.every(isPointer) ? byId.get(place.id) : undefined;
+    return { ...place, path: place.path ?? (entry && itemDefining(from.heading, entry)) };
+  };
+
+  const linkName = (runs: Run[], from: DraftSection): Run[] => {
+    const name = textOf(runs);
+    const joint = name.indexOf(AND);
+    if (!find(name) && joint > 0 && find(name.slice(0, joint))) {
+      return [
+        ...linkName(sliceRuns(runs, 0, joint), from),
+        { text: AND },
+        ...linkName(sliceRuns(runs, joint + AND.length), from),
+      ];
+    }
+    const anchor = runs.find(isText)?.link?.id?.replace(/^PCG:/, '');
+    const place = find(name) ?? (anchor ? find(anchor) : undefined);
+    return place && place.id !== from.id ? linked(runs, narrowed(place, from)) : runs;
+  };
+
+  const link = (block: Block, from: DraftSection): Block => {
     if (block.kind !== 'paragraph') return block;
     const [, verb = '', name = ''] = POINTER.exec(textOf(block.runs)) ?? [];
-    if (!name) return block;
-    const end = verb.length + name.length;
-    const target = sliceRuns(block.runs, verb.length, end);
-    const anchor = target.find(isText)?.link?.id?.replace(/^PCG:/, '');
     // "Refer to AIM" names the manual, not the glossary's entry for that abbreviation.
-    const isDocument = verb.includes('Refer') && !name.includes(' ');
-    const id = isDocument ? undefined : (findTerm(name) ?? (anchor && findTerm(anchor)));
-    if (!id || id === ownId) return block;
-    const before = sliceRuns(block.runs, 0, verb.length);
-    const after = sliceRuns(block.runs, end);
-    return { ...block, runs: [...before, ...linked(tidyRuns(target), id), ...after] };
+    if (!name || (verb.includes('Refer') && !name.includes(' '))) return block;
+    const end = verb.length + name.length;
+    const named = linkName(sliceRuns(block.runs, verb.length, end), from);
+    const runs = [
+      ...sliceRuns(block.runs, 0, verb.length),
+      ...named,
+      ...sliceRuns(block.runs, end),
+    ];
+    return { ...block, runs };
   };
-  for (const entry of entries) entry.blocks = entry.blocks.map((block) => link(block, entry.id));
+  for (const entry of entries) entry.blocks = entry.blocks.map((block) => link(block, entry));
 }

@@ -70,29 +70,34 @@ function readParagraph(paragraph: Element, dialect: Dialect, listDepth: number):
 }
 
 const isAside = (node: AnyNode) =>
-  isNamed(node, 'aside') || /^(?:\(?(?:See|Refer to)\b|$)/.test(lineOf(node));
+  isNamed(node, 'aside') ||
+  boxTitled(lineOf(node)) !== undefined ||
+  SUB_ITEM.test(lineOf(node)) ||
+  /^(?:\(?(?:See|Refer to)\b|$)/.test(lineOf(node));
 
 /**
- * The site flattens nested lists, and restarts a list wherever a pointer or a note interrupts it.
- * Here such a list counts on, and a numbered list stands under the lettered one before it.
+ * The site flattens nested lists, and restarts a list wherever a pointer, a note or a nested list
+ * interrupts it. Here such a list counts on, and a numbered list stands under the lettered one
+ * before it.
  */
 function readDefinition(nodes: AnyNode[], dialect: Dialect): Block[] {
-  let interrupted: Element | undefined;
+  let interrupted: (Element | undefined)[] = [];
   let hasLetters = false;
   let listDepth = 0;
   return nodes.flatMap((node) => {
     if (isTag(node) && node.name === 'ol') {
-      if (interrupted && levelOf(interrupted) === levelOf(node)) {
-        const next = Number(interrupted.attribs.start ?? 1) + itemsOf(interrupted).length;
-        node.attribs.start ??= String(next);
+      const earlier = interrupted[levelOf(node)];
+      if (earlier) {
+        node.attribs.start ??= String(Number(earlier.attribs.start ?? 1) + itemsOf(earlier).length);
       }
-      interrupted = node;
+      interrupted.length = levelOf(node);
+      interrupted.push(node);
       hasLetters ||= levelOf(node) === 0;
       listDepth = hasLetters ? levelOf(node) : 0;
       const items = indented(outdented(readBlocks([node], dialect)), listDepth);
       return items.map((item) => ({ ...item, path: undefined }));
     }
-    if (!isAside(node)) interrupted = undefined;
+    if (!isAside(node)) interrupted = [];
     if (isTag(node) && node.name === 'p') return readParagraph(node, dialect, listDepth);
     return readBlocks([node], dialect);
   });

@@ -11,26 +11,27 @@ const MAX_TERM_LENGTH = 200;
 /** Where the separator may be, most certain first. */
 const SEPARATORS = [
   // A dash before a word that is not in capitals, so not the one in "SURVEILLANCE- BROADCAST".
-  /- (?![A-Z][A-Z/]+\b[^a-z]*(?:- |-$))/,
+  /- (?![A-Z][A-Z/]+\b(?:[^a-z]|s\b)*(?:- |-$))/,
   /- /,
   /[-:]$/,
   /-(?=[A-Z][a-z]|An? )/,
 ];
 
-/** Terms are in capitals, but for words in brackets and the odd "and". */
-function isProse(term: string): boolean {
-  const outsideBrackets = term.replace(/\([^()]*\)|\[[^[\]]*\]/g, '');
-  return (outsideBrackets.match(/\b[a-z]{2,}\b/g)?.length ?? 0) >= 2;
-}
+/** What stands in brackets becomes capitals, since a term never ends there. */
+const maskBrackets = (text: string) =>
+  text.replace(/(?<=\()[^()]*(?=\))|(?<=\[)[^[\]]*(?=\])/g, (inner) => 'X'.repeat(inner.length));
+
+/** Terms are in capitals, but for the odd "and". */
+const isProse = (term: string) => (term.match(/\b[a-z]{2,}\b/g)?.length ?? 0) >= 2;
 
 /**
  * Finds the term that opens an entry, or none if the text is prose. `marked` is the length of the
  * text up to the end of the entry's `dfn`, which may be missing or may close in mid-term.
  */
 export function splitTerm(text: string, marked: number): TermSplit | undefined {
-  const folded = foldDashes(text);
+  const folded = maskBrackets(foldDashes(text));
   const split = (end: number) => ({
-    term: folded.slice(0, end).trim(),
+    term: foldDashes(text.slice(0, end)).trim(),
     definitionStart: end + (/^ ?[-:]? ?/.exec(folded.slice(end))?.[0].length ?? 0),
   });
   const markedEnd = folded.slice(0, marked).replace(/ ?[-:]? ?$/, '').length;
