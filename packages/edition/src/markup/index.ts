@@ -6,3 +6,4 @@ export * from './readBlocks';
 export * from './vocabulary';
 export * from './readTable';
 export * from './paths';
+export * from './labelTable';

@@ -87,3 +87,10 @@ function placedCell(passage: HtmlSpan, element: string, row: number, column: num
     colSpan: Number(attributes.colspan ?? 1),
   };
 }
+
+/** The cells of a row that hold anything, each once. */
+export const filledCells = ({ columns }: Pick<GridRow, 'columns'>): GridCell[] =>
+  columns.filter((cell, column): cell is GridCell => !!cell?.html && cell !== columns[column - 1]);
+
+export const isBold = ({ html }: HtmlSpan) =>
+  html.includes('<b>') && !/\w/.test(toPlainText(html.replace(/<(b|sup)>.*?<\/\1>/g, '')));

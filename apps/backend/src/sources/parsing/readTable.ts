@@ -9,11 +9,14 @@ const MAX_SPAN = 1000;
 
 const spanOf = (value = '') => Math.min(Math.max(Number.parseInt(value, 10) || 1, 1), MAX_SPAN);
 
-/** eCFR marks a sub-row by class alone; a hanging indent of 1 is an ordinary row's. */
-function indentOf(cell: Element): number {
-  const [, hanging, level] = /primary-indent-(hanging-)?(\d)/.exec(cell.attribs.class ?? '') ?? [];
-  if (!level) return 0;
-  return hanging ? Math.floor(Number(level) / 2) : Math.ceil(Number(level) / 2);
+/** eCFR marks a sub-row by class alone. */
+const indentOf = (cell: Element) =>
+  Number(/primary-indent-(?:hanging-)?(\d)/.exec(cell.attribs.class ?? '')?.[1] ?? 0);
+
+/** Some tables indent by 1, 2, 3 and others by 2, 4, 6: both become levels. */
+function levelIndents(cells: Cell[]) {
+  const widths = [...new Set([0, ...cells.map((cell) => cell.indent ?? 0)])].sort();
+  for (const cell of cells) cell.indent &&= widths.indexOf(cell.indent);
 }
 
 /** Content that stands where a row or a cell should is given a cell of its own. */
@@ -56,6 +59,7 @@ export function readTable(table: Element, dialect: Dialect): Block[] {
     const part = isNamed(child, 'tfoot') ? rows.foot : isHead ? rows.head : rows.body;
     for (const row of readRows(child, dialect)) part.push(row);
   }
+  levelIndents(Object.values(rows).flat(2));
   const caption = readRuns(captions, dialect);
   if (Object.values(rows).flat().length > 0) return [{ kind: 'table', depth: 0, caption, ...rows }];
   return caption.length > 0 ? [{ kind: 'paragraph', depth: 0, runs: caption }] : [];
