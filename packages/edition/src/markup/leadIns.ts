@@ -13,14 +13,14 @@ const isIntro = (block: BodyBlock) =>
 /** Those of the `open` blocks that still govern `block`. */
 function governing(open: BodyBlock[], block: BodyBlock, before?: BodyBlock): BodyBlock[] {
   const outside = block.opensBox || !block.box ? open.filter((lead) => !lead.box) : open;
-  const startsAnew = isItem(block) || block.path === '';
+  const startsAnew = isItem(block) || !!block.closesList;
   const ended = outside.findIndex((lead, index) => {
     if (lead.depth > block.depth) return true;
     // A box stands at the depth of its paragraph, and nothing in it ends that paragraph.
     if (lead.depth < block.depth || (block.box && !lead.box)) return false;
     if (block.tag === 'h3') return true;
     if (isItem(lead)) return startsAnew;
-    return lead.tag !== 'h3' && (block.path === '' || (isIntro(block) && !outside[index + 1]));
+    return lead.tag !== 'h3' && (!!block.closesList || (isIntro(block) && !outside[index + 1]));
   });
   if (ended < 0) return outside;
   const kept = outside.slice(0, ended);

@@ -29,6 +29,7 @@ const TYPEFACES = new Map<string, Style>([
   ['52', { marks: ['sub'] }],
   ['53', { marks: ['i', 'sup'] }],
   ['54', { marks: ['i', 'sub'] }],
+  ['0362', { marks: ['sub'] }],
 ]);
 
 /** By the `T` of an `<AC>`: a bar or a dot over the character before it. */

@@ -10,6 +10,7 @@ import { readRuns } from '../parsing/readRuns';
 import { readTable } from '../parsing/readTable';
 import { hasMark, tidyRuns } from '../parsing/runs';
 import { FLUSH_TAG, HEADING_TAG } from './dialect';
+import { nestAppendix } from './nestAppendix';
 import { nestParagraphs } from './nestParagraphs';
 
 const BOXES = new Map<string, Box>([
@@ -79,5 +80,6 @@ export function readBody(nodes: AnyNode[], body: Body, dialect: Dialect): Block[
     return blocks;
   }
 
-  return withUniquePaths(nestParagraphs(readAll(nodes), { ...body, flush }));
+  const nest = body.isFreeForm ? nestAppendix : nestParagraphs;
+  return withUniquePaths(nest(readAll(nodes), { ...body, flush }));
 }

@@ -1,4 +1,4 @@
-import { isText, type Paragraph, type Run } from '../../markup/blocks';
+import { isText, type Block, type Paragraph, type Run } from '../../markup/blocks';
 import { hasMark, sliceRuns, textOf, trimRuns } from '../parsing/runs';
 import type { Marker } from './inferDepths';
 import { readingsOf } from './numbering';
@@ -16,12 +16,12 @@ export interface Numbering {
 }
 
 const BRACKETED = /^\( ?(\w{1,8}) ?\)(?:(?: ?[-–—] ?| through )\((\w{1,8})\)(?= ?\[))?(?![,;)-])/;
-const DOTTED = /^(\w{1,5})\.(?= |\()/;
+const DOTTED = /^(\w{1,5})(?:\.(?= |\()|(?<=^[IVX]+)—)/;
 const DEFINING_VERB =
   /^[^.]{0,120}?\b(?:means?|includes?|refers to|(?:has|have) the (?:same )?meaning)\b/;
 const PLAIN_TERM = /^[“"]?([A-Z][^.,:;“”"]{0,70}?)[”"]? means\b/;
 /** A short subject, then what may be the first label of its list: `General. (1) Each`. */
-const SUBJECT = /^[^.:—]{1,120}(?:[.:—] ?){1,2}(?=\()/;
+const SUBJECT = /^[^.:—]{1,120}(?:[.:—] ?){1,2}(?<!\d\.)(?=\()/;
 const MAX_RUN_INS = 8;
 
 function leadingLabel(runs: Run[], allowsDotted: boolean) {
@@ -97,3 +97,7 @@ export function splitLabels(paragraph: Paragraph, numbering: Numbering): MarkedP
   }
   return parts;
 }
+
+/** The label that opens a paragraph or subhead of an appendix. */
+export const openingMarker = (block: Block): Marker | undefined =>
+  'runs' in block ? leadingLabel(block.runs, true)?.marker : undefined;

@@ -16,7 +16,7 @@ export function boxed(blocks: Block[], box: Box): Block[] {
   return blocks.map((block, index) => {
     if (block.box) return block;
     const opensBox = index === 0 || blocks[index - 1]?.box !== undefined;
-    return { ...block, path: undefined, box, opensBox };
+    return { ...block, path: undefined, closesList: false, box, opensBox };
   });
 }
 
@@ -25,7 +25,7 @@ export function withUniquePaths(blocks: Block[]): Block[] {
   const taken = new Set<string>();
   return blocks.map((block) => {
     if (block.path === undefined) return block;
-    if (taken.has(block.path)) return { ...block, path: undefined };
+    if (taken.has(block.path)) return { ...block, path: undefined, closesList: true };
     taken.add(block.path);
     return block;
   });

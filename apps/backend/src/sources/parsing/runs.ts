@@ -1,10 +1,13 @@
-import { isText, type Mark, type Run, type TextRun } from '../../markup/blocks';
+import { isText, type Block, type Mark, type Run, type TextRun } from '../../markup/blocks';
 
 /** A picture counts as one character, so that offsets into the text are offsets into the runs. */
 const PICTURE = '\ufffc';
 
 export const textOf = (runs: Run[]) =>
   runs.map((run) => (isText(run) ? run.text : PICTURE)).join('');
+
+/** The text of a paragraph or heading, less its label. */
+export const wordsIn = (block: Block) => ('runs' in block ? textOf(block.runs) : '');
 
 export const hasMark = (run: Run | undefined, mark: Mark) =>
   run !== undefined && isText(run) && (run.marks?.includes(mark) ?? false);

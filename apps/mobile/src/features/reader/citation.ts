@@ -1,29 +1,40 @@
 import { BOOK_TRAITS } from '@avregs/edition/format';
+import { stepsOf } from '@avregs/edition/markup';
 
 import type { Section } from '../../db/sectionRepository';
 
 type Cited = Pick<Section, 'book' | 'citation' | 'heading'>;
 
+/** Any other step of a path is a name: a defined term, or a division of an appendix. */
+const LABEL = /^\((?:\d+|[ivxlc]+|[IVXLC]+|([A-Za-z])\1*)\)$/;
+
+/** `Part 43, Appendix A (c)(11)` or `Part 91, Appendix G, Section 3(a)`. */
+function withDivisions(citation: string, path: string): string {
+  return stepsOf(path).reduce((cited, step, index) => {
+    if (!LABEL.test(step)) return `${cited}, ${step.slice(1, -1)}`;
+    return index > 0 && /(?:[\d)]| [A-Z]+)$/.test(cited) ? cited + step : `${cited} ${step}`;
+  }, citation);
+}
+
 /** `§ 61.57(c)(1)(ii)`, `AIM 5-4-5c3(a)`, or a glossary term. */
 export function shortCitation({ book, citation, heading }: Cited, path = ''): string {
-  if (BOOK_TRAITS[book].isAlphabetical) return heading;
-  const joins = /^(§|AIM \d)/.test(citation) && !/^\([A-Z].{3}/.test(path);
+  const { isAlphabetical, isCode } = BOOK_TRAITS[book];
+  if (isAlphabetical) return heading;
+  if (isCode && !citation.includes('§')) return withDivisions(citation, path);
+  const joins = /§|^AIM \d/.test(citation) && !/^\([A-Z].{3}/.test(path);
   return path && !joins ? `${citation} ${path}` : citation + path;
 }
 
 export function fullCitation(section: Cited, path = ''): string {
   const short = shortCitation(section, path);
-  if (section.book === 'AIM') return short;
-  return BOOK_TRAITS[section.book].isCode
-    ? `14 CFR ${short}`
-    : `Pilot/Controller Glossary, ${short}`;
+  const { isAlphabetical, isCode } = BOOK_TRAITS[section.book];
+  if (isAlphabetical) return `Pilot/Controller Glossary, ${short}`;
+  return isCode && !/^\d+ CFR/.test(short) ? `14 CFR ${short}` : short;
 }
 
 /** The deepest paragraph that holds both. */
 export function commonPath(first: string, last: string): string {
-  const steps = (path: string) => path.match(/\([^)]*\)|\[[^\]]*\]|[a-z]+|\d+/gi) ?? [];
-  if (first === last) return first;
-  const lastSteps = steps(last);
-  const parting = steps(first).findIndex((step, index) => step !== lastSteps[index]);
-  return parting < 0 ? first : steps(first).slice(0, parting).join('');
+  const [steps, lastSteps] = [stepsOf(first), stepsOf(last)];
+  const parting = steps.findIndex((step, index) => step !== lastSteps[index]);
+  return parting < 0 ? first : steps.slice(0, parting).join('');
 }

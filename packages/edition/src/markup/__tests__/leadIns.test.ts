@@ -17,7 +17,7 @@ test('an item has its subheading, the opening sentence and the paragraphs above 
       item(0, '(a)', 'Indoors; or'),
       item(0, '(b)', 'At night, unless—'),
       item(1, '(1)', 'It glows.'),
-      '<p data-path="">A kite has a string.</p>',
+      '<p data-closes-list="">A kite has a string.</p>',
       '<h3>Gliders</h3>',
       item(0, '(a)', 'Glide.'),
       '<p data-apparatus="source">[Docket 1]</p>',
