@@ -56,7 +56,7 @@ export function createLinker(linkable: Linkable) {
   return ({ root }: BookDraft, report: Reporter): EditionRows['reference'] => {
     const sections = sectionsOf(root);
     for (const { id, notes } of groupsOf(root)) linkBlocks(id, notes);
-    for (const { id, blocks } of sections) linkBlocks(id, blocks, termFinderFor(id));
+    for (const { id, blocks } of sections) linkBlocks(id, blocks, termFinderFor(id, blocks));
 
     const explicit = sections
       .flatMap(({ blocks }) => textsOf(blocks))

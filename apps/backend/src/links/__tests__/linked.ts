@@ -9,6 +9,8 @@ import {
 } from '../../../../../tests/support/drafts';
 import { runListsOf } from '../../markup/blocks';
 import { joinLinkables, linkableOfDraft } from '../../publish/linkable';
+import { sectionsOf } from '../../sources/draft';
+import { linkPointers } from '../../sources/glossary/linkPointers';
 import { createLinker } from '../index';
 
 const DATE = '2025-01-01';
@@ -43,10 +45,20 @@ const BOOKS = [
     ),
     term('KITE ZONE [ICAO]', 'Something else.'),
     term('STANDARD TEST AND REVIEW (STAR)', 'Something.'),
-    term('STAR', 'See STANDARD TEST AND REVIEW'),
-    term('CAT', 'See CLEAR AIR TURBULENCE'),
+    term('STAR', '(See STANDARD TEST AND REVIEW.)'),
+    term('CAT', '(See CLEAR AIR TURBULENCE.)'),
+    term('FLYER (KZM)', 'Someone, as to kite zone markers.'),
+    term('MODEL AIRCRAFT', 'An unmanned aircraft.'),
+    term('KITE TAIL', 'Something.'),
+    term('KITE TOWER', 'Something.'),
+    term('KT', '(See KITE TAIL.)', '(See KITE TOWER.)'),
+    term('GUST STOP (GS)', 'Something.'),
+    term('BUSY AIRSPACE', 'Of these kinds:', paragraph('CLASS B- Busy.', { path: 'CLASS B' })),
+    term('CLASS B AIRSPACE', '(See BUSY AIRSPACE.)'),
+    term('LOST KITE', '(See SOMETHING GONE.)'),
   ]),
 ];
+linkPointers(sectionsOf(BOOKS[2].root));
 const linkable = joinLinkables(BOOKS.map(linkableOfDraft));
 linkable.tocIds.push('14CFR-Part-91-B', '14CFR-Part-91-C', '14CFR-Part-121-B');
 const link = createLinker(linkable);

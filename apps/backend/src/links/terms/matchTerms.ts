@@ -15,7 +15,6 @@ export interface Mention extends Stretch {
 
 /** `ADS-B` and `non-radar` are one word each, so that no term is found in half of one. */
 const WORD = /[\p{L}\d]+(?:-[\p{L}\d]+)*/gu;
-const SHOUTED = /^[A-Z]{2,}$/;
 
 export function openingsOf(phrases: Map<string, DefinedTerm>): Set<string> {
   return new Set(
@@ -33,18 +32,16 @@ export function matchTerms(
   const words = Array.from(text.matchAll(WORD), ({ index, 0: written }) => ({
     start: index,
     end: index + written.length,
-    written,
     key: written.toLowerCase().replaceAll('-', ' '),
   }));
   const mentions: Mention[] = [];
-  for (const [first, { start, end, written }] of words.entries()) {
+  for (const [first, { start, end }] of words.entries()) {
     if (start < (mentions.at(-1)?.end ?? 0)) continue;
-    // Amid other capitals, as in a weather report or a placard, a word is no abbreviation.
-    const isAmidCapitals = [first - 1, first + 1].every((at) =>
-      SHOUTED.test(words[at]?.written ?? ''),
-    );
-    const short = isAmidCapitals ? undefined : abbreviation(written.replace(/s$/, ''));
-    let longest = short && { start, end, term: short, isAbbreviation: true };
+    // "ADS-B Out" is an abbreviation of its own.
+    let longest = [words[first + 1]?.end ?? end, end].flatMap((to): Mention[] => {
+      const term = abbreviation(text.slice(start, to).replace(/s$/, ''));
+      return term ? [{ start, end: to, term, isAbbreviation: true }] : [];
+    })[0];
     let key = '';
     for (let at = first, word = words[at]; word; word = words[++at]) {
       key += word.key;

@@ -14,16 +14,8 @@ export const EVERYDAY_PHRASES = listOf(`
   unserviceable, very high frequency, vortices, weather advisory, when able
 `);
 
-/** They stand for several things, or are met in nearly every section. */
-export const UNSAFE_ABBREVIATIONS = listOf(`
-  AC, AIM, ALS, ARC, ATC, CAT, CFR, CS, CTA, EST, FAA, HZ, IF, IR, MIA, MM, PT, RC, SN, TAS, TOD
-  UA, VR, WA, WS, XM
-`);
-
-/** Abbreviations that part 1 doesn't expand and that mean in a rule what the glossary says. */
-export const SHARED_ABBREVIATIONS = listOf(`
-  ADIZ, ADS-B, ARTCC, ATIS, ELT, GNSS, GPS, NOTAM, RVSM, SIGMET, TACAN, TAWS, VOR, VORTAC, WAAS
-`);
+/** Met in nearly every section, or more often as a word or a code that no text explains. */
+export const UNLINKED_ABBREVIATIONS = listOf(`AC, AIM, ATC, CAT, CFR, FAA`);
 
 /** A rule that uses these seldom means the controller's term. */
 export const NOT_ATC_IN_RULES = listOf(`

@@ -1,11 +1,15 @@
-import { DEFINITIONS_SECTION_ID, traitsOf } from '@avregs/edition/format';
-import type { LinkTarget } from '@avregs/edition/markup';
+import { DEFINITIONS_SECTION_ID, foldDashes, traitsOf } from '@avregs/edition/format';
+import { toPlainText, type LinkTarget } from '@avregs/edition/markup';
 
+import type { Block } from '../../markup/blocks';
+import { toBodyHtml } from '../../markup/toBodyHtml';
 import { coverOf, type Place, type Span } from '../spans';
 import { partOf, type Linkable, type Targets } from '../targets';
+import { meaningsIn, senseFinder } from './abbreviationSenses';
 import { buildDictionary, isEveryday, type DefinedTerm } from './dictionary';
-import { matchTerms, openingsOf, type Mention, type Vocabulary } from './matchTerms';
-import { NOT_ATC_IN_RULES, SHARED_ABBREVIATIONS } from './stopLists';
+import { matchTerms, openingsOf, type Mention } from './matchTerms';
+import { fitsNeighbours } from './neighbours';
+import { NOT_ATC_IN_RULES } from './stopLists';
 
 /** More would bury the references. A term passed over is linked at its next use. */
 const MAX_PER_PARAGRAPH = 4;
@@ -26,59 +30,57 @@ const FAR_FROM_ATC: PartRanges = [
 const isAmong = (ranges: PartRanges, part: number) =>
   ranges.some(([first, last]) => first <= part && part <= last);
 
+const readable = (bodyHtml: string) => foldDashes(toPlainText(bodyHtml));
+
+function linkInManual({ id, item }: DefinedTerm, place: Place): LinkTarget | undefined {
+  if (id === place.id || item?.id === place.id) return undefined;
+  if (item) return { kind: 'term', id: item.id, item: item.path };
+  return id ? { kind: 'term', id } : undefined;
+}
+
 /** Gives, for a section that has terms, a finder to be called on its texts in reading order. */
 export function createTermFinders(linkable: Linkable, targets: Targets) {
-  const { phrases, glossaryAbbreviations, ruleAbbreviations, redefined } = buildDictionary(
-    linkable,
-    targets,
-  );
-  const inManual: Vocabulary = {
-    phrases,
-    openings: openingsOf(phrases),
-    abbreviation: (written) => glossaryAbbreviations.get(written),
-  };
-  const inRules: Vocabulary = {
-    ...inManual,
-    abbreviation: (written) =>
-      ruleAbbreviations.get(written) ??
-      (SHARED_ABBREVIATIONS.has(written) ? glossaryAbbreviations.get(written) : undefined),
-  };
+  const dictionary = buildDictionary(linkable, targets);
+  const { phrases, redefined } = dictionary;
+  const openings = openingsOf(phrases);
+  const hasTerms = (id: string) => !isAmong(OTHER_SUBJECTS, parseInt(partOf(id) ?? ''));
+  const meaningsOf = (isCode: boolean) =>
+    meaningsIn(
+      linkable.sections
+        .filter(({ id }) => traitsOf(id).isCode === isCode && hasTerms(id))
+        .map(({ bodyHtml }) => readable(bodyHtml)),
+    );
+  const [inRules, inManual] = [meaningsOf(true), meaningsOf(false)];
 
-  function linkInRule(
-    { term, isAbbreviation }: Mention,
-    { id, path }: Place,
-  ): LinkTarget | undefined {
-    const part = partOf(id) ?? '';
+  function linkInRule({ term, isAbbreviation }: Mention, place: Place): LinkTarget | undefined {
+    const part = partOf(place.id) ?? '';
     if (redefined.has(`${part} ${term.name}`)) return undefined;
     if (term.path) {
-      const isOwnDefinition = id === DEFINITIONS_SECTION_ID && path.startsWith(term.path);
-      return isOwnDefinition ? undefined : { kind: 'term', id: term.id, path: term.path };
+      const isOwn = place.id === DEFINITIONS_SECTION_ID && place.path.startsWith(term.path);
+      return isOwn ? undefined : { kind: 'term', id: term.id, path: term.path };
     }
     const meansOtherwise =
       isAmong(FAR_FROM_ATC, parseInt(part)) ||
       NOT_ATC_IN_RULES.has(term.name) ||
-      term.id?.endsWith('[ICAO]');
-    return meansOtherwise && !isAbbreviation ? undefined : { kind: 'term', id: term.id };
+      (term.id ?? term.item?.id)?.endsWith('[ICAO]');
+    return meansOtherwise && !isAbbreviation ? undefined : linkInManual(term, place);
   }
 
-  function linkInManual({ id, name }: DefinedTerm, place: Place): LinkTarget | undefined {
-    const isOwnDefinition = id === place.id || phrases.get(name)?.id === place.id;
-    return id && !isOwnDefinition ? { kind: 'term', id } : undefined;
-  }
-
-  return (sectionId: string) => {
+  return (sectionId: string, blocks: Block[]) => {
+    if (!hasTerms(sectionId)) return undefined;
     const isRule = traitsOf(sectionId).isCode;
-    if (isAmong(OTHER_SUBJECTS, parseInt(partOf(sectionId) ?? ''))) return undefined;
+    const sectionText = readable(toBodyHtml(blocks));
+    const abbreviation = senseFinder(dictionary, isRule ? inRules : inManual, sectionText);
     const linked = new Set<string>();
     return (text: string, from: number, place: Place, references: Span[]): Span[] => {
       const taken = coverOf(text.length, references);
       const spans: Span[] = [];
-      for (const mention of matchTerms(text, isRule ? inRules : inManual)) {
+      for (const mention of matchTerms(text, { phrases, openings, abbreviation })) {
         const { start, end, term, isAbbreviation } = mention;
         if (spans.length === MAX_PER_PARAGRAPH) break;
         if (start < from || linked.has(term.name) || taken.slice(start, end).some(Boolean))
           continue;
-        if (!isAbbreviation && isEveryday(term.name)) continue;
+        if ((!isAbbreviation && isEveryday(term.name)) || !fitsNeighbours(text, mention)) continue;
         const link = isRule ? linkInRule(mention, place) : linkInManual(term, place);
         if (!link) continue;
         linked.add(term.name);

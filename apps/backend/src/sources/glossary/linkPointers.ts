@@ -3,7 +3,7 @@ import type { DraftSection } from '../draft';
 import { sliceRuns, textOf, tidyRuns } from '../parsing/runs';
 import { entryFinder, itemDefining, type EntryPlace } from './entryFinder';
 
-const POINTER = /^(\((?:See|Refer to) )(.+?)\.?\)\.?$/;
+export const POINTER = /^(\((?:See|Refer to) )(.+?)\.?\)\.?$/;
 const AND = ' and ';
 
 const linked = (runs: Run[], place: EntryPlace): Run[] => {

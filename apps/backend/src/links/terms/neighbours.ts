@@ -1,0 +1,39 @@
+import { expansionsIn } from './expansions';
+import type { Mention } from './matchTerms';
+
+const WINDOW = 80;
+
+interface Setting {
+  before: string;
+  written: string;
+  after: string;
+}
+
+/** Capitals amid others, as in a weather report or a placard, or quoted as something to be entered. */
+function isCode({ before, after }: Setting): boolean {
+  return (
+    (/\b[A-Z\d]{2,}[ /.]$/.test(before) && /^[ /.][A-Z\d]{2,}\b/.test(after)) ||
+    /\b(?:code|identifier|designator|suffix|prefix|letter)s? “?$/.test(before) ||
+    /^\/(?![A-Za-z]{2})/.test(after)
+  );
+}
+
+/** "Precision Approach" in "Precision Approach Radar Display" is a piece of some other name. */
+function isInLongerName({ before, written, after }: Setting): boolean {
+  const continues = /[a-z,] [A-Z][a-z-]+ $/.test(before) || /^ [A-Z][a-z]/.test(after);
+  if (continues && /^(?:[A-Z]\S*\s?)+$/.test(written)) return true;
+  return expansionsIn(before + written + after).some(
+    ({ start, end }) =>
+      start < before.length + written.length && before.length < end && end - start > written.length,
+  );
+}
+
+/** Whether the words around a mention let it be the term, and not something spelled like it. */
+export function fitsNeighbours(text: string, { start, end, isAbbreviation }: Mention): boolean {
+  const setting = {
+    before: text.slice(Math.max(start - WINDOW, 0), start),
+    written: text.slice(start, end),
+    after: text.slice(end, end + WINDOW),
+  };
+  return !(isAbbreviation ? isCode(setting) : isInLongerName(setting));
+}
