@@ -7,3 +7,4 @@ export * from './vocabulary';
 export * from './readTable';
 export * from './paths';
 export * from './labelTable';
+export * from './sentences';
