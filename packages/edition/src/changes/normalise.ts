@@ -12,7 +12,8 @@ export function foldPunctuation(text: string): string {
   return foldDashes(text)
     .replace(/[\u2018\u2019`]/g, "'")
     .replace(/[\u201c\u201d]/g, '"')
-    .replaceAll('\u2044', '/');
+    .replaceAll('\u2044', '/')
+    .replaceAll('\u2218', '°');
 }
 
 /** Equal for texts that read the same. A gap between digits stays, since 1 1/2 is not 11/2. */

@@ -1,4 +1,4 @@
-import { toPlainText } from '@avregs/edition/markup';
+import { owningPaths, toPlainText } from '@avregs/edition/markup';
 
 import { toBodyHtml } from '../../markup/toBodyHtml';
 import { sectionsOf } from '../draft';
@@ -59,6 +59,12 @@ describe('the manual', () => {
     const [{ text, blocks }] = await read('AIM', { [SECTION]: paragraphPage(body) });
     expect(text).toBe('a. one\n1. two\n(a) three\n(1) four\nCell\t');
     expect(blocks.slice(3)).toMatchObject([{ path: 'a1(a)(1)' }, { depth: 3, head: [] }]);
+  });
+
+  test('text after the outermost list is no part of its last item', async () => {
+    const body = '<ol class="level-one"><li>Box.<p>Own.</p></li></ol><p>After.</p><p>More.</p>';
+    const [{ blocks }] = await read('AIM', { [SECTION]: paragraphPage(body) });
+    expect(owningPaths(blocks)).toEqual(['a', 'a', '', '']);
   });
 
   test('a box keeps its title, and a link takes its target from the address', async () => {

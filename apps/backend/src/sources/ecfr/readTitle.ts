@@ -13,6 +13,7 @@ import { uniqueIds } from '../parsing/uniqueIds';
 import { SourceError } from '../source';
 import { ecfrDialect } from './dialect';
 import { nameAppendix, nameSection, splitGroupHead } from './headings';
+import { liftLevels } from './liftLevels';
 import { parseXml } from './parseXml';
 import { readBody } from './readBody';
 
@@ -107,7 +108,7 @@ function readContents(nodes: AnyNode[], reading: Reading) {
   const name = label || title;
   const notes = readBody(rest, { name, heading: '', isFreeForm: true }, dialect);
   checkWords(dialect.url, checked, [{ name, lead: lead + title, blocks: notes }]);
-  return { label, number, title, notes, levels: nodes.filter(isLevel) };
+  return { label, number, title, notes, levels: liftLevels(nodes, dialect.report).filter(isLevel) };
 }
 
 function readLevel(level: Element, scope: Scope, reading: Reading): DraftGroup | DraftSection {

@@ -58,9 +58,13 @@ function readBlock(element: Element, dialect: Dialect): Block[] {
   return /^h\d$/.test(element.name) ? asHeadings(blocks) : blocks;
 }
 
-/** The outermost list of a paragraph or a box is not indented. */
+/** The outermost list of a paragraph or a box is not indented, so what follows it is marked. */
 export const outdented = (blocks: Block[]): Block[] =>
-  blocks.map((block) => ({ ...block, depth: Math.max(block.depth - 1, 0) }));
+  blocks.map((block, index) => ({
+    ...block,
+    depth: Math.max(block.depth - 1, 0),
+    closesList: block.depth === 0 && !!blocks[index - 1]?.depth && !(block.box && !block.opensBox),
+  }));
 
 /** Text has depth 0 and a list's items depth 1. Their paths are as in `c3(a)`. */
 export function readBlocks(nodes: AnyNode[], dialect: Dialect): Block[] {

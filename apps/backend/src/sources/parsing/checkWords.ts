@@ -52,13 +52,14 @@ function withoutAdditions(block: Block): Block {
   return { ...block, caption: sourceRuns(block.caption), head, body, foot };
 }
 
-/** Titles are recased, fraction slashes and dashes are folded, and `^` opens a superscript. */
+/** Titles are recased, slashes, dashes and degree signs are folded, and `^` opens a superscript. */
 function wordsOf(text: string): string[] {
   const folded = text
     .replace(INVISIBLE, '')
     .replace(/[\ufffc^]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replaceAll('⁄', '/');
+    .replaceAll('⁄', '/')
+    .replaceAll('∘', '°');
   return folded.toUpperCase().match(/\S+/g) ?? [];
 }
 

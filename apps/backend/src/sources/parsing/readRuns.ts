@@ -3,7 +3,8 @@ import { isTag, isText as isTextNode, type AnyNode, type Element } from 'domhand
 import { isText, type Run } from '../../markup/blocks';
 import type { Dialect, Style } from './dialect';
 import { collapseSpace, isNamed } from './dom';
-import { hasMark, textOf, tidyRuns } from './runs';
+import { joinFractions, withDegreeSigns } from './raisedText';
+import { hasMark, tidyRuns } from './runs';
 
 const LINE_BREAK: Run = { text: '\n' };
 const SPACE: Run = { text: ' ' };
@@ -46,23 +47,6 @@ function collect(node: AnyNode, style: Style, dialect: Dialect): Run[] {
   return isNamed(node, 'td', 'th') ? [SPACE, ...runs, SPACE] : [LINE_BREAK, ...runs, LINE_BREAK];
 }
 
-const isNumberIn = (run: Run | undefined, mark: 'sup' | 'sub') =>
-  run !== undefined && hasMark(run, mark) && /^\d+$/.test(textOf([run]));
-
-/** Tables write a fraction as a superscript, a slash and a subscript. */
-function joinFractions(runs: Run[]): Run[] {
-  const joined: Run[] = [];
-  for (const run of runs) {
-    joined.push(run);
-    if (!isNumberIn(run, 'sub') || !isNumberIn(joined.at(-3), 'sup')) continue;
-    if (!/^[/⁄]$/.test(textOf(joined.slice(-2, -1)))) continue;
-    joined.push({ text: textOf(joined.splice(-3)), marks: ['fraction'] });
-  }
-  return joined.map((run) =>
-    isText(run) && hasMark(run, 'fraction') ? { ...run, text: run.text.replace('⁄', '/') } : run,
-  );
-}
-
 function needsSpace(before: Run, after: Run): boolean {
   if (!isText(before) || !isText(after)) return false;
   const joint = before.text.slice(-1) + after.text.charAt(0);
@@ -81,5 +65,5 @@ function restoreSpaces(runs: Run[]): Run[] {
 /** All the text under `nodes` as one flow, in which a block element becomes a line. */
 export function readRuns(nodes: AnyNode[], dialect: Dialect, style: Style = {}): Run[] {
   const runs = tidyRuns(nodes.flatMap((node) => collect(node, style, dialect)));
-  return runs.length > 1 ? restoreSpaces(joinFractions(runs)) : runs;
+  return runs.length > 1 ? restoreSpaces(withDegreeSigns(joinFractions(runs))) : runs;
 }

@@ -1,4 +1,4 @@
-import { toPlainText } from '@avregs/edition/markup';
+import { owningPaths, readBlocks, toPlainText } from '@avregs/edition/markup';
 import fc from 'fast-check';
 
 import { toBodyHtml } from '../../../markup/toBodyHtml';
@@ -33,12 +33,56 @@ test('flush text after a list resumes the paragraph that opened it', () => {
   expect(blocks.map(({ depth }) => depth)).toEqual([0, 1, 1, 0]);
 });
 
-test.each(['7<FR>1/2</FR>', '7\n<FR>1/2</FR>', '7<sup>1</sup>⁄<sub>2</sub>'])(
-  '%j is seven and a half',
-  (written) => {
-    expect(section(`<P>${written}</P>`).html).toBe('<p>7 <span class="fraction">1/2</span></p>');
-  },
-);
+test.each([
+  '7<FR>1/2</FR>',
+  '7\n<FR>1/2</FR>',
+  '7<sup>1</sup>⁄<sub>2</sub>',
+  '7 <sup>1/</sup><sub>2</sub>',
+  '7<sup>1</sup><sub>/2</sub>',
+])('%j is seven and a half', (written) => {
+  expect(section(`<P>${written}</P>`).html).toBe('<p>7 <span class="fraction">1/2</span></p>');
+});
+
+test('a fraction leaves out the comma that its subscript took in, and a raised ring is a degree', () => {
+  expect(section('<P><sup>3/</sup><sub>16,</sub> at 5<sup>∘</sup></P>').html).toBe(
+    '<p><span class="fraction">3/16</span>, at 5°</p>',
+  );
+});
+
+test('a fractional power stays raised, and typeface 0362 is a subscript', () => {
+  expect(section('<P>W<sup>2/3</sup> V<E T="0362">S</E></P>').html).toBe(
+    '<p>W<sup>2/3</sup> V<sub>S</sub></p>',
+  );
+});
+
+test.each([
+  ['<P>Never fly—</P><P>(a) Wet; or</P><P>(b) Cold.</P><FP>Here fly means soar.</FP>', ''],
+  ['<P>(a) If—</P><P>(1) Wet; or</P><P>(2) Cold.</P><P>Such a kite is grounded.</P>', '(a)'],
+  ['<P>(a) If—</P><P>(1) Wet; or</P><P>(2) Cold.</P><FP>This section is void.</FP>', ''],
+  ['<P>(a) Box.</P><P>(b) <I>Sled.</I></P><P>A sled has no spars.</P>', '(b)'],
+  ['<P>(a) Box.</P><P>(b) Say this:</P><FP>Stand clear.</FP>', '(b)'],
+])('the last text of %s belongs to "%s"', (body, owner) => {
+  expect(owningPaths(readBlocks(section(body).html)).at(-1)).toBe(owner);
+});
+
+test.each([
+  ['a section', (inner) => `<DIV8 N="900.1"><HEAD>§ 900.1 A.</HEAD><P>Own.</P>${inner}</DIV8>`],
+  ['an extract', (inner) => `<DIV8 N="900.1"><P>Own.</P><EXTRACT>${inner}</EXTRACT></DIV8>`],
+  ['a subpart', (inner) => `<DIV6 N="A"><DIV8 N="900.1"><P>Own.</P></DIV8>${inner}</DIV6>`],
+])('a part nested inside %s of the part before keeps its own place', (_, around) => {
+  const nested = part('<DIV8 N="900.1"><P>Other.</P></DIV8>').replaceAll('900', '901');
+  const lines = [];
+  const root = read(`<ECFR>${part(around(nested))}</ECFR>`, (line) => lines.push(line));
+  const contents = root.children.map((child) => [
+    child.id,
+    ...sectionsOf(child).map(({ id, blocks }) => `${id} ${toBodyHtml(blocks)}`),
+  ]);
+  expect(contents).toEqual([
+    ['14CFR-Part-900', '14CFR-900.1 <p>Own.</p>'],
+    ['14CFR-Part-901', '14CFR-901.1 <p>Other.</p>'],
+  ]);
+  expect(lines).toEqual([expect.stringContaining('901 stands inside 900')]);
+});
 
 test('subscripts and accents are kept', () => {
   const { html } = section('<P>V<E T="52">S1</E> and A\n<AC T="8"/></P>');

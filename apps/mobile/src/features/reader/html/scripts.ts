@@ -3,8 +3,8 @@ const formsOf = (plain: string, shifted: string) =>
   new Map([...plain].map((character, index) => [character, shifted.charAt(index)]));
 
 const RAISED = formsOf(
-  '0123456789+-−–=()abcdefghijklmnoprstuvwxyz ,*†‡°®™',
-  '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻ ˒*†‡°®™',
+  '0123456789+-−–=()abcdefghijklmnoprstuvwxyzABDEGHIJKLMNOPRTUVW ,./*†‡°∘®™',
+  '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻᴬᴮᴰᴱᴳᴴᴵᴶᴷᴸᴹᴺᴼᴾᴿᵀᵁⱽᵂ ˒˙⁄*†‡°°®™',
 );
 const LOWERED = formsOf('0123456789', '₀₁₂₃₄₅₆₇₈₉');
 
