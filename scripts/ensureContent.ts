@@ -1,14 +1,18 @@
 import { existsSync } from 'node:fs';
 
-import { BOOKS } from '@avregs/edition/format';
+import { BOOKS, EDITION_FORMAT } from '@avregs/edition/format';
 
 import { SHARED_CORPUS_DIR } from '../apps/backend/src/paths';
 import { readManifest } from '../apps/backend/src/publish/store';
 import { runBackend } from './workspace';
 
-/** Builds the store unless it already holds all three books. */
+/** Whether the store holds all three books in today's format. */
+export const isBuilt = (store: string) =>
+  readManifest(store).editions.filter(({ format }) => format === EDITION_FORMAT).length ===
+  BOOKS.length;
+
 export async function ensureContent(store: string): Promise<void> {
-  if (readManifest(store).editions.length === BOOKS.length) return;
+  if (isBuilt(store)) return;
   try {
     await runBackend(['build', '--store', store]);
   } catch (error) {

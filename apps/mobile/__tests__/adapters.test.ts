@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { database } from '../src/db/database';
-import { openConnection } from '../src/device/sqlite';
+import { databaseFiles } from '../src/device/sqlite';
 import { startApp, useStartup } from '../src/features/startup/startup';
 import { isAndroid } from './support/native/nativeModule';
 import { phone } from './support/phone';
@@ -15,7 +15,7 @@ test('a connection that has used FTS5 closes without the crash of a default one'
   await byDefault.execAsync(USE_FTS);
   await expect(byDefault.closeAsync()).rejects.toThrow('double free');
 
-  const ours = await openConnection('ours.db');
+  const ours = await databaseFiles.open(`${databaseFiles.folder}/ours.db`);
   await ours.exec(USE_FTS);
   await expect(ours.close()).resolves.toBeUndefined();
 });

@@ -1,4 +1,4 @@
-import type { EditionRows } from '@avregs/edition/format';
+import { bodyHashFrom, bodyHashInput, type EditionRows } from '@avregs/edition/format';
 import { toPlainText } from '@avregs/edition/markup';
 
 import { toBodyHtml } from '../markup/toBodyHtml';
@@ -8,11 +8,9 @@ import { trackRows } from '../tracks/trackRows';
 import { sha256 } from './hashing';
 import { flattenTree } from './flattenTree';
 
-const BODY_HASH_DIGITS = 32;
-
 function bodyRow(html: string): EditionRows['body'][number] {
   const columns = { ...searchBodyColumns(html), plain: toPlainText(html), html };
-  return { hash: sha256(JSON.stringify(columns)).slice(0, BODY_HASH_DIGITS), ...columns };
+  return { hash: bodyHashFrom(sha256(bodyHashInput(columns))), ...columns };
 }
 
 const uniqueByHash = <Row extends { hash: string }>(rows: Row[]) => [

@@ -1,13 +1,12 @@
 import type { Connection, SqlValue } from '@avregs/edition/sql';
 import Sqlite from 'better-sqlite3';
 
-// better-sqlite3 binds every number as a float; the phone and browser bindings keep integers.
+// better-sqlite3 binds every number as a float; Android's and the browser's keep integers.
 const asStored = (value: SqlValue) =>
   Number.isSafeInteger(value) ? BigInt(value as number) : value;
 
 export function openNodeConnection(path: string): Connection {
-  // Like the phone and browser bindings, allow `PRAGMA writable_schema`, which a repair needs.
-  const sqlite = new Sqlite(path).unsafeMode();
+  const sqlite = new Sqlite(path);
   return {
     all: async <Row>(sql: string, params: readonly SqlValue[]) => {
       const statement = sqlite.prepare<unknown[], Row>(sql);

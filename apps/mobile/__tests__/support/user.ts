@@ -3,7 +3,7 @@ import { nativeTurns } from './native/nativeModule';
 
 /** Launches the app, by a link if one is given, and works it as a user does. */
 export function openApp(link = undefined) {
-  const { act, fireEvent, screen } = launchApp(link);
+  const { act, fireEvent, screen, waitFor } = launchApp(link);
 
   /** Does something outside the app, or on its screen, and lets all that follows from it happen. */
   const perform = (action) =>
@@ -21,6 +21,13 @@ export function openApp(link = undefined) {
     perform,
     /** As when Android destroys the activity and keeps the process. */
     closeWindow: () => perform(screen.unmount),
+    /** Sends the app to the background. */
+    leave: () =>
+      perform(() => {
+        const { calls } = require('react-native').AppState.addEventListener.mock;
+        for (const [event, listener] of calls) if (event === 'change') listener('background');
+      }),
+    until: waitFor,
     press: (name) => tap('button', name),
     choose: (name) => tap('radio', name),
     openTab: (name) => tap('tab', name),

@@ -1,8 +1,8 @@
 import { manifestSchema, type EditionFile, type Manifest } from '@avregs/edition/format';
 import build from '@bundled/build.json';
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
 import type { LocalFile } from '../device/localFile';
+import { sha256OfBytes } from '../device/sha256';
 import { downloadFile } from './downloadFile';
 import { UpdateFault } from './updateFault';
 
@@ -67,11 +67,6 @@ export async function fetchManifest(): Promise<Manifest> {
   }
 }
 
-async function sha256Of(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
-  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
-  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}
-
 /** Gives the file only if it is exactly the one that the manifest describes. */
 export async function fetchEditionFile(
   { url, size, sha256 }: EditionFile,
@@ -89,7 +84,7 @@ export async function fetchEditionFile(
       },
       async verify(bytes) {
         watch.rest();
-        if (bytes.length !== size || (await sha256Of(bytes)) !== sha256) throw damaged;
+        if (bytes.length !== size || (await sha256OfBytes(bytes)) !== sha256) throw damaged;
       },
     });
   } catch (error) {

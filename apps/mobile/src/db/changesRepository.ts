@@ -1,6 +1,7 @@
-import type { ChangeExtent, ChangeKind } from '@avregs/edition/changes';
+import { isIntactRecord, type ChangeExtent, type ChangeKind } from '@avregs/edition/changes';
 import type { Book, TrackId } from '@avregs/edition/format';
 
+import { assertIntact } from './damage';
 import { database } from './database';
 
 /** The chip stays until the book's next update with changes, and at least this long. */
@@ -58,14 +59,16 @@ export function listChanges(book: Book, activeTrackId: TrackId | null = null) {
   );
 }
 
-export function findChange(id: number) {
-  return database.get<ChangeDetail>(
+export async function findChange(id: number): Promise<ChangeDetail | undefined> {
+  const change = await database.get<ChangeDetail & { checksum: number | null }>(
     `SELECT ${SUMMARY_COLUMNS}, ${PAIR_COLUMNS}, c.old_heading AS oldHeading,
-       c.old_html AS oldHtml, c.new_html AS newHtml,
+       c.old_html AS oldHtml, c.new_html AS newHtml, c.checksum,
        (SELECT id FROM section WHERE id = c.current_id) AS currentId
      FROM ${APPLIED} WHERE c.id = ?`,
     [id],
   );
+  if (change) assertIntact(isIntactRecord(change));
+  return change;
 }
 
 /** A change to the rule comes before a later one to its notes. */

@@ -1,17 +1,22 @@
-import { queuedDatabase, type Connection } from '@avregs/edition/sql';
+import { libraryConnection } from '@avregs/edition/repair';
+import { queuedDatabase, type SqlValue } from '@avregs/edition/sql';
 
-import { openConnection } from '../device/sqlite';
+import { databaseFiles } from '../device/sqlite';
+import { noteDamage } from './damage';
 
-let connection: Connection | undefined;
+const connection = libraryConnection(databaseFiles);
 
-// Calls arrive one at a time from the queue, and a failed open is tried again by the next one.
-const connected = async () => (connection ??= await openConnection('avregs.db'));
+/** The fault may then lie with an edition file, which only the install can tell. */
+const READS_EDITION_FILE = /\bincoming\b/;
+
+const watched = <Result>(sql: string, call: Promise<Result>) =>
+  call.catch((error: unknown) =>
+    READS_EDITION_FILE.test(sql) ? Promise.reject(error) : noteDamage(error),
+  );
 
 export const database = queuedDatabase({
-  all: async (sql, params) => (await connected()).all(sql, params),
-  exec: async (script) => (await connected()).exec(script),
-  close: async () => {
-    await connection?.close();
-    connection = undefined;
-  },
+  all: <Row>(sql: string, params: readonly SqlValue[]) =>
+    watched(sql, connection.all<Row>(sql, params)),
+  exec: (script) => watched(script, connection.exec(script)),
+  close: connection.close,
 });

@@ -1,10 +1,8 @@
 import type { ManifestEntry } from '@avregs/edition/format';
 import * as install from '@avregs/edition/install';
-import { upgradeSchema } from '@avregs/edition/schema';
 
+import { noteDamage } from './damage';
 import { database } from './database';
-
-export const prepareDatabase = () => upgradeSchema(database);
 
 export const listEditions = () => install.listEditions(database);
 
@@ -12,8 +10,6 @@ export const installEdition = (
   entry: ManifestEntry,
   path: string,
   onProgress?: (fraction: number) => void,
-) => install.installEdition(database, entry, path, onProgress);
+) => install.installEdition(database, entry, path, onProgress).catch(noteDamage);
 
 export const activateReadyEditions = () => install.activateReadyEditions(database);
-
-export const clearContent = () => install.clearContent(database);

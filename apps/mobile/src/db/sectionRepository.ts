@@ -1,5 +1,8 @@
 import type { Book } from '@avregs/edition/format';
 
+import { sha256OfBytes } from '../device/sha256';
+import { readBody } from './bodyRepository';
+import { assertIntact } from './damage';
 import { database } from './database';
 
 export interface SectionName {
@@ -17,13 +20,14 @@ export interface Section extends SectionName {
   plainText: string;
 }
 
-export function findSection(id: string) {
-  return database.get<Section>(
-    `SELECT s.id, s.book, s.parent_id AS parentId, s.citation, s.heading, s.reserved,
-       s.order_key AS orderKey, b.html AS bodyHtml, b.plain AS plainText
-     FROM section s JOIN body b ON b.hash = s.body_hash WHERE s.id = ?`,
+export async function findSection(id: string): Promise<Section | undefined> {
+  const row = await database.get<Omit<Section, 'bodyHtml' | 'plainText'> & { bodyHash: string }>(
+    `SELECT id, book, parent_id AS parentId, citation, heading, reserved, order_key AS orderKey,
+       body_hash AS bodyHash
+     FROM section WHERE id = ?`,
     [id],
   );
+  return row && { ...row, ...(await readBody(row.bodyHash)) };
 }
 
 /** The section before or after this one in its book. Reserved numbers are passed over. */
@@ -49,9 +53,11 @@ export function listCiting(id: string): Promise<SectionName[]> {
   );
 }
 
-export function findFigure(hash: string) {
-  return database.get<{ mime: string; bytes: Uint8Array }>(
+export async function findFigure(hash: string) {
+  const figure = await database.get<{ mime: string; bytes: Uint8Array<ArrayBuffer> }>(
     'SELECT mime, bytes FROM figure WHERE hash = ?',
     [hash],
   );
+  if (figure) assertIntact((await sha256OfBytes(figure.bytes)) === hash);
+  return figure;
 }

@@ -1,3 +1,4 @@
+export { isIntactRecord } from './checksums';
 export * from './diffLines';
 export * from './diffWords';
 export type { ChangeExtent, ChangeKind } from './findChanges';

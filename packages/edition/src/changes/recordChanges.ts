@@ -1,5 +1,6 @@
 import type { Book } from '../format';
 import { inBatches, type Sql } from '../sql';
+import { sealRecords } from './checksums';
 import { findChanges } from './findChanges';
 
 const BATCH_BYTES = 1_000_000;
@@ -59,4 +60,5 @@ export async function recordChanges(
       [pair?.id ?? null, JSON.stringify(batch)],
     );
   }
+  await sealRecords(sql);
 }

@@ -1,1 +1,2 @@
 export * from './messageOf';
+export * from './storageError';

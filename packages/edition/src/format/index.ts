@@ -1,3 +1,4 @@
+export * from './bodyHash';
 export * from './books';
 export * from './ids';
 export * from './manifest';

@@ -1,8 +1,8 @@
 import { SEARCH_BODY_COLUMNS, SEARCH_LISTINGS } from './searchTables';
 import { columnDefinitions, type RowOf, type TableSpec } from './tableSpec';
 
-/** Stated in each file's `PRAGMA user_version` and in the manifest. */
-export const EDITION_FORMAT = 1;
+/** Stated in each file's `PRAGMA user_version` and in the manifest. Earlier ones still install. */
+export const EDITION_FORMAT = 2;
 
 /** `hash` covers every other column. */
 export const BODY = {

@@ -1,4 +1,5 @@
-import { EDITION_FORMAT, type EditionHeader, type ManifestEntry } from '../format';
+import { isStorageError } from '../errors';
+import type { EditionHeader, ManifestEntry } from '../format';
 import type { Sql } from '../sql';
 import type { Edition } from './editions';
 
@@ -10,11 +11,26 @@ export class EditionRefused extends Error {
   }
 }
 
+async function isSound(sql: Sql): Promise<boolean> {
+  const verdict = sql.get<{ quick_check: string }>('PRAGMA incoming.quick_check(1)');
+  return (await verdict.catch(() => undefined))?.quick_check === 'ok';
+}
+
 /** Makes the file's tables readable as `incoming.<table>` while `work` runs. */
-export async function withEditionFile(sql: Sql, path: string, work: () => Promise<void>) {
-  await sql.run('ATTACH DATABASE ? AS incoming', [path]);
+export async function withEditionFile(
+  sql: Sql,
+  entry: ManifestEntry,
+  path: string,
+  work: () => Promise<void>,
+) {
+  // SQLite doesn't say which file is damaged, and only the device's own calls for a repair.
+  const blame = async (error: unknown) => {
+    const isTheFile = isStorageError(error, 'damaged') && !(await isSound(sql));
+    throw isTheFile ? new EditionRefused(entry, 'its file cannot be read') : error;
+  };
+  await sql.run('ATTACH DATABASE ? AS incoming', [path]).catch(blame);
   try {
-    await work();
+    await work().catch(blame);
   } finally {
     await sql.exec('DETACH DATABASE incoming');
   }
@@ -22,7 +38,7 @@ export async function withEditionFile(sql: Sql, path: string, work: () => Promis
 
 export async function checkHeader(sql: Sql, entry: ManifestEntry, active: Edition | undefined) {
   const format = await sql.get<{ user_version: number }>('PRAGMA incoming.user_version');
-  if (format?.user_version !== EDITION_FORMAT) {
+  if (format?.user_version !== entry.format) {
     throw new EditionRefused(entry, `its file has the unknown format ${format?.user_version}`);
   }
   const header = await sql.get<EditionHeader>('SELECT * FROM incoming.edition');

@@ -4,13 +4,13 @@ import type { Sql } from '../sql';
 /** `downloading` lasts until the edition is ready or has failed, so it covers the install too. */
 export type EditionStatus = 'downloading' | 'ready' | 'active' | 'superseded' | 'failed';
 
-export interface Edition {
-  id: string;
-  book: Book;
-  effectiveDate: string;
-  revision: number;
-  currentThrough: string;
-  sourceId: string;
+/** What a manifest and the device both know of an edition. */
+export type EditionFacts = Pick<
+  ManifestEntry,
+  'id' | 'book' | 'format' | 'effectiveDate' | 'revision' | 'currentThrough' | 'sourceId'
+>;
+
+export interface Edition extends EditionFacts {
   fetchedAt: number;
   status: EditionStatus;
   /** Counts the editions of this book that have been active here; 0 until it is ready. */
@@ -20,8 +20,9 @@ export interface Edition {
 /** Newest first. */
 export function listEditions(sql: Sql): Promise<Edition[]> {
   return sql.all<Edition>(
-    `SELECT id, book, effective_date AS effectiveDate, revision, current_through AS currentThrough,
-       source_id AS sourceId, fetched_at AS fetchedAt, status, generation
+    `SELECT id, book, format, effective_date AS effectiveDate, revision,
+       current_through AS currentThrough, source_id AS sourceId, fetched_at AS fetchedAt, status,
+       generation
      FROM edition ORDER BY effective_date DESC, revision DESC, book`,
   );
 }
@@ -33,11 +34,13 @@ export function findEdition(editions: readonly Edition[], book: Book, status: Ed
 /** Records an attempt at an edition, in place of the book's earlier attempts. */
 export async function markAttempt(
   sql: Sql,
-  entry: ManifestEntry,
+  entry: EditionFacts,
   status: 'downloading' | 'failed',
 ): Promise<void> {
   await sql.run(
-    `INSERT INTO edition VALUES (?, ?, ?, ?, ?, ?, ?, ?, 0)
+    `INSERT INTO edition (id, book, format, effective_date, revision, current_through, source_id,
+       fetched_at, status, generation)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, 0)
      ON CONFLICT (id) DO UPDATE SET effective_date = excluded.effective_date,
        revision = excluded.revision, current_through = excluded.current_through,
        fetched_at = excluded.fetched_at, status = excluded.status
@@ -45,6 +48,7 @@ export async function markAttempt(
     [
       entry.id,
       entry.book,
+      entry.format,
       entry.effectiveDate,
       entry.revision,
       entry.currentThrough,

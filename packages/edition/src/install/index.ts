@@ -1,6 +1,6 @@
 export * from './activate';
-export * from './clearContent';
 export { EditionRefused } from './editionFile';
 export * from './editions';
 export * from './installEdition';
-export { filesFor, wantsEdition } from './wantsEdition';
+export * from './inTurn';
+export { filesFor, replaces, wantsEdition } from './wantsEdition';

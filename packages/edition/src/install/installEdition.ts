@@ -62,7 +62,7 @@ export function installEdition(
     }
     try {
       await markAttempt(db, entry, 'downloading');
-      await withEditionFile(db, filePath, () => stageEdition(db, entry, active, onProgress));
+      await withEditionFile(db, entry, filePath, () => stageEdition(db, entry, active, onProgress));
     } catch (error) {
       // On a full disk this can fail too, and the first error is the one that explains it.
       await markAttempt(db, entry, 'failed').catch(() => undefined);

@@ -1,9 +1,10 @@
+import { USER_TABLES } from '../schema';
 import type { Sql } from '../sql';
 
-const USER_TABLES = ['bookmark', 'highlight', 'study_progress', 'reading_place'];
+const FOLLOWERS = USER_TABLES.filter(({ namesSections }) => namesSections).map(({ name }) => name);
 
 /** Selects every section id that a user row names. */
-export const IDS_IN_USE = USER_TABLES.map((table) => `SELECT section_id FROM ${table}`).join(
+export const IDS_IN_USE = FOLLOWERS.map((table) => `SELECT section_id FROM ${table}`).join(
   ' UNION ',
 );
 
@@ -28,7 +29,7 @@ async function moveColumn(sql: Sql, table: string, column: string, moves: string
 export async function moveRows(sql: Sql, moves: Moves): Promise<void> {
   if (moves.size === 0) return;
   const json = JSON.stringify(Object.fromEntries(moves));
-  for (const table of USER_TABLES) await moveColumn(sql, table, 'section_id', json);
+  for (const table of FOLLOWERS) await moveColumn(sql, table, 'section_id', json);
   const applied = 'pair_id IN (SELECT id FROM edition_pair WHERE applied_at IS NOT NULL)';
   await moveColumn(sql, 'change_record', 'current_id', json, applied);
 }

@@ -5,7 +5,7 @@ import {
   type EditionFile,
   type ManifestEntry,
 } from '../format';
-import { findEdition, type Edition } from './editions';
+import { findEdition, type Edition, type EditionFacts } from './editions';
 
 const SAMPLE_SOURCE = 'sample';
 
@@ -15,15 +15,17 @@ export function sourceRank({ sourceId }: { sourceId: string }): number {
   return sourceId === SAMPLE_SOURCE ? 0 : 1;
 }
 
-function replaces(entry: ManifestEntry, held: Edition): boolean {
+export function replaces(entry: EditionFacts, held: EditionFacts): boolean {
   if (entry.id === held.id) return false;
-  return (sourceRank(entry) - sourceRank(held) || compareEditions(entry, held)) > 0;
+  // Revisions count within one store, and a newer format may well come from another.
+  const byFormat = entry.effectiveDate === held.effectiveDate ? entry.format - held.format : 0;
+  return (sourceRank(entry) - sourceRank(held) || byFormat || compareEditions(entry, held)) > 0;
 }
 
 /** The one rule for bundled and downloaded editions alike. */
 export function wantsEdition(entry: ManifestEntry, editions: readonly Edition[]): boolean {
   return (
-    entry.format === EDITION_FORMAT &&
+    entry.format <= EDITION_FORMAT &&
     editions
       .filter(({ book, status }) => book === entry.book && ['active', 'ready'].includes(status))
       .every((held) => replaces(entry, held))

@@ -1,2 +1,3 @@
 export * from './contentTables';
+export * from './keptTables';
 export * from './migrations';

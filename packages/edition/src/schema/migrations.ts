@@ -1,30 +1,41 @@
-import type { Database } from '../sql';
+import type { Database, Sql } from '../sql';
 import { CONTENT_SCHEMA } from './contentTables';
+import { ADD_FORMATS_AND_CHECKSUMS } from './steps/formatsAndChecksums';
 import { CREATE_HISTORY_TABLES } from './steps/historyTables';
 import { CREATE_USER_TABLES } from './steps/userTables';
 
-/** Step n takes `PRAGMA user_version` from n to n + 1. Released steps never change. */
-const STEPS = [[CREATE_USER_TABLES, CREATE_HISTORY_TABLES].join('\n')];
-
-/** Content tables are missing on first launch, and after a repair that was cut short. */
-export async function ensureContentTables(database: Database): Promise<void> {
-  // If only some are there, that is damage, and must not stop the repair that clears them all.
-  const anyTable = `SELECT 1 FROM sqlite_schema WHERE instr(?, 'TABLE ' || name || ' ')`;
-  if (await database.get(anyTable, [CONTENT_SCHEMA])) return;
-  await database.transaction((tx) => tx.exec(CONTENT_SCHEMA));
+interface Migration {
+  /** Changes the user's and the history tables. */
+  kept?: string;
+  /** Brings content tables up to date. A new database gets `CONTENT_SCHEMA` instead. */
+  content?: (tx: Sql) => Promise<void>;
 }
 
+/** Step n takes `PRAGMA user_version` from n to n + 1. Released steps never change. */
+const STEPS: Migration[][] = [
+  [{ kept: CREATE_USER_TABLES }, { kept: CREATE_HISTORY_TABLES }],
+  [{ kept: ADD_FORMATS_AND_CHECKSUMS }],
+];
+
+export async function schemaVersion(sql: Sql): Promise<number> {
+  return (await sql.get<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+}
+
+/** One transaction, so that a kill leaves the database as it was. */
 export async function upgradeSchema(database: Database): Promise<void> {
-  const stored = await database.get<{ user_version: number }>('PRAGMA user_version');
-  const version = stored?.user_version ?? 0;
+  const version = await schemaVersion(database);
+  if (version === STEPS.length) return;
   if (version > STEPS.length) {
     throw new Error(
       'Your data was saved by a newer version of the app. Update the app to open it.',
     );
   }
-  for (const [index, step] of STEPS.entries()) {
-    if (index < version) continue;
-    await database.transaction((tx) => tx.exec(`${step}\nPRAGMA user_version = ${index + 1};`));
-  }
-  await ensureContentTables(database);
+  await database.transaction(async (tx) => {
+    for (const { kept, content } of STEPS.slice(version).flat()) {
+      if (kept) await tx.exec(kept);
+      if (version > 0) await content?.(tx);
+    }
+    if (version === 0) await tx.exec(CONTENT_SCHEMA);
+    await tx.exec(`PRAGMA user_version = ${STEPS.length}`);
+  });
 }

@@ -1,3 +1,4 @@
+import { explainStorage } from '../errors';
 import { createQueue, type Queue } from './queue';
 
 export type SqlValue = string | number | null | Uint8Array;
@@ -20,17 +21,21 @@ export interface Sql {
 export interface Database extends Sql {
   /** `work` must use the handle it is given: calls on the database wait until it has ended. */
   transaction<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result>;
+  /** Closes the connection, and holds back every call until `work` has ended. */
+  whileClosed<Result>(work: () => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
+const explained = (error: unknown) => Promise.reject(explainStorage(error));
+
 function sqlOver(connection: Connection, schedule: Queue): Sql {
   const all = <Row>(sql: string, params: readonly SqlValue[] = []) =>
-    schedule(() => connection.all<Row>(sql, params));
+    schedule(() => connection.all<Row>(sql, params).catch(explained));
   return {
     all,
     get: async <Row>(sql: string, params?: readonly SqlValue[]) => (await all<Row>(sql, params))[0],
     run: async (sql, params) => void (await all(sql, params)),
-    exec: (script) => schedule(() => connection.exec(script)),
+    exec: (script) => schedule(() => connection.exec(script).catch(explained)),
   };
 }
 
@@ -45,16 +50,17 @@ export function queuedDatabase(connection: Connection): Database {
   return {
     ...sqlOver(connection, enqueue),
     close: () => enqueue(() => connection.close()),
+    whileClosed: (work) => enqueue(() => connection.close().then(work)),
     transaction: (work) =>
       enqueue(async () => {
-        await connection.exec('BEGIN');
+        await direct.exec('BEGIN');
         try {
           const result = await work(direct);
-          await connection.exec('COMMIT');
+          await direct.exec('COMMIT');
           return result;
         } catch (error) {
           // SQLite has already rolled back after some faults, such as a full disk.
-          await connection.exec('ROLLBACK').catch(() => undefined);
+          await direct.exec('ROLLBACK').catch(() => undefined);
           throw error;
         }
       }),

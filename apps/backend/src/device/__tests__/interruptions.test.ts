@@ -106,7 +106,7 @@ test('a disk that fills at any point leaves a whole edition, and a retry finishe
     const error = await installStore(db, storeDir).catch((cause) => cause);
     await db.close();
     found.push(await relaunch(dbPath));
-    expect(error?.code).toBe(found.at(-1) === 'old' ? 'SQLITE_FULL' : undefined);
+    expect(error?.kind).toBe(found.at(-1) === 'old' ? 'full' : undefined);
   }
   expect(found.length).toBeGreaterThan(10);
 });

@@ -1,5 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream, existsSync, readFileSync, rmSync, statSync } from 'node:fs';
+import {
+  createWriteStream,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
+import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
@@ -21,6 +29,14 @@ class FileSystemPath {
 
   get size() {
     return statSync(fileURLToPath(this.uri)).size;
+  }
+
+  listAsRecords() {
+    const folder = fileURLToPath(this.uri);
+    return readdirSync(folder, { withFileTypes: true }).map((entry) => ({
+      isDirectory: entry.isDirectory(),
+      uri: pathToFileURL(path.join(folder, entry.name)).href,
+    }));
   }
 
   async bytes() {
@@ -68,6 +84,8 @@ export function fileSystemModule() {
 export const cryptoModule = () =>
   nativeModule({
     randomUUID,
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      createHash(algorithm).update(text).digest(encoding),
     digest(algorithm, output, data) {
       if (!ArrayBuffer.isView(data)) throw new Error('The data must be a typed array');
       output.set(createHash(algorithm).update(data).digest());

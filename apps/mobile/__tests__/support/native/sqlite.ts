@@ -38,10 +38,9 @@ class NativeDatabase {
 
   closeAsync() {
     return onNativeQueue(() => {
-      const hasFts = this.sqlite
-        .prepare("SELECT 1 FROM sqlite_schema WHERE sql LIKE '%fts5%'")
-        .get();
-      if (hasFts && this.options.finalizeUnusedStatementsBeforeClosing !== false) {
+      const hasFts = () =>
+        this.sqlite.prepare("SELECT 1 FROM sqlite_schema WHERE sql LIKE '%fts5%'").get();
+      if (this.options.finalizeUnusedStatementsBeforeClosing !== false && hasFts()) {
         throw new Error('free(): double free detected');
       }
       this.sqlite.close();

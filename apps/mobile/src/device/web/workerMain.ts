@@ -6,7 +6,7 @@ import { expose } from 'comlink';
 const OTHER_TAB_WAIT_MS = 5000;
 
 let pool: SAHPoolUtil | undefined;
-let database: Database;
+const databases = new Map<string, Database>();
 
 /** Held until the tab closes. A second tab would fail to open the pool, and then delete it. */
 function claimStorage(): Promise<void> {
@@ -29,17 +29,32 @@ async function openPool(): Promise<SAHPoolUtil> {
   return pool;
 }
 
+function opened(path: string): Database {
+  const database = databases.get(path);
+  if (!database) throw new Error(`${path} is not open.`);
+  return database;
+}
+
 const api = {
   async open(path: string) {
-    database = new (await openPool()).OpfsSAHPoolDb(path);
-    // In a private window each read or write is a message to another process, so pages are large.
-    database.exec('PRAGMA main.page_size = 65536');
-    database.exec('PRAGMA main.locking_mode = EXCLUSIVE; PRAGMA main.cache_size = -32000;');
+    const database = new (await openPool()).OpfsSAHPoolDb(path);
+    try {
+      // In a private window each read or write is a message to another process, so pages are large.
+      database.exec('PRAGMA main.page_size = 65536');
+      database.exec('PRAGMA main.locking_mode = EXCLUSIVE; PRAGMA main.cache_size = -32000;');
+    } catch (error) {
+      database.close();
+      throw error;
+    }
+    databases.set(path, database);
   },
-  all: (sql: string, params: readonly SqlValue[]): unknown[] =>
-    database.selectObjects(sql, params.length > 0 ? params : undefined),
-  exec: (script: string) => void database.exec(script),
-  close: () => database.close(),
+  all: (path: string, sql: string, params: readonly SqlValue[]): unknown[] =>
+    opened(path).selectObjects(sql, params.length > 0 ? params : undefined),
+  exec: (path: string, script: string) => void opened(path).exec(script),
+  close(path: string) {
+    opened(path).close();
+    databases.delete(path);
+  },
 
   async importUrl(path: string, url: string, onBytes: (bytes: number) => void) {
     const response = await fetch(url);
@@ -54,6 +69,7 @@ const api = {
       return value;
     });
   },
+  listFiles: async () => (await openPool()).getFileNames(),
   removeFile: async (path: string) => void (await openPool()).unlink(path),
 };
 

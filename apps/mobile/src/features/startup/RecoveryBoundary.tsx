@@ -1,15 +1,22 @@
-import { messageOf } from '@avregs/edition/errors';
+import { StorageError } from '@avregs/edition/errors';
 import { Component, type ReactNode } from 'react';
 
 import { reportCrash } from '../crashReports/startCrashReports';
 import { RecoveryPage } from './RecoveryPage';
 
-/** A failed read throws while rendering, so damaged content leads here and not to a blank page. */
-export class RecoveryBoundary extends Component<{ children: ReactNode }, { cause?: string }> {
-  override state: { cause?: string } = {};
+interface State {
+  hasFailed: boolean;
+  cause?: string;
+}
 
-  static getDerivedStateFromError(error: unknown) {
-    return { cause: messageOf(error) };
+/** A failed read throws while rendering, and leads here and not to a blank page. */
+export class RecoveryBoundary extends Component<{ children: ReactNode }, State> {
+  override state: State = { hasFailed: false };
+
+  static getDerivedStateFromError(error: unknown): State {
+    // Any other message is for a programmer, and the page has its own words for damage.
+    const isFitToShow = error instanceof StorageError && error.kind !== 'damaged';
+    return { hasFailed: true, cause: isFitToShow ? error.message : undefined };
   }
 
   override componentDidCatch(error: unknown) {
@@ -17,7 +24,7 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, { cause
   }
 
   override render() {
-    const { cause } = this.state;
-    return cause === undefined ? this.props.children : <RecoveryPage cause={cause} />;
+    const { hasFailed, cause } = this.state;
+    return hasFailed ? <RecoveryPage cause={cause} /> : this.props.children;
   }
 }

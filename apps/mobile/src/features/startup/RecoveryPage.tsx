@@ -1,21 +1,36 @@
-import { AppText } from '../../ui/AppText';
+import { useDamageFound } from '../../db/damage';
+import { Callout } from '../../ui/Callout';
 import { CenteredMessage } from '../../ui/CenteredMessage';
+import { LabelButton } from '../../ui/LabelButton';
 import { Page } from '../../ui/Page';
 import { PageScroll } from '../../ui/PageScroll';
-import { LabelButton } from '../../ui/LabelButton';
-import { repairContent, startApp } from './startup';
+import { repairLibrary, startApp } from './startup';
 
-export function RecoveryPage({ cause }: { cause: string }) {
+export function RecoveryPage({ cause }: { cause?: string }) {
+  const isDamaged = useDamageFound();
   return (
     <Page>
-      <PageScroll>
-        <CenteredMessage icon="construct" title="The library could not be opened" detail={cause} />
-        <AppText kind="small" tone="muted" className="pb-2 text-center">
-          Reinstalling needs no network, and keeps your bookmarks, highlights and study progress.
-        </AppText>
-        <LabelButton label="Try again" onPress={startApp} />
-        <LabelButton label="Reinstall content" look="secondary" onPress={repairContent} />
-      </PageScroll>
+      {isDamaged ? (
+        <PageScroll>
+          <CenteredMessage
+            icon="construct"
+            title="The library is damaged"
+            detail="Part of it can no longer be read from this device’s storage. A repair needs no network. It installs the books again and carries over your bookmarks, highlights and study progress."
+          />
+          {cause !== undefined && <Callout tone="danger" icon="alert-circle" text={cause} />}
+          <LabelButton label="Repair" onPress={repairLibrary} />
+          <LabelButton label="Not now" look="secondary" onPress={startApp} />
+        </PageScroll>
+      ) : (
+        <PageScroll>
+          <CenteredMessage
+            icon="alert-circle"
+            title={cause ? 'The library could not be opened' : 'Something went wrong'}
+            detail={cause ?? 'Nothing that you saved is lost.'}
+          />
+          <LabelButton label="Try again" onPress={startApp} />
+        </PageScroll>
+      )}
     </Page>
   );
 }

@@ -5,13 +5,16 @@ import { usePreferences } from '../settings/preferences';
 import { useUpdateChecks } from '../updates/useUpdateChecks';
 import { DisclaimerPage } from './DisclaimerPage';
 import { InstallPage } from './InstallPage';
+import { RebuiltPage } from './RebuiltPage';
 import { RecoveryBoundary } from './RecoveryBoundary';
 import { RecoveryPage } from './RecoveryPage';
 import { startApp, useStartup } from './startup';
+import { useSpareCopy } from './useSpareCopy';
 
 function Running({ children }: { children: ReactNode }) {
   useUpdateChecks();
   useEntitlementChecks();
+  useSpareCopy();
   return <RecoveryBoundary>{children}</RecoveryBoundary>;
 }
 
@@ -30,6 +33,8 @@ export function StartupGate({ children }: { children: ReactNode }) {
       return null;
     case 'installing':
       return <InstallPage percent={startup.percent} />;
+    case 'rebuilt':
+      return <RebuiltPage report={startup.report} />;
     case 'failed':
       return <RecoveryPage cause={startup.cause} />;
     case 'ready':

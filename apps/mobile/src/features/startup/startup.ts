@@ -1,26 +1,36 @@
-import { messageOf } from '@avregs/edition/errors';
+import { explainStorage, isStorageError, messageOf } from '@avregs/edition/errors';
 import { BOOKS } from '@avregs/edition/format';
+import type { RepairReport } from '@avregs/edition/repair';
 import { create } from 'zustand';
 
-import {
-  activateReadyEditions,
-  clearContent,
-  listEditions,
-  prepareDatabase,
-} from '../../db/editionRepository';
+import { useDamageFound } from '../../db/damage';
+import { listEditions } from '../../db/editionRepository';
 import { queryCache } from '../../db/queryCache';
+import {
+  installNewerBundled,
+  prepareDatabase,
+  repairDatabase,
+  restoreFromSpare,
+} from '../../db/upkeepRepository';
 import { showToast } from '../../ui/toast';
-import { installBundled } from './installBundled';
+import { reportCrash } from '../crashReports/startCrashReports';
+import { checkForUpdates } from '../updates/updates';
 
 type Startup =
   | { phase: 'opening' }
   | { phase: 'installing'; percent: number }
+  | { phase: 'rebuilt'; report: RepairReport }
   | { phase: 'ready' }
-  | { phase: 'failed'; cause: string };
+  | { phase: 'failed'; cause?: string };
 
 export const useStartup = create<Startup>(() => ({ phase: 'opening' }));
 
 const enter = (state: Startup) => useStartup.setState(state, true);
+
+// Damage that a write or an update meets reaches no screen, so the repair is offered from here.
+useDamageFound.subscribe((isFound) => {
+  if (isFound && useStartup.getState().phase === 'ready') enter({ phase: 'failed' });
+});
 
 function showProgress(fraction: number) {
   const state = useStartup.getState();
@@ -35,33 +45,46 @@ async function hasEveryBook(): Promise<boolean> {
   return active.length === BOOKS.length;
 }
 
-async function bringContentUpToDate() {
+async function openLibrary(): Promise<RepairReport | undefined> {
+  const isRepairDeclined = useDamageFound.getState();
+  await prepareDatabase();
+  const restored = await restoreFromSpare(showProgress);
   try {
-    // A downloaded edition goes first: the bundled one is then compared with what is really there.
-    await activateReadyEditions();
-    await installBundled(showProgress);
-    await activateReadyEditions();
+    await installNewerBundled(showProgress);
   } catch (error) {
+    if (isStorageError(error, 'damaged') && !isRepairDeclined) throw error;
     // A full disk after an app upgrade must not lock a pilot out of the editions already there.
     if (!(await hasEveryBook())) throw error;
-    showToast({ text: `Newer content could not be installed. ${messageOf(error)}` });
+    reportCrash(error);
+    showToast({ text: `Newer content could not be installed. ${causeOf(error)}` });
   }
+  return restored;
 }
 
-async function run(beforeInstall?: () => Promise<void>) {
+const causeOf = (error: unknown) => messageOf(explainStorage(error));
+
+async function run(open: () => Promise<RepairReport | undefined>) {
   enter({ phase: 'opening' });
   try {
-    await prepareDatabase();
-    await beforeInstall?.();
-    await bringContentUpToDate();
+    const report = await open();
     queryCache.clear();
-    enter({ phase: 'ready' });
+    if (report?.setbacks.length) void checkForUpdates();
+    enter(report ? { phase: 'rebuilt', report } : { phase: 'ready' });
   } catch (error) {
-    enter({ phase: 'failed', cause: messageOf(error) });
+    reportCrash(error);
+    enter({
+      phase: 'failed',
+      cause: isStorageError(error, 'damaged') ? undefined : causeOf(error),
+    });
   }
 }
 
-export const startApp = () => run();
+export const startApp = () => run(openLibrary);
 
-/** Installs the bundled books afresh. What the user saved is kept. */
-export const repairContent = () => run(clearContent);
+export const repairLibrary = () =>
+  run(() => {
+    showProgress(0);
+    return repairDatabase(showProgress);
+  });
+
+export const leaveReport = () => enter({ phase: 'ready' });

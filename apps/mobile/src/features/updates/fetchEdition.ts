@@ -1,4 +1,4 @@
-import { messageOf } from '@avregs/edition/errors';
+import { isStorageError } from '@avregs/edition/errors';
 import type { EditionFile, ManifestEntry } from '@avregs/edition/format';
 import { filesFor } from '@avregs/edition/install';
 
@@ -28,7 +28,7 @@ async function installFrom(entry: ManifestEntry, file: EditionFile, onProgress: 
       onProgress(DOWNLOAD_SHARE + done * (1 - DOWNLOAD_SHARE)),
     );
   } catch (error) {
-    throw messageOf(error).includes('disk is full') ? noRoomFor(file) : error;
+    throw isStorageError(error, 'full') ? noRoomFor(file) : error;
   } finally {
     await local.release();
   }

@@ -95,7 +95,7 @@ describe('a bad file leaves the active edition and marks the attempt failed', ()
     ['a delta from elsewhere', edit(`UPDATE edition SET base_id = 'x'`), /only to edition x/],
     ['missing text', edit('DELETE FROM body'), /lacks the text of 14CFR-901.1/],
     ['no sections', edit('DELETE FROM section'), /lacks every section/],
-    ['a web page', (file) => writeFileSync(file, '<html>'.repeat(500)), /not a database/],
+    ['a web page', (file) => writeFileSync(file, '<html>'.repeat(500)), /its file cannot be read/],
   ])('%s', async (_, spoil, message) => {
     const { db, storeDir, second, stage } = await deviceWithUpdateWaiting();
     const before = await activeContent(db);
@@ -141,7 +141,14 @@ test.each([
   ['an earlier date', {}, { effectiveDate: '2019-01-01', revision: 9 }, false],
   ['one older than the ready one', { status: 'ready' }, { revision: 1 }, false],
   ['one that failed before', { status: 'failed' }, { id: 'held' }, true],
-  ['an unknown format', {}, { revision: 3, format: 2 }, false],
+  ['the same date in a newer format', { format: 1 }, { revision: 1, format: 2 }, true],
+  [
+    'an earlier date in a newer format',
+    { format: 1 },
+    { effectiveDate: '2019-01-01', format: 2 },
+    false,
+  ],
+  ['an unknown format', {}, { revision: 3, format: 99 }, false],
   ['test content over official', { sourceId: 'official' }, { revision: 3 }, false],
   ['older official content', {}, { sourceId: 'official', effectiveDate: '2019-01-01' }, true],
   ['anything over the sample', { sourceId: 'sample' }, { effectiveDate: '2019-01-01' }, true],

@@ -1,6 +1,6 @@
 /**
  * Which editions the device has had and what changed between them. Records carry their own text,
- * so they outlive both editions. A repair empties `edition` and keeps the rest.
+ * so they outlive both editions.
  */
 export const CREATE_HISTORY_TABLES = `
 CREATE TABLE edition (

@@ -1,20 +1,30 @@
-import { wantsEdition } from '@avregs/edition/install';
+import {
+  activateReadyEditions,
+  installEdition,
+  listEditions,
+  wantsEdition,
+} from '@avregs/edition/install';
+import type { Database } from '@avregs/edition/sql';
 import aimFile from '@bundled/AIM.db';
 import build from '@bundled/build.json';
 import glossaryFile from '@bundled/GLOSSARY.db';
 import regulationsFile from '@bundled/REG.db';
 
-import { installEdition, listEditions } from '../../db/editionRepository';
-import { openBundledFile } from '../../device/bundledFile';
+import { openBundledFile } from '../device/bundledFile';
 
 const FILES = { REG: regulationsFile, AIM: aimFile, GLOSSARY: glossaryFile };
 
 /** Roughly how the time divides between opening a file and copying its rows. */
 const OPENING_SHARE = 0.15;
 
-/** Stages each bundled edition that is newer than the device's. Progress runs from 0 to 1. */
-export async function installBundled(onProgress: (fraction: number) => void): Promise<void> {
-  const installed = await listEditions();
+/** Activates each bundled edition that is newer than the device's. Progress runs from 0 to 1. */
+export async function installBundled(
+  database: Database,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  // A downloaded edition goes first: the bundled one is then compared with what is really there.
+  await activateReadyEditions(database);
+  const installed = await listEditions(database);
   const wanted = build.editions.filter((entry) => wantsEdition(entry, installed));
   const totalBytes = wanted.reduce((sum, entry) => sum + entry.size, 0);
   let doneBytes = 0;
@@ -27,7 +37,7 @@ export async function installBundled(onProgress: (fraction: number) => void): Pr
       report((OPENING_SHARE * bytes) / entry.size),
     );
     try {
-      await installEdition(entry, file.path, (fraction) =>
+      await installEdition(database, entry, file.path, (fraction) =>
         report(OPENING_SHARE + (1 - OPENING_SHARE) * fraction),
       );
     } finally {
@@ -35,4 +45,5 @@ export async function installBundled(onProgress: (fraction: number) => void): Pr
     }
     doneBytes += entry.size;
   }
+  await activateReadyEditions(database);
 }
