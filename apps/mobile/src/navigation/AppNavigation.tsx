@@ -7,6 +7,7 @@ import { ChangesScreen } from '../screens/ChangesScreen';
 import { ContentsScreen } from '../screens/ContentsScreen';
 import { DiffScreen } from '../screens/DiffScreen';
 import { FigureScreen } from '../screens/FigureScreen';
+import { LookupScreen } from '../screens/LookupScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { ReaderScreen } from '../screens/ReaderScreen';
 import { usePalette, useScheme } from '../theme/palette';
@@ -42,6 +43,7 @@ export function AppNavigation() {
           <Screens.Screen name="Tabs" component={TabShell} />
           <Screens.Screen name="Contents" component={ContentsScreen} />
           <Screens.Screen name="Reader" component={ReaderScreen} />
+          <Screens.Screen name="Lookup" component={LookupScreen} options={{ animation: 'fade' }} />
           <Screens.Screen name="Figure" component={FigureScreen} options={{ animation: 'fade' }} />
           <Screens.Screen name="Changes" component={ChangesScreen} />
           <Screens.Screen name="Diff" component={DiffScreen} />

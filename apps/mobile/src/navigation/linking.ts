@@ -21,6 +21,7 @@ export const linking: LinkingOptions<AppRoutes> = {
       },
       Contents: 'toc/:id',
       Reader: { path: 'section/:id', parse: { offset: Number } },
+      Lookup: 'lookup',
       Figure: { path: 'figure/:hash', parse: { width: Number, height: Number } },
       Changes: 'changes',
       Diff: { path: 'changes/:changeId', parse: { changeId: Number } },

@@ -31,6 +31,8 @@ export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Contents: LibraryRoutes['Contents'];
   Reader: ReaderParams;
+  /** Search, opened over a reader. */
+  Lookup: undefined;
   Figure: { hash: string; width: number; height: number; caption: string };
   Changes: undefined;
   Diff: { changeId: number };
