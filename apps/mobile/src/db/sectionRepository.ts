@@ -53,6 +53,15 @@ export function listCiting(id: string): Promise<SectionName[]> {
   );
 }
 
+/** The sections that this one cites, in their books' order. */
+export function listCited(id: string): Promise<SectionName[]> {
+  return database.all<SectionName>(
+    `SELECT s.id, s.citation, s.heading FROM reference r CROSS JOIN section s ON s.id = r.to_id
+     WHERE r.from_id = ? ORDER BY s.order_key`,
+    [id],
+  );
+}
+
 export async function findFigure(hash: string) {
   const figure = await database.get<{ mime: string; bytes: Uint8Array<ArrayBuffer> }>(
     'SELECT mime, bytes FROM figure WHERE hash = ?',

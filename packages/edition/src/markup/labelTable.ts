@@ -7,7 +7,7 @@ import {
   type HtmlSpan,
 } from './readTable';
 import { isSum, readGroups } from './tableGroups';
-import { isBanner, readHeadings, type TableHeadings } from './tableHeadings';
+import { isBanner, isHeadingsOfGroup, readHeadings, type TableHeadings } from './tableHeadings';
 
 export interface LabelledCell {
   /** It starts before its row where a merged cell, a blank or "Do." carries it down from above. */
@@ -89,11 +89,16 @@ export function labelTable(grid: Grid): LabelledTable {
   const groups = readGroups(body, usedColumns, head.headRowCount > 0);
   const firstValueColumn =
     usedColumns[labelColumnCount(carried, groups, usedColumns)] ?? grid.columnCount;
+  // A table with no headings at its top may have some for each group: "Pilot will:".
+  let headings = head.headings;
   const rows = body.map((row, index): LabelledRow => {
+    const namesColumns = head.headRowCount === 0 && isHeadingsOfGroup(row);
+    if (namesColumns || isNote(row)) headings = head.headings;
     const cells = filledCells({ columns: carried[index] ?? [] }).map((cell) => {
-      const over = isNote(row) ? [] : head.headings.slice(cell.column, cell.column + cell.colSpan);
+      const over = isNote(row) ? [] : headings.slice(cell.column, cell.column + cell.colSpan);
       return { cell, headings: [...new Set(over.flat())] };
     });
+    if (namesColumns) headings = Array.from(row.columns, (cell) => (cell?.text ? [cell] : []));
     return {
       row,
       groups: (row.group === 'tbody' && groups[index]) || [],

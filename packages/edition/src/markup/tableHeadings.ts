@@ -44,6 +44,11 @@ function isUnmarkedHeading(
   return cells.every(isBold) || cells.length === namers.size || !filledCells(below).some(isWords);
 }
 
+export function isHeadingsOfGroup(row: GridRow): boolean {
+  const cells = filledCells(row);
+  return cells.length > 1 && cells.every((cell) => isBold(cell) && cell.text.endsWith(':'));
+}
+
 export function readHeadings({ rows, columnCount }: Grid, usedColumns: number[]): TableHeadings {
   const titles: GridCell[] = [];
   const headings = Array.from({ length: columnCount }, (): GridCell[] => []);

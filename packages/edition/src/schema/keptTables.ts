@@ -7,6 +7,7 @@ export const USER_TABLES = [
   { name: 'highlight', namesSections: true },
   { name: 'study_progress', namesSections: true },
   { name: 'reading_place', namesSections: true },
+  { name: 'recent_place', namesSections: true },
   { name: 'recent_search', namesSections: false },
 ] as const;
 
