@@ -92,7 +92,7 @@ export function labelTable(grid: Grid): LabelledTable {
   // A table with no headings at its top may have some for each group: "Pilot will:".
   let headings = head.headings;
   const rows = body.map((row, index): LabelledRow => {
-    const namesColumns = head.headRowCount === 0 && isHeadingsOfGroup(row);
+    const namesColumns = isHeadingsOfGroup(row) && head.headings.flat().length === 0;
     if (namesColumns || isNote(row)) headings = head.headings;
     const cells = filledCells({ columns: carried[index] ?? [] }).map((cell) => {
       const over = isNote(row) ? [] : headings.slice(cell.column, cell.column + cell.colSpan);

@@ -90,7 +90,7 @@ test('headings left in the body are found, and a list of names and values is giv
   expect(said('', 'Lamp|Rest|Step{2}\n||3 clicks|5 clicks\nEdge|Off|Low|High')).toEqual([
     'Lamp: Edge / Rest: Off / Step, 3 clicks: Low / Step, 5 clicks: High',
   ]);
-  expect(said('', '*Snag{2}\n*Flyer will:|*Helper will:\nWait|Climb').at(-1)).toBe(
+  expect(said('', 'Mishaps{2}\n*Snag{2}\n*Flyer will:|*Helper will:\nWait|Climb').at(-1)).toBe(
     'Snag / Flyer will: Wait / Helper will: Climb',
   );
   expect(said('', 'Type A|Silk\nType B|Paper')).toEqual(['Type A / Silk', 'Type B / Paper']);
