@@ -52,3 +52,26 @@ it('puts off a fifth term in one paragraph until its next use', () => {
   );
   expect(text).toMatch(/ or STAR.\nA \{STAR/);
 });
+
+it.each([
+  ['a qualifier in brackets is no abbreviation', 'A KZM is nobody.'],
+  ['an expansion in the section wins', 'A grand slam (GS) is a GS.'],
+  ['so does one that follows', 'GS (grand slam) again: GS.'],
+  ['it picks between two senses', 'The {KT|PCG:KITE TOWER}, or kite tower (KT).'],
+  ['as does a full name in the section', 'The {KT|PCG:KITE TAIL} is a kite tail.'],
+  ['two senses and no clue give no link', 'Mind the KT.'],
+  ['a code is no term', 'Enter the code VOR, or VOR/A1, in 25KT VOR BKN020.'],
+  ['nor is part of an address', 'See https://example.org/stopway now.'],
+  ['nor a piece of a longer name', 'Ask the Kite Zone Office or a stopway warning officer (SWO).'],
+  ['a narrow term is no term outside its field', 'A later model aircraft.'],
+  ['but is one inside it', 'Unmanned {model aircraft|PCG:MODEL AIRCRAFT}.'],
+  ['a set phrase outranks the field', 'Unmanned, of one make and model aircraft.'],
+  ['an entry that points nowhere is not offered', 'A lost kite.'],
+])('%s', (_, expected) => {
+  expect(linked('AIM-4-2-1', withoutLinks(expected)).text).toBe(expected);
+});
+
+it('names the item that a term means', () => {
+  const [{ runs }] = linked('AIM-4-2-1', 'Class B airspace').blocks;
+  expect(runs[0].link).toEqual({ kind: 'term', id: 'PCG:BUSY AIRSPACE', item: 'CLASS B' });
+});

@@ -32,18 +32,23 @@ const agreedOn = (senses: DefinedTerm[], meanings: string[]) =>
 export function senseFinder(dictionary: Dictionary, inBook: Meanings, sectionText: string) {
   const inSection = meaningsIn([sectionText]);
   const words = keyOf(sectionText);
+  // By itself in a table, MIA is as likely to be Miami as a minimum IFR altitude.
+  const codes = new Set(sectionText.match(/(?<=^|\t)[A-Z]{2,3}(?=\t)|(?<=\t)[A-Z]{2,3}$/gm));
   return (written: string): DefinedTerm | undefined => {
     if (UNLINKED_ABBREVIATIONS.has(written)) return undefined;
     const [own, usual] = [inSection.get(written), inBook.get(written)];
     const senses =
       dictionary.abbreviations.get(written) ??
-      (own ?? usual ?? []).flatMap((meaning) => dictionary.phrases.get(keyOf(meaning)) ?? []);
+      (own ?? (written.length > 2 ? usual : []) ?? []).flatMap(
+        (meaning) => dictionary.phrases.get(keyOf(meaning)) ?? [],
+      );
     const [first] = senses;
     // VOR and UNICOM are names in their own right.
     if (!first || first.name === keyOf(written)) return first;
     if (own) return agreedOn(senses, own);
     const used = senses.filter(({ name }) => words.includes(name));
     if (new Set(used).size === 1) return used[0];
+    if (codes.has(written)) return undefined;
     if (usual) return agreedOn(senses, usual);
     return senses.length === 1 && written.length >= UNMISTAKABLE_LENGTH ? first : undefined;
   };

@@ -12,11 +12,11 @@ export interface DefinedTerm {
   name: string;
   /** The glossary entry of that name. */
   id?: string;
-  /** The item that defines it within another entry. */
-  item?: { id: string; path: string };
+  /** Another entry that holds its definition, perhaps in one item. */
+  within?: { id: string; path?: string };
   /** Its paragraph of § 1.1. */
   path?: string;
-  /** How the glossary's definition opens. */
+  /** The heading of the glossary's entry, and how its definition opens. */
   definition?: string;
 }
 
@@ -88,15 +88,14 @@ function addGlossary(dictionary: Dictionary, sections: Entry[]) {
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
 
   for (const { id, written, blocks, onlyPoints, pointers, isShort } of entries) {
-    const [pointer] = pointers;
-    if (isShort || (onlyPoints && !pointer)) continue;
-    const item = pointer?.path ? { id: pointer.id, path: pointer.path } : undefined;
-    addTerm(dictionary, written, { id, item, definition: blocks[0]?.text });
+    const [within] = pointers;
+    if (isShort || (onlyPoints && !within)) continue;
+    addTerm(dictionary, written, { id, within, definition: `${written} ${blocks[0]?.text}` });
   }
-  for (const { id, blocks } of entries) {
+  for (const { id, written, blocks } of entries) {
     for (const { path } of blocks) {
       if (path && /^\S{3,} [^\s(]{3,}/.test(path))
-        addTerm(dictionary, path, { item: { id, path } });
+        addTerm(dictionary, path, { within: { id, path }, definition: written });
     }
   }
   for (const { id, written, onlyPoints, pointers, isShort } of entries) {
@@ -106,7 +105,8 @@ function addGlossary(dictionary: Dictionary, sections: Entry[]) {
     for (const pointer of pointers) {
       const [meaning] = splitName(pointer.path ?? byId.get(pointer.id)?.written ?? '');
       // STAR and MAP are words too, but their entries point to what they stand for.
-      if (isEveryday(name) && !(written.length <= 4 && spells(written, meaning))) continue;
+      const needsSpelling = isEveryday(name) || pointers.length > 1;
+      if (needsSpelling && !(written.length <= 4 && spells(written, meaning))) continue;
       addSense(dictionary, written, dictionary.phrases.get(meaning) ?? { name: meaning, id });
     }
   }

@@ -64,8 +64,11 @@ export function expansionsIn(text: string): Expansion[] {
     const [{ length }, abbreviation = ''] = match;
     const from = match.index + length;
     const clause = /^[^.;:\n\t)\]]*/.exec(text.slice(from, from + MAX_MEANING))?.[0] ?? '';
-    const words = wordsWithInitials([...lettersOf(abbreviation)], [...clause.matchAll(WORD)]);
-    return expansion(abbreviation, from, words);
+    const words = [...clause.matchAll(WORD)];
+    const meant = match[0].endsWith(' means ')
+      ? words
+      : wordsWithInitials([...lettersOf(abbreviation)], words);
+    return expansion(abbreviation, from, meant);
   });
   return [...before, ...after];
 }

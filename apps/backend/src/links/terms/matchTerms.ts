@@ -15,6 +15,8 @@ export interface Mention extends Stretch {
 
 /** `ADS-B` and `non-radar` are one word each, so that no term is found in half of one. */
 const WORD = /[\p{L}\d]+(?:-[\p{L}\d]+)*/gu;
+const HAS_CAPITALS = /[A-Z].*[A-Z]/;
+const LONGEST_SMALL_WORD = 3;
 
 export function openingsOf(phrases: Map<string, DefinedTerm>): Set<string> {
   return new Set(
@@ -34,20 +36,36 @@ export function matchTerms(
     end: index + written.length,
     key: written.toLowerCase().replaceAll('-', ' '),
   }));
+  const abbreviationAt = (start: number, end: number): Mention | undefined => {
+    const term = abbreviation(text.slice(start, end).replace(/s$/, ''));
+    return term && { start, end, term, isAbbreviation: true };
+  };
+  const phraseNamed = (key: string) =>
+    phrases.get(key) ??
+    (key.endsWith('s') ? phrases.get(key.replace(/(?<=ch|x)es$|s$/, '')) : undefined);
+
+  /** The last word may belong with the next, as in "IFR flight plan" or "contact approach control". */
+  const runsOn = (key: string, last: number) => {
+    const [word, next] = [words[last], words[last + 1]];
+    if (!word || !next || word.key === key || next.key.length <= LONGEST_SMALL_WORD) return false;
+    const gap = text.slice(word.end, next.start);
+    return [key, word.key]
+      .map((first) => first + gap + next.key)
+      .some((joined) => openings.has(joined) || phraseNamed(joined));
+  };
+
   const mentions: Mention[] = [];
   for (const [first, { start, end }] of words.entries()) {
     if (start < (mentions.at(-1)?.end ?? 0)) continue;
     // "ADS-B Out" is an abbreviation of its own.
-    let longest = [words[first + 1]?.end ?? end, end].flatMap((to): Mention[] => {
-      const term = abbreviation(text.slice(start, to).replace(/s$/, ''));
-      return term ? [{ start, end: to, term, isAbbreviation: true }] : [];
-    })[0];
+    let longest = HAS_CAPITALS.test(text.slice(start, end))
+      ? (abbreviationAt(start, words[first + 1]?.end ?? end) ?? abbreviationAt(start, end))
+      : undefined;
     let key = '';
     for (let at = first, word = words[at]; word; word = words[++at]) {
       key += word.key;
-      const term =
-        phrases.get(key) ?? (key.endsWith('s') ? phrases.get(key.slice(0, -1)) : undefined);
-      if (term) longest = { start, end: word.end, term, isAbbreviation: false };
+      const term = phraseNamed(key);
+      if (term && !runsOn(key, at)) longest = { start, end: word.end, term, isAbbreviation: false };
       if (!openings.has(key)) break;
       key += text.slice(word.end, words[at + 1]?.start);
     }

@@ -1,7 +1,12 @@
 import { expansionsIn } from './expansions';
 import type { Mention } from './matchTerms';
+import { SET_PHRASES } from './stopLists';
 
 const WINDOW = 80;
+const SET_PHRASE_OR_ADDRESS = new RegExp(
+  `${[...SET_PHRASES].join('|')}|(?:https?:|www\\.)\\S+`,
+  'gi',
+);
 
 interface Setting {
   before: string;
@@ -13,6 +18,7 @@ interface Setting {
 function isCode({ before, after }: Setting): boolean {
   return (
     (/\b[A-Z\d]{2,}[ /.]$/.test(before) && /^[ /.][A-Z\d]{2,}\b/.test(after)) ||
+    /\b[A-Z]{2,} [A-Z]{2,} [A-Z]{2,} $/.test(before) ||
     /\b(?:code|identifier|designator|suffix|prefix|letter)s? “?$/.test(before) ||
     /^\/(?![A-Za-z]{2})/.test(after)
   );
@@ -28,6 +34,15 @@ function isInLongerName({ before, written, after }: Setting): boolean {
   );
 }
 
+function isInSetPhrase({ before, written, after }: Setting): boolean {
+  return [...(before + written + after).matchAll(SET_PHRASE_OR_ADDRESS)].some(
+    ({ index, 0: phrase }) =>
+      index < before.length + written.length &&
+      before.length < index + phrase.length &&
+      !written.includes(phrase),
+  );
+}
+
 /** Whether the words around a mention let it be the term, and not something spelled like it. */
 export function fitsNeighbours(text: string, { start, end, isAbbreviation }: Mention): boolean {
   const setting = {
@@ -35,5 +50,6 @@ export function fitsNeighbours(text: string, { start, end, isAbbreviation }: Men
     written: text.slice(start, end),
     after: text.slice(end, end + WINDOW),
   };
+  if (isInSetPhrase(setting)) return false;
   return !(isAbbreviation ? isCode(setting) : isInLongerName(setting));
 }

@@ -6,10 +6,10 @@ import { toBodyHtml } from '../../markup/toBodyHtml';
 import { coverOf, type Place, type Span } from '../spans';
 import { partOf, type Linkable, type Targets } from '../targets';
 import { meaningsIn, senseFinder } from './abbreviationSenses';
-import { buildDictionary, isEveryday, type DefinedTerm } from './dictionary';
+import { buildDictionary, isEveryday, keyOf, type DefinedTerm } from './dictionary';
 import { matchTerms, openingsOf, type Mention } from './matchTerms';
 import { fitsNeighbours } from './neighbours';
-import { NOT_ATC_IN_RULES } from './stopLists';
+import { NARROW_FIELDS, NOT_ATC_IN_RULES, NOT_IN_DESIGN_RULES } from './stopLists';
 
 /** More would bury the references. A term passed over is linked at its next use. */
 const MAX_PER_PARAGRAPH = 4;
@@ -26,15 +26,17 @@ const FAR_FROM_ATC: PartRanges = [
   [145, 169],
   [183, 193],
 ];
+const DESIGN_RULES: PartRanges = [[21, 39]];
 
 const isAmong = (ranges: PartRanges, part: number) =>
   ranges.some(([first, last]) => first <= part && part <= last);
 
 const readable = (bodyHtml: string) => foldDashes(toPlainText(bodyHtml));
 
-function linkInManual({ id, item }: DefinedTerm, place: Place): LinkTarget | undefined {
-  if (id === place.id || item?.id === place.id) return undefined;
-  if (item) return { kind: 'term', id: item.id, item: item.path };
+function linkInManual({ name, id, within }: DefinedTerm, place: Place): LinkTarget | undefined {
+  const isOwn = [id, within?.id].includes(place.id) || keyOf(place.path).includes(name);
+  if (isOwn) return undefined;
+  if (within?.path) return { kind: 'term', id: within.id, item: within.path };
   return id ? { kind: 'term', id } : undefined;
 }
 
@@ -55,6 +57,8 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
   function linkInRule({ term, isAbbreviation }: Mention, place: Place): LinkTarget | undefined {
     const part = partOf(place.id) ?? '';
     if (redefined.has(`${part} ${term.name}`)) return undefined;
+    if (isAmong(DESIGN_RULES, parseInt(part)) && NOT_IN_DESIGN_RULES.has(term.name))
+      return undefined;
     if (term.path) {
       const isOwn = place.id === DEFINITIONS_SECTION_ID && place.path.startsWith(term.path);
       return isOwn ? undefined : { kind: 'term', id: term.id, path: term.path };
@@ -62,7 +66,7 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
     const meansOtherwise =
       isAmong(FAR_FROM_ATC, parseInt(part)) ||
       NOT_ATC_IN_RULES.has(term.name) ||
-      (term.id ?? term.item?.id)?.endsWith('[ICAO]');
+      (term.id ?? term.within?.id)?.endsWith('[ICAO]');
     return meansOtherwise && !isAbbreviation ? undefined : linkInManual(term, place);
   }
 
@@ -71,6 +75,7 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
     const isRule = traitsOf(sectionId).isCode;
     const sectionText = readable(toBodyHtml(blocks));
     const abbreviation = senseFinder(dictionary, isRule ? inRules : inManual, sectionText);
+    const otherFields = NARROW_FIELDS.filter((field) => !field.test(`${sectionId} ${sectionText}`));
     const linked = new Set<string>();
     return (text: string, from: number, place: Place, references: Span[]): Span[] => {
       const taken = coverOf(text.length, references);
@@ -81,6 +86,7 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
         if (start < from || linked.has(term.name) || taken.slice(start, end).some(Boolean))
           continue;
         if ((!isAbbreviation && isEveryday(term.name)) || !fitsNeighbours(text, mention)) continue;
+        if (otherFields.some((field) => field.test(term.definition ?? ''))) continue;
         const link = isRule ? linkInRule(mention, place) : linkInManual(term, place);
         if (!link) continue;
         linked.add(term.name);
