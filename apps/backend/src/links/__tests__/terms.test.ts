@@ -13,7 +13,7 @@ it.each([
   ['AIM-4-2-1', 'A kite, zone by zone, and its {flight time|PCG:FLIGHT TIME}.'],
   ['PCG:KITE ZONE', 'A kite zone has a {stopway|PCG:STOPWAY}.'],
   ['14CFR-91.3', '{Flight time|PCG:FLIGHT TIME#(Flight time)} at night.'],
-  ['14CFR-91.3', '{FT|PCG:FLIGHT TIME#(Flight time)} below {DH|#(Decision height (DH))}.'],
+  ['14CFR-91.3', '200 FT below {DH|#(Decision height (DH))}.'],
   ['14CFR-91.3', 'A {kite zone|PCG:KITE ZONE} and a {VOR|PCG:VOR}.'],
   ['14CFR-25.1', 'A kite zone in a design rule.'],
   ['14CFR-61.3', 'Flight time, which this part defines for itself.'],
