@@ -3,6 +3,8 @@ const reactHooks = require('eslint-plugin-react-hooks');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
 
+const onlyWhatHermesHas = require('./eslint.hermes');
+
 const TESTS = ['**/__tests__/**', 'tests/**'];
 const MOBILE = 'apps/mobile/src';
 
@@ -11,12 +13,6 @@ const forbidImports = (files, message, group) => ({
   ignores: TESTS,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
-
-const missingInHermes = [
-  { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
-  { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
-  { object: 'Map', property: 'groupBy', message: 'Hermes lacks it.' },
-];
 
 module.exports = typescript.config(
   {
@@ -47,9 +43,13 @@ module.exports = typescript.config(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
-    files: [`${MOBILE}/**`, 'packages/edition/**'],
+    files: [
+      `${MOBILE}/**/*.{ts,tsx}`,
+      'apps/mobile/{App.tsx,index.ts}',
+      'packages/edition/**/*.ts',
+    ],
     ignores: TESTS,
-    rules: { 'no-restricted-properties': ['error', ...missingInHermes] },
+    ...onlyWhatHermesHas,
   },
   {
     files: [`${MOBILE}/**`, 'apps/mobile/App.tsx'],
