@@ -15,6 +15,13 @@ export interface BundleOptions {
 
 export const bundledDir = (name: string) => path.join(MOBILE, 'assets/content', name);
 
+export const buildSettings = () => ({
+  sentryDsn: process.env.SENTRY_DSN || undefined,
+  privacyUrl: process.env.PRIVACY_URL || undefined,
+  termsUrl: process.env.TERMS_URL || undefined,
+  isForTesting: process.env.FOR_TESTING === '1',
+});
+
 /** Puts a store's editions and the build's settings where Metro finds them as `@bundled/`. */
 export function bundleContent({ store, backendUrl, name }: BundleOptions) {
   const { editions } = readManifest(store);
@@ -29,7 +36,7 @@ export function bundleContent({ store, backendUrl, name }: BundleOptions) {
   const build = {
     editions: editions.map((entry) => ({ ...entry, deltas: [] })),
     backendUrl: backendUrl ? backendUrl.replace(/\/?$/, '/') : undefined,
-    sentryDsn: process.env.SENTRY_DSN || undefined,
+    ...buildSettings(),
   };
   writeFileSync(path.join(folder, 'build.json'), JSON.stringify(build));
   return build;

@@ -1,8 +1,9 @@
-import { BOOKS, OFFICIAL_SOURCE } from '@avregs/edition/format';
+import { OFFICIAL_SOURCE } from '@avregs/edition/format';
 
 import { readManifest } from '../apps/backend/src/publish/store';
 import { assertFitForStore } from '../apps/mobile/storeBuildCheck';
-import { bundleContent } from './bundleContent';
+import { buildSettings, bundleContent } from './bundleContent';
+import { isBuilt } from './ensureContent';
 import { runBackend, runExpo, runScript, storeDir } from './workspace';
 
 runScript(async () => {
@@ -11,8 +12,8 @@ runScript(async () => {
   const { editions } = readManifest(store);
 
   // Before the long download. Metro checks again when Xcode or Gradle bundles the app.
-  assertFitForStore({ editions, backendUrl });
-  if (editions.length < BOOKS.length) {
+  assertFitForStore({ editions, backendUrl, ...buildSettings() });
+  if (!isBuilt(store)) {
     await runBackend(['build', '--source', OFFICIAL_SOURCE, '--store', store]);
   }
   const build = bundleContent({ store, backendUrl, name: 'app' });

@@ -38,6 +38,9 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle doesn't launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withBooksOutOfBackup',
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },

@@ -8,7 +8,12 @@ import { bundleContent, bundledDir } from '../bundleContent';
 import { MOBILE } from '../workspace';
 
 const BACKEND_URL = 'https://updates.invalid/';
-const COPIED = ['app.config.ts', 'assets', 'package.json', 'src/theme', 'storeBuildCheck.js'];
+const COPIED = ['app.config.ts', 'assets', 'package.json', 'plugins', 'src', 'storeBuildCheck.js'];
+
+const LINKS = {
+  PRIVACY_URL: 'https://app.invalid/privacy',
+  TERMS_URL: 'https://app.invalid/terms',
+};
 
 const newFolder = scratchFolders();
 
@@ -31,7 +36,7 @@ function posingAsOfficial() {
 }
 
 /** Runs the release in a copy of the checkout. */
-function release(store, backendUrl) {
+function release(store, settings = {}) {
   const root = newFolder();
   const mobile = path.join(root, 'apps/mobile');
   const filter = (file) => file !== path.join(MOBILE, 'assets/content');
@@ -42,17 +47,31 @@ function release(store, backendUrl) {
   for (const name of ['node_modules', 'apps/backend']) {
     symlinkSync(path.join(REPO_ROOT, name), path.join(root, name));
   }
-  const env = { CONTENT_STORE: store, BACKEND_URL: backendUrl, BUILD_NUMBER: '7' };
+  const env = {
+    CONTENT_STORE: store,
+    BACKEND_URL,
+    BUILD_NUMBER: '7',
+    FOR_TESTING: '1',
+    ...LINKS,
+    ...settings,
+  };
   const result = runNode(['--import', 'tsx', 'scripts/release.ts'], root, env);
   return { ...result, mobile, read: (file) => readFileSync(path.join(mobile, file), 'utf8') };
 }
 
 test.each([
-  ['test content', () => fixtureStore('sample'), BACKEND_URL, 'is test content'],
-  ['a plain HTTP backend', posingAsOfficial, 'http://updates.invalid/', 'not an https://'],
-  ['no backend', posingAsOfficial, '', 'not an https://'],
-])('a release with %s fails and makes nothing', (_, store, backendUrl, fault) => {
-  const { status, stderr, mobile } = release(store(), backendUrl);
+  ['test content', () => fixtureStore('sample'), {}, 'is test content'],
+  [
+    'a plain HTTP backend',
+    posingAsOfficial,
+    { BACKEND_URL: 'http://updates.invalid/' },
+    'BACKEND_URL is not an https://',
+  ],
+  ['no backend', posingAsOfficial, { BACKEND_URL: '' }, 'BACKEND_URL is not an https://'],
+  ['the local billing', posingAsOfficial, { FOR_TESTING: '' }, 'its billing is the local one'],
+  ['no terms', posingAsOfficial, { FOR_TESTING: '', TERMS_URL: '' }, 'TERMS_URL is not'],
+])('a release with %s fails and makes nothing', (_, store, settings, fault) => {
+  const { status, stderr, mobile } = release(store(), settings);
   expect(stderr).toContain(fault);
   expect(status).toBe(1);
   expect(existsSync(path.join(mobile, 'assets/content'))).toBe(false);
@@ -81,7 +100,7 @@ describe('the projects that a release makes', () => {
   let made, manifest, plist;
 
   beforeAll(() => {
-    made = release(posingAsOfficial(), BACKEND_URL);
+    made = release(posingAsOfficial());
     if (made.status !== 0) throw new Error(made.stderr);
     manifest = made.read('android/app/src/main/AndroidManifest.xml');
     plist = made.read('ios/AvRegs/Info.plist').replace(/>\s+</g, '><');
@@ -89,7 +108,11 @@ describe('the projects that a release makes', () => {
 
   test('hold the three books, the backend and the build number, and change no tracked file', () => {
     const build = JSON.parse(made.read('assets/content/app/build.json'));
-    expect(build.backendUrl).toBe(BACKEND_URL);
+    expect(build).toMatchObject({
+      backendUrl: BACKEND_URL,
+      privacyUrl: LINKS.PRIVACY_URL,
+      termsUrl: LINKS.TERMS_URL,
+    });
     const headers = build.editions.map(({ book }) => made.read(`assets/content/app/${book}.db`));
     expect(headers.map((file) => file.slice(0, 6))).toEqual(['SQLite', 'SQLite', 'SQLite']);
     expect(plist).toContain('<key>CFBundleVersion</key><string>7</string>');
@@ -118,6 +141,17 @@ describe('the projects that a release makes', () => {
     expect(plist).not.toContain('UsageDescription');
     expect(manifest).not.toContain('usesCleartextTraffic');
     expect(plist).toContain('<key>NSAllowsArbitraryLoads</key><false/>');
+  });
+
+  test('use the scene life cycle on iOS', () => {
+    expect(plist).toContain('<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate');
+    expect(made.read('ios/AvRegs/AppDelegate.swift')).not.toContain('UIWindow(frame:');
+  });
+
+  test('keep the books out of iCloud once the spare copy exists', () => {
+    expect(made.read('ios/AvRegs/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^}]*"SQLite"[^}]*"saved-items.db"[^}]*isExcludedFromBackup = FileManager.default.fileExists[^}]*return super/,
+    );
   });
 
   test('may play audio behind a locked screen', () => {

@@ -10,6 +10,9 @@ declare module '@bundled/build.json' {
     /** Ends in a slash. Without it the app never checks for updates. */
     backendUrl?: string;
     sentryDsn?: string;
+    /** Shown beside the subscriptions. A store build has both. */
+    privacyUrl?: string;
+    termsUrl?: string;
   };
   export default build;
 }
