@@ -1,5 +1,5 @@
-/* global window, document, history, PopStateEvent, requestAnimationFrame */
-// Injected into the page by sweep.ts.
+/* global window, document, history, PopStateEvent, requestAnimationFrame, NodeFilter */
+// Injected into the page by the sweeps.
 
 const frame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
@@ -10,19 +10,27 @@ const squeezed = (text) =>
     .replace(/−|–/g, '-')
     .replace(/[\s\u200b^(),˒]/g, '');
 
-/** Opens a section as a link would, scrolls to its end, and says what was wrong on the way. */
-window.sweepSection = async ({ id, heading, plainText }) => {
-  history.replaceState(null, '', `/section/${encodeURIComponent(id)}`);
-  const before = document.querySelector('[data-testid=section-text]');
-  window.dispatchEvent(new PopStateEvent('popstate'));
+const readerList = () => document.querySelector('[data-testid=section-text]');
 
-  let list;
-  const deadline = Date.now() + 10_000;
-  do {
+/** Opens a section as a link would, within the running app. */
+async function openReader(id, params, isReady) {
+  const before = readerList();
+  const address = `/section/${encodeURIComponent(id)}?${new URLSearchParams(params)}`;
+  history.replaceState(null, '', address.replaceAll('+', '%20'));
+  window.dispatchEvent(new PopStateEvent('popstate'));
+  for (const deadline = Date.now() + 10_000; Date.now() < deadline;) {
     await frame();
-    list = document.querySelector('[data-testid=section-text]');
-    if (Date.now() > deadline) return `did not open: ${document.body.innerText.slice(0, 200)}`;
-  } while (!list || list === before || !list.textContent.includes(heading));
+    const list = readerList();
+    if (list && list !== before && isReady(list)) return list;
+  }
+}
+
+const notOpened = () => `did not open: ${document.body.innerText.slice(0, 200)}`;
+
+/** Opens a section, scrolls to its end, and says what was wrong on the way. */
+window.sweepSection = async ({ id, heading, plainText }) => {
+  const list = await openReader(id, {}, ({ textContent }) => textContent.includes(heading));
+  if (!list) return notOpened();
 
   // Reserved numbers and a few bare headings have no text in the source either, and must say so.
   if (plainText === '' && !/holds no rule|nothing under this heading/.test(list.textContent)) {
@@ -52,3 +60,88 @@ window.sweepSection = async ({ id, heading, plainText }) => {
   if (unseen.length > 0) return `never shows ${unseen.length} passages: ${unseen[0].slice(0, 80)}`;
   return isAtEnd ? undefined : 'has no disclaimer at its foot';
 };
+
+const PIECE = '[data-testid^="piece:"]';
+/** Longer than FlashList's own timers. */
+const AT_REST_MS = 130;
+
+async function comeToRest(list) {
+  for (let last, since; !since || performance.now() - since < AT_REST_MS; await frame()) {
+    const now = `${list.scrollTop}/${list.scrollHeight}`;
+    if (now !== last) [last, since] = [now, performance.now()];
+  }
+}
+
+/** The rows on screen must fill it, in order, each starting where the one before ends. */
+function layoutFault(list) {
+  const screen = list.getBoundingClientRect();
+  const rows = [...list.querySelector(PIECE).parentElement.parentElement.children]
+    .map((row) => ({ row, box: row.getBoundingClientRect() }))
+    .filter(({ box }) => box.bottom > screen.top && box.top < screen.bottom)
+    .sort((a, b) => a.box.top - b.box.top);
+  let edge = Math.min(screen.top, rows[0]?.box.top);
+  let offset = -1;
+  for (const { row, box } of rows) {
+    const step = Math.round(box.top - edge);
+    if (Math.abs(step) > 2) return `has ${step > 0 ? 'a gap' : 'an overlap'} of ${step} pt`;
+    const start = Number(row.querySelector(PIECE)?.dataset.testid.split(':')[1] ?? offset);
+    if (start < offset) return 'has its rows out of order';
+    [edge, offset] = [box.bottom, start];
+  }
+  const isFilled = edge > screen.bottom - 2 || /Verify against/.test(rows.at(-1)?.row.textContent);
+  return isFilled ? undefined : 'is blank at the bottom';
+}
+
+/** Whether the middle of a character shows, at its top and bottom, with nothing lying over it. */
+function isSeen({ node, index }) {
+  const range = document.createRange();
+  range.setStart(node, index);
+  range.setEnd(node, index + 1);
+  const { x, y, width, height } = [...range.getClientRects()].at(-1);
+  // The lead-in bar's touch area reaches below what it paints.
+  const paints = (element) => !element.querySelector(':scope > [data-testid=lead-in]');
+  return [0.2, 0.8].every((share) => {
+    const front = document.elementsFromPoint(x + width / 2, y + height * share).find(paints);
+    return node.parentElement.closest('[dir=auto]').contains(front);
+  });
+}
+
+function charactersIn(element) {
+  const characters = [];
+  const nodes = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  for (let node; (node = nodes.nextNode());) {
+    node.data.split('').forEach((drawn, index) => {
+      for (const character of squeezed(drawn).split(''))
+        characters.push({ character, node, index });
+    });
+  }
+  return characters;
+}
+
+/** Whether the first `count` characters of `words` can be seen somewhere in `element`. */
+function showsWords(element, words, count) {
+  const characters = charactersIn(element);
+  const text = characters.map(({ character }) => character).join('');
+  const sought = squeezed(words);
+  for (let at = text.indexOf(sought); at >= 0; at = text.indexOf(sought, at + 1)) {
+    if (characters.slice(at, at + Math.min(count, sought.length)).every(isSeen)) return true;
+  }
+  return false;
+}
+
+/** Says what is wrong with the reader's screen, which should show `words` in one of `within`. */
+window.placeFault = async ({ words, within = PIECE }) => {
+  while (!readerList()?.querySelector(PIECE)?.checkVisibility({ opacityProperty: true }))
+    await frame();
+  const list = readerList();
+  await comeToRest(list);
+  const shows = [...list.querySelectorAll(within)].some((element) =>
+    showsWords(element, words ?? element.textContent, 4),
+  );
+  return layoutFault(list) ?? (shows ? undefined : `does not show "${words ?? within}"`);
+};
+
+window.sweepPlace = async ({ id, params, ...expected }) =>
+  (await openReader(id, params, (list) => list.querySelector(PIECE)))
+    ? window.placeFault(expected)
+    : notOpened();

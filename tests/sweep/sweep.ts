@@ -1,33 +1,22 @@
 // Opens every section of the corpus in the production web build and compares it with its text.
 import { availableParallelism } from 'node:os';
-import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { installStore, openDevice } from '../../apps/backend/src/device';
 import { serveWebExport } from '../../scripts/serveWebExport';
 import { runScript } from '../../scripts/workspace';
 import { driveApp } from '../e2e/support/app';
 import { chromiumOptions } from '../e2e/support/browser';
 import { webBuild } from '../e2e/support/builds';
-import { fixtureStore } from '../support/shared';
+import { storedSections } from './corpus';
+import { IN_PAGE } from './places';
 
 // A phone's width, but tall enough to draw most sections without scrolling.
 const VIEWPORT = { width: 390, height: 4000 };
 
-async function storedSections(idPrefix) {
-  const db = await openDevice(':memory:');
-  await installStore(db, fixtureStore('newer'));
-  return db.all(
-    `SELECT id, heading, plain AS plainText FROM section JOIN body ON hash = body_hash
-     WHERE instr(id, ?) = 1 ORDER BY book, order_key`,
-    [idPrefix],
-  );
-}
-
 async function sweepWith(browser, origin, queue, faults) {
   const page = await browser.newPage({ viewport: VIEWPORT });
-  await page.addInitScript({ path: path.join(__dirname, 'inPage.js') });
+  await page.addInitScript(IN_PAGE);
   await driveApp(page, origin).install();
   let section;
   const report = (fault) => {

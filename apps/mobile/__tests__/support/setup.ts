@@ -41,6 +41,7 @@ jest.doMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => (
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 40 }),
 }));
+jest.doMock('../../src/ui/useOwnWidth', () => ({ useOwnWidth: () => ({ width: 390 }) }));
 jest.doMock('../../global.css', () => ({}));
 // These want a development server.
 jest.doMock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));

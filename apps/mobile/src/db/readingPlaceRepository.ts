@@ -21,6 +21,15 @@ export function saveReadingPlace(sectionId: string, offset: number): Promise<voi
   });
 }
 
+/** 0 for a section that was not read lately. */
+export async function findReadingOffset(sectionId: string): Promise<number> {
+  const place = await database.get<Pick<ReadingPlace, 'offset'>>(
+    'SELECT text_offset AS offset FROM reading_place WHERE section_id = ?',
+    [sectionId],
+  );
+  return place?.offset ?? 0;
+}
+
 export function listRecentlyRead(count: number): Promise<ReadingPlace[]> {
   return database.all<ReadingPlace>(
     `SELECT s.id, s.citation, s.heading, p.text_offset AS offset

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { ReaderParams } from '../../navigation/routes';
 import { BottomDock } from '../../ui/BottomDock';
@@ -11,16 +11,19 @@ import { ReadAloudBar } from '../speech/ReadAloudBar';
 import { StudiedButton } from '../study/StudiedButton';
 import { FindBar } from './find/FindBar';
 import { TextInteractionContext } from './html/textInteraction';
-import { useMeasure, useReadingColumn } from './text/measure';
+import { openingGoal } from './place/openingGoal';
+import { createReaderPlace } from './place/readerPlace';
+import { ResumeButton } from './place/ResumeButton';
 import { outlineOf } from './sheets/outline';
-import { pieceIndexAt, toPieces } from './text/pieces';
 import { ReaderControls } from './bars/ReaderControls';
 import { ReaderOverlay } from './sheets/ReaderOverlay';
 import { ReaderTitle } from './bars/ReaderTitle';
-import { SectionText, type SectionTextHandle } from './text/SectionText';
+import { LeadInBar } from './text/LeadInBar';
+import { SectionText } from './text/SectionText';
 import { SelectionBar } from './selection/SelectionBar';
 import { useFind } from './find/useFind';
 import { useReadingPlace } from './place/useReadingPlace';
+import { useIsBuried } from './useIsBuried';
 import type { OpenSection } from './useSection';
 import { useTextInteraction } from './useTextInteraction';
 
@@ -32,34 +35,28 @@ interface Props {
 
 export function Reader({ section, params, onTurn }: Props) {
   const { id, blocks, plainText } = section;
-  const measure = useMeasure(useReadingColumn().width);
-  const pieces = useMemo(() => toPieces(blocks, measure), [blocks, measure]);
   const outline = useMemo(() => outlineOf(blocks), [blocks]);
-  const text = useRef<SectionTextHandle>(null);
+  const isBuried = useIsBuried();
   const passesGate = useProGate();
 
   const target = params.path ? blocks.find((block) => block.path === params.path) : undefined;
-  const asked = params.offset || target?.start || 0;
-  const find = useFind(plainText, params.query, asked);
+  const asked = params.offset || (target?.start ?? params.offset);
+  const find = useFind(plainText, params.query, asked ?? 0);
   const { interaction, selection, endSelection, overlay, setOverlay } = useTextInteraction(
     section,
     find.hits,
     find.current,
   );
 
-  const hitOffset = find.current?.start;
-  // Search names the best passage, which may match by its index terms and hold no hit itself.
-  const hitLeads = params.offset === undefined && !target;
-  const openedAt = hitLeads ? (hitOffset ?? 0) : asked;
-  const firstIndex = pieceIndexAt(pieces, openedAt);
-  const place = useReadingPlace(id, openedAt, (firstIndex > 0 && pieces[firstIndex]?.path) || '');
+  const [place] = useState(() => createReaderPlace(blocks, openingGoal(asked, find.current)));
+  const leftOffAt = useReadingPlace(id, place);
 
+  const hitOffset = find.current?.start;
   const shownHit = useRef(hitOffset);
   useEffect(() => {
-    if (hitOffset !== undefined && hitOffset !== shownHit.current)
-      text.current?.scrollTo(hitOffset);
+    if (hitOffset !== undefined && hitOffset !== shownHit.current) place.reveal(hitOffset);
     shownHit.current = hitOffset;
-  }, [hitOffset]);
+  }, [hitOffset, place]);
 
   const findFromHere = (typed: string) => find.type(typed, place.getState().offset);
   const highlight = () => {
@@ -69,6 +66,8 @@ export function Reader({ section, params, onTurn }: Props) {
     endSelection();
   };
 
+  // After many links, a rotation or a new text size would otherwise redraw every reader.
+  if (isBuried) return null;
   return (
     <Page>
       <TopBar title={<ReaderTitle section={section} place={place} />}>
@@ -83,16 +82,13 @@ export function Reader({ section, params, onTurn }: Props) {
       {find.isOpen && <FindBar find={find} onType={findFromHere} />}
       <TextInteractionContext value={interaction}>
         <SectionText
-          // A new text size or width changes every height, so the list starts again at its place.
-          key={`${measure.em}/${measure.width}`}
-          ref={text}
           section={section}
-          pieces={pieces}
-          measure={measure}
-          initialOffset={() => place.getState().offset}
+          place={place}
           targetOffset={find.fromSearch && find.isOpen ? undefined : target?.start}
-          onPlace={(offset, piece) => place.setState({ offset, path: piece?.path ?? '' })}
-        />
+        >
+          <LeadInBar section={section} place={place} />
+          <ResumeButton place={place} offset={leftOffAt} />
+        </SectionText>
       </TextInteractionContext>
       <BottomDock>
         <ReadAloudBar />
@@ -100,7 +96,6 @@ export function Reader({ section, params, onTurn }: Props) {
         {selection ? (
           <SelectionBar
             section={section}
-            pieces={pieces}
             selection={selection}
             onHighlight={highlight}
             onDone={endSelection}
@@ -118,7 +113,7 @@ export function Reader({ section, params, onTurn }: Props) {
         <ReaderOverlay
           overlay={overlay}
           outline={outline}
-          onJump={(offset) => text.current?.scrollTo(offset)}
+          onJump={place.goTo}
           onClose={() => setOverlay(undefined)}
         />
       )}

@@ -2,6 +2,7 @@ import { readBlocks, readTable, toPlainText } from '@avregs/edition/markup';
 import fc from 'fast-check';
 
 import { commonPath, fullCitation } from '../citation';
+import { pathAt } from '../place/offsets';
 import { DEEPEST_INDENT, measureOf } from '../text/measure';
 import { outlineOf } from '../sheets/outline';
 import { toPieces } from '../text/pieces';
@@ -67,7 +68,8 @@ it('names the paragraph that flush text belongs to, and none for a source note',
     '<p>flush</p>',
     '<p data-apparatus="source">note</p>',
   ].join('\n');
-  const paths = toPieces(readBlocks(html), PHONE).map(({ path }) => path);
+  const blocks = readBlocks(html);
+  const paths = blocks.map(({ start }) => pathAt(blocks, start));
   expect(paths).toEqual(['(a)', '(a)(1)', '(a)', '']);
 });
 

@@ -4,13 +4,13 @@ import { AppText } from '../../../ui/AppText';
 import { useIsTestContent } from '../../library/editions';
 import { TEST_CONTENT } from '../../library/TestContentNotice';
 import { shortCitation } from '../citation';
-import type { ReadingPlace } from '../place/useReadingPlace';
+import type { ReaderPlace } from '../place/readerPlace';
 import type { OpenSection } from '../useSection';
 
 /** A path six levels deep must still fit a small phone. */
 const LONG_TITLE = 22;
 
-export function ReaderTitle({ section, place }: { section: OpenSection; place: ReadingPlace }) {
+export function ReaderTitle({ section, place }: { section: OpenSection; place: ReaderPlace }) {
   const title = useStore(place, ({ path }) => shortCitation(section, path));
   const isTest = useIsTestContent(section.book);
   return (

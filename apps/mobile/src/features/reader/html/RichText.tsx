@@ -1,24 +1,54 @@
 import { unescapeHtml, type HtmlSpan } from '@avregs/edition/markup';
-import { memo, useContext } from 'react';
+import { useContext, useMemo } from 'react';
 import { Text } from 'react-native';
-import { TChildrenRenderer, useAmbientTRenderEngine } from 'react-native-render-html';
+import {
+  TChildrenRenderer,
+  useAmbientTRenderEngine,
+  type TRenderEngine,
+} from 'react-native-render-html';
 
 import { paintHtml } from './paint';
 import { TextInteractionContext } from './textInteraction';
 import { useTextStyles, type TextKind } from './textStyles';
+import { useLineReports } from './useLineReports';
 
-const Formatted = memo(function Formatted({ html, kind }: { html: string; kind: TextKind }) {
+/** The runs of text, and the pictures between them. */
+function partsOf(html: string, kind: TextKind, engine: TRenderEngine) {
+  // Most table cells hold no markup, and a large table has hundreds of them.
+  if (!html.includes('<')) return [{ isText: true, content: unescapeHtml(html) }];
   const styled = html.replaceAll('<a href="/term/', '<a class="term" href="/term/');
-  const page = useAmbientTRenderEngine().buildTTree(`<div class="${kind}">${styled}</div>`);
+  const page = engine.buildTTree(`<div class="${kind}">${styled}</div>`);
   // Starting below <html>, <body> and <div> saves three native views for each passage.
-  return <TChildrenRenderer tchildren={page.children[0]?.children[0]?.children ?? []} />;
-});
+  return (page.children[0]?.children[0]?.children ?? []).map((node, index) => {
+    const isBareRun = node.type === 'phrasing' && !node.tagName;
+    return {
+      isText: node.type !== 'block',
+      content: <TChildrenRenderer key={index} tchildren={isBareRun ? node.children : [node]} />,
+    };
+  });
+}
 
-export function RichText({ passage, kind }: { passage: HtmlSpan; kind: TextKind }) {
+interface Props {
+  passage: HtmlSpan;
+  kind: TextKind;
+  /** A copy of text that has its own place elsewhere, such as a table's heading. */
+  repeated?: boolean;
+}
+
+export function RichText({ passage, kind, repeated = false }: Props) {
   const { marks, onWord } = useContext(TextInteractionContext);
   const style = useTextStyles()[kind];
+  const engine = useAmbientTRenderEngine();
+  const reportsOf = useLineReports(passage, repeated);
   const html = paintHtml(passage, marks, !!onWord);
-  // Most table cells hold no markup, and a large table has hundreds of them.
-  if (!html.includes('<')) return <Text style={style}>{unescapeHtml(html)}</Text>;
-  return <Formatted html={html} kind={kind} />;
+  const parts = useMemo(() => partsOf(html, kind, engine), [html, kind, engine]);
+  return parts.map(({ isText, content }, index) =>
+    isText ? (
+      <Text key={index} style={style} {...reportsOf(index)}>
+        {content}
+      </Text>
+    ) : (
+      content
+    ),
+  );
 }

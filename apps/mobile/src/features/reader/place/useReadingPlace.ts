@@ -1,36 +1,48 @@
-import { useEffect, useState } from 'react';
-import { createStore } from 'zustand';
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useId } from 'react';
 
 import { queryCache } from '../../../db/queryCache';
-import { saveReadingPlace } from '../../../db/readingPlaceRepository';
+import { findReadingOffset, saveReadingPlace } from '../../../db/readingPlaceRepository';
 import { RECENTLY_READ_KEY } from '../../library/RecentlyRead';
+import type { ReaderPlace } from './readerPlace';
 
-const SETTLE_MS = 600;
+const SAVE_AFTER_MS = 600;
 
-/** Where the top of the screen is. It lives outside React, so that scrolling redraws only the title. */
-export function useReadingPlace(sectionId: string, offset: number, path: string) {
-  const [place] = useState(() => createStore(() => ({ offset, path })));
+/**
+ * Stores where the user is in a section, and returns where they had left off, which stands until
+ * they read on. Only the reader in front stores anything, since a link can open a section twice.
+ */
+export function useReadingPlace(sectionId: string, place: ReaderPlace): number {
+  const { data: leftOffAt } = useQuery({
+    queryKey: ['leftOffAt', sectionId, useId()],
+    queryFn: () => findReadingOffset(sectionId),
+    gcTime: 0,
+  });
 
-  useEffect(() => {
-    const save = () =>
-      saveReadingPlace(sectionId, place.getState().offset).then(
-        () => queryCache.invalidateQueries({ queryKey: RECENTLY_READ_KEY }),
-        // On a full disk reading goes on; only the Library's shortcut is out of date.
-        () => undefined,
-      );
-    let timer = setTimeout(save, SETTLE_MS);
-    const unsubscribe = place.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(save, SETTLE_MS);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-      void save();
-    };
-  }, [sectionId, place]);
+  useFocusEffect(
+    useCallback(() => {
+      if (leftOffAt === undefined) return;
+      const save = () => {
+        const { offset, hasReadOn } = place.getState();
+        saveReadingPlace(sectionId, hasReadOn ? offset : leftOffAt || offset).then(
+          () => queryCache.invalidateQueries({ queryKey: RECENTLY_READ_KEY }),
+          // On a full disk reading goes on; only the Library's shortcut is out of date.
+          () => undefined,
+        );
+      };
+      let timer = setTimeout(save, SAVE_AFTER_MS);
+      const unsubscribe = place.subscribe(() => {
+        clearTimeout(timer);
+        timer = setTimeout(save, SAVE_AFTER_MS);
+      });
+      return () => {
+        unsubscribe();
+        clearTimeout(timer);
+        save();
+      };
+    }, [sectionId, place, leftOffAt]),
+  );
 
-  return place;
+  return leftOffAt ?? 0;
 }
-
-export type ReadingPlace = ReturnType<typeof useReadingPlace>;

@@ -2,25 +2,23 @@ import { messageOf } from '@avregs/edition/errors';
 import { setStringAsync } from 'expo-clipboard';
 import { Share, View } from 'react-native';
 
-import type { Section } from '../../../db/sectionRepository';
 import { AppText } from '../../../ui/AppText';
 import { ToolButton } from '../../../ui/ToolButton';
 import { LabelButton } from '../../../ui/LabelButton';
 import { showToast } from '../../../ui/toast';
-import type { Piece } from '../text/pieces';
+import type { OpenSection } from '../useSection';
 import type { Selection } from './selection';
 import { useQuotation } from './useQuotation';
 
 interface Props {
-  section: Section;
-  pieces: Piece[];
+  section: OpenSection;
   selection: Selection;
   onHighlight(): void;
   onDone(): void;
 }
 
-export function SelectionBar({ section, pieces, selection, onHighlight, onDone }: Props) {
-  const quotation = useQuotation(section, pieces, selection);
+export function SelectionBar({ section, selection, onHighlight, onDone }: Props) {
+  const quotation = useQuotation(section, selection);
   const send = (sending: Promise<unknown>) =>
     sending.then(onDone, (error) => showToast({ text: messageOf(error) }));
   const copy = async () => {

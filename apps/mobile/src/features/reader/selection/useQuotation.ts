@@ -1,16 +1,16 @@
-import type { Section } from '../../../db/sectionRepository';
 import { formatDay } from '../../../ui/formatDay';
 import { useActiveEdition, useIsTestContent } from '../../library/editions';
 import { commonPath, fullCitation } from '../citation';
-import { pieceIndexAt, type Piece } from '../text/pieces';
+import { pathAt } from '../place/offsets';
+import type { OpenSection } from '../useSection';
 import type { Selection } from './selection';
 
 /** The selected text as it is copied or shared: with its citation and the edition's date. */
-export function useQuotation(section: Section, pieces: Piece[], { start, end }: Selection): string {
+export function useQuotation(section: OpenSection, { start, end }: Selection): string {
   const edition = useActiveEdition(section.book);
-  const pathAt = (offset: number) => pieces[pieceIndexAt(pieces, offset)]?.path ?? '';
+  const { blocks } = section;
   const credit = [
-    fullCitation(section, commonPath(pathAt(start), pathAt(end - 1))),
+    fullCitation(section, commonPath(pathAt(blocks, start), pathAt(blocks, end - 1))),
     edition && `edition of ${formatDay(edition.effectiveDate)}`,
     useIsTestContent(section.book) && 'test content, not for flight',
   ];

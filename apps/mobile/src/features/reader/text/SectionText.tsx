@@ -1,109 +1,49 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-  type Ref,
-} from 'react';
+import { memo, useMemo, useReducer, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { useReadingColumn, type Measure } from './measure';
-import { pieceIndexAt, type Piece } from './pieces';
-import { PieceView } from './PieceView';
-import { SectionFoot } from './SectionFoot';
-import { SectionHead } from './SectionHead';
-import { settleScroll } from '../place/settleScroll';
+import { readingWidth } from '../../../theme/readingType';
+import { columnWithin } from '../../../ui/pageColumn';
+import { useOwnWidth } from '../../../ui/useOwnWidth';
+import { useTextScale } from '../../settings/preferences';
+import type { ReaderPlace } from '../place/readerPlace';
 import type { OpenSection } from '../useSection';
-
-export interface SectionTextHandle {
-  /** Brings the paragraph that holds `offset` to the top, or in a tall one, the line itself. */
-  scrollTo(offset: number): void;
-}
+import { useMeasure } from './measure';
+import { PieceList } from './PieceList';
+import { toPieces } from './pieces';
 
 interface Props {
-  ref: Ref<SectionTextHandle>;
   section: OpenSection;
-  pieces: Piece[];
-  measure: Measure;
-  /** Read once, when the list mounts. */
-  initialOffset(): number;
+  place: ReaderPlace;
+  /** The start of the paragraph that a link or citation led to. */
   targetOffset?: number;
-  /** `piece` is at the top of the screen, at `offset`; it is unset while the heading is. */
-  onPlace(offset: number, piece?: Piece): void;
 }
 
-type Row = Piece | 'head' | 'foot';
-
-/** A paragraph with less than this still showing no longer counts as the one at the top. */
-const SLIVER = 14;
-
-export function SectionText(props: Props) {
-  const { ref, section, pieces, measure, initialOffset, targetOffset, onPlace } = props;
-  const list = useRef<FlashListRef<Row>>(null);
-  const { margin } = useReadingColumn();
-  const rows = useMemo<Row[]>(() => ['head', ...pieces, 'foot'], [pieces]);
-  const [openedAt] = useState(initialOffset);
-
-  const stopSettling = useRef(() => {});
-  useEffect(() => () => stopSettling.current(), []);
-
-  const scrollTo = (offset: number) => {
-    const index = pieceIndexAt(pieces, offset);
-    const piece = pieces[index];
-    const view = list.current;
-    if (!piece || !view) return;
-    stopSettling.current();
-    stopSettling.current = settleScroll(view, () => {
-      const { y = 0, height = 0 } = view.getLayout(index + 1) ?? {};
-      // The heading stays in view above the first paragraph.
-      const top = index === 0 ? 0 : y;
-      const line = y + (height * (offset - piece.start)) / Math.max(1, piece.end - piece.start);
-      const screen = view.getWindowSize().height;
-      return line - top > screen * 0.5 ? line - screen * 0.3 : top;
-    });
-  };
-  useImperativeHandle(ref, () => ({ scrollTo }));
-
-  const reportPlace = (scrolled: number) => {
-    if (!list.current) return;
-    let index = Math.max(0, list.current.getFirstVisibleIndex());
-    const top = list.current.getLayout(index);
-    if (top && top.y + top.height - scrolled < SLIVER) index += 1;
-    const piece = pieces[Math.min(index, pieces.length) - 1];
-    onPlace(piece?.start ?? 0, piece);
-  };
-
-  const renderRow = useCallback(
-    ({ item }: { item: Row }) => {
-      if (item === 'head') return <SectionHead section={section} />;
-      if (item === 'foot') return <SectionFoot section={section} />;
-      return <PieceView piece={item} measure={measure} isTarget={item.start === targetOffset} />;
-    },
-    [section, measure, targetOffset],
-  );
-
-  const firstIndex = pieceIndexAt(pieces, openedAt);
+const Column = memo(function Column({ available, ...props }: Props & { available: number }) {
+  const { width, margin } = columnWithin(available, readingWidth(useTextScale()));
+  const measure = useMeasure(width);
+  const { blocks } = props.section;
+  const pieces = useMemo(() => toPieces(blocks, measure), [blocks, measure]);
+  const [leaps, leap] = useReducer((count) => count + 1, 0);
   return (
-    <FlashList
-      ref={list}
-      testID="section-text"
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      initialScrollIndex={firstIndex > 0 ? firstIndex + 1 : undefined}
-      onLoad={() => openedAt > 0 && scrollTo(openedAt)}
-      onScrollBeginDrag={() => stopSettling.current()}
-      onScroll={({ nativeEvent }) => reportPlace(nativeEvent.contentOffset.y)}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={{ paddingHorizontal: margin }}
+    <PieceList
+      // A new text size or width changes every height, so the list starts again at its place.
+      key={`${measure.em}/${measure.width}/${leaps}`}
+      {...props}
+      pieces={pieces}
+      measure={measure}
+      margin={margin}
+      onOutOfReach={leap}
     />
   );
-}
+});
 
-const keyOf = (row: Row, index: number) => (typeof row === 'string' ? row : String(index));
-const typeOf = (row: Row) => (typeof row === 'string' ? row : row.type);
+/** The text of a section, as wide as its container allows. `children` lie over it. */
+export function SectionText({ children, ...props }: Props & { children: ReactNode }) {
+  const { width, ...container } = useOwnWidth();
+  return (
+    <View {...container} className="flex-1 overflow-hidden">
+        {width > 0 && <Column available={width} {...props} />}
+      {children}
+    </View>
+  );
+}

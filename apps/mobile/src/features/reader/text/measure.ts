@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { readingType, readingWidth } from '../../../theme/readingType';
-import { usePageColumn } from '../../../ui/pageColumn';
+import { readingType } from '../../../theme/readingType';
 import { useTextScale } from '../../settings/preferences';
 
 /** The space that text has, in points. */
@@ -29,5 +28,3 @@ export function useMeasure(width: number): Measure {
   const em = readingType(useTextScale()).fontSize * useWindowDimensions().fontScale;
   return useMemo(() => measureOf(width, em), [width, em]);
 }
-
-export const useReadingColumn = () => usePageColumn(readingWidth(useTextScale()));

@@ -14,8 +14,6 @@ type Content =
 export type Piece = Content & {
   start: number;
   end: number;
-  /** The paragraph that it is, or belongs to. */
-  path: string;
   /** Indent outside and inside the frame. */
   depth: number;
   innerDepth: number;
@@ -65,20 +63,9 @@ const opensFrame = (block?: BodyBlock, before?: BodyBlock) =>
   !!block?.opensBox || frameOf(block) !== frameOf(before);
 
 export function toPieces(blocks: BodyBlock[], measure: Measure): Piece[] {
-  /** The path last opened at each depth. */
-  let openPaths: string[] = [];
   let frameDepth = 0;
 
   return blocks.flatMap((block, index) => {
-    if (block.path !== undefined) {
-      openPaths = openPaths.slice(0, block.depth);
-      openPaths[block.depth] = block.path;
-    }
-    const path =
-      openPaths
-        .slice(0, block.depth + 1)
-        .filter(Boolean)
-        .at(-1) ?? '';
     const kind = frameOf(block);
     const opens = opensFrame(block, blocks[index - 1]);
     const closes = opensFrame(blocks[index + 1], block);
@@ -90,7 +77,6 @@ export function toPieces(blocks: BodyBlock[], measure: Measure): Piece[] {
 
     return partsOf(block, { ...measure, width }).map((part, place, parts) => ({
       ...part,
-      path: block.apparatus ? '' : path,
       depth: frameDepth,
       innerDepth: Math.max(0, ownDepth - frameDepth),
       spaced: part.type === 'text' || part.slice.isFirst || part.slice.scrolls,
@@ -101,10 +87,4 @@ export function toPieces(blocks: BodyBlock[], measure: Measure): Piece[] {
       },
     }));
   });
-}
-
-/** The index of the piece that holds `offset`. */
-export function pieceIndexAt(pieces: Piece[], offset: number): number {
-  const after = pieces.findIndex((piece) => piece.start > offset);
-  return Math.max(0, (after < 0 ? pieces.length : after) - 1);
 }

@@ -1,0 +1,74 @@
+import type { LinkTarget } from '@avregs/edition/markup';
+import { useContext, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppIcon } from '../../../ui/AppIcon';
+import { AppSheet } from '../../../ui/AppSheet';
+import { AppText } from '../../../ui/AppText';
+import { shortCitation } from '../citation';
+import { TextInteractionContext } from '../html/textInteraction';
+import { LEAD_IN_BAR_HEIGHT } from '../place/landing';
+import { indexAt } from '../place/offsets';
+import type { ReaderPlace } from '../place/readerPlace';
+import type { OpenSection } from '../useSection';
+import { Excerpt } from './Excerpt';
+
+interface Props {
+  section: OpenSection;
+  place: ReaderPlace;
+}
+
+/** The paragraph at `offset`, under every sentence that leads to it. */
+function LeadInSheet(props: Props & { offset: number; onClose(): void }) {
+  const { section, place, offset, onClose } = props;
+  const { onLink } = useContext(TextInteractionContext);
+  const own = section.blocks[indexAt(section.blocks, offset)];
+  const blocks = [...place.leadInsAt(offset), ...(own?.tag === 'p' ? [own] : [])];
+  const leaveFor = (target: LinkTarget) => {
+    onClose();
+    onLink?.(target);
+  };
+  return (
+    <AppSheet title={shortCitation(section, place.pathAt(offset))} onClose={onClose}>
+      <Excerpt bodyHtml={blocks.map(({ html }) => html).join('\n')} onLink={leaveFor} />
+    </AppSheet>
+  );
+}
+
+/** Over the top of the text: the start of the sentence that the top paragraph continues. */
+export function LeadInBar({ section, place }: Props) {
+  const nearest = useStore(place, ({ shown }) => shown && place.leadInsAt(shown.start).at(-1));
+  const [openAt, setOpenAt] = useState<number>();
+  return (
+    <>
+      {nearest && (
+        <Pressable
+          role="button"
+          aria-label="Show what leads to this paragraph"
+          onPress={() => setOpenAt(place.getState().shown?.start)}
+          className="absolute inset-x-0 top-0 h-11 active:opacity-80"
+        >
+          <View
+            testID="lead-in"
+            className="flex-row items-center gap-2 border-b border-line bg-raised px-4"
+            style={{ height: LEAD_IN_BAR_HEIGHT }}
+          >
+            <AppText kind="small" numberOfLines={1} maxFontSizeMultiplier={1.5} className="flex-1">
+              {nearest.text}
+            </AppText>
+            <AppIcon name="chevron-down" size={16} tone="accent" />
+          </View>
+        </Pressable>
+      )}
+      {openAt !== undefined && (
+        <LeadInSheet
+          section={section}
+          place={place}
+          offset={openAt}
+          onClose={() => setOpenAt(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+
+import { MeasuredRow } from '../place/MeasuredRow';
+import { indexAt } from '../place/offsets';
+import type { ReaderPlace } from '../place/readerPlace';
+import { steerList } from '../place/steerList';
+import type { OpenSection } from '../useSection';
+import type { Measure } from './measure';
+import type { Piece } from './pieces';
+import { PieceView } from './PieceView';
+import { SectionFoot } from './SectionFoot';
+import { SectionHead } from './SectionHead';
+
+interface Props {
+  section: OpenSection;
+  pieces: Piece[];
+  measure: Measure;
+  margin: number;
+  place: ReaderPlace;
+  targetOffset?: number;
+  onOutOfReach(): void;
+}
+
+type Row = Piece | 'head' | 'foot';
+
+/** The phones' default. The browser's is twice that. */
+const DRAW_DISTANCE = 250;
+
+/** Opens at `place` and keeps in step with it. Its pieces must not change while it is mounted. */
+export function PieceList(props: Props) {
+  const { section, pieces, measure, margin, place, targetOffset, onOutOfReach } = props;
+  const list = useRef<FlashListRef<Row>>(null);
+  const rows = useMemo<Row[]>(() => ['head', ...pieces, 'foot'], [pieces]);
+  const [opening] = useState(place.getState().wayBack);
+  const openingPiece = indexAt(pieces, opening?.offset ?? 0);
+  const openingRow = openingPiece > 0 ? openingPiece + 1 : 0;
+
+  const [isDrawn, setIsDrawn] = useState(openingRow === 0);
+  const [hasArrived, setHasArrived] = useState(!opening?.offset);
+  const [steering] = useState(() =>
+    steerList({ list, rows: pieces, place, onOutOfReach, onArrival: () => setHasArrived(true) }),
+  );
+  useLayoutEffect(() => steering.start(), [steering]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => {
+      if (item === 'head') return <SectionHead section={section} />;
+      if (item === 'foot') return <SectionFoot section={section} />;
+      return (
+        <MeasuredRow row={item} drawnRows={steering.drawnRows}>
+          <PieceView piece={item} measure={measure} isTarget={item.start === targetOffset} />
+        </MeasuredRow>
+      );
+    },
+    [section, measure, targetOffset, steering],
+  );
+
+  // As it opens, FlashList re-estimates the rows above from drawn ones of their type, and moves the
+  // opening row but not those below, which leaves a gap or an overlap. So they get a type apart.
+  const typeOf = (row: Row, index: number) =>
+    typeof row === 'string' ? row : `${row.type} ${index < openingRow ? 'above' : 'below'}`;
+
+  return (
+    <FlashList
+      ref={list}
+      testID="section-text"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      drawDistance={DRAW_DISTANCE}
+      // While this is set, FlashList keeps scrolling back to the top of that row.
+      initialScrollIndex={isDrawn ? undefined : openingRow}
+      onCommitLayoutEffect={() => {
+        setIsDrawn(true);
+        steering.onLayout();
+      }}
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+        steering.onScroll(contentOffset.y, layoutMeasurement.height)
+      }
+      onScrollBeginDrag={steering.letGo}
+      overrideProps={{ onWheel: steering.letGo }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      // A fixed width keeps a rotation from moving the text, and so the place, under the old list.
+      style={{ width: measure.width + 2 * margin, opacity: hasArrived ? 1 : 0 }}
+      contentContainerStyle={{ paddingHorizontal: margin }}
+    />
+  );
+}
+
+const keyOf = (row: Row, index: number) => (typeof row === 'string' ? row : String(index));
