@@ -42,7 +42,7 @@ export function SectionText({ children, ...props }: Props & { children: ReactNod
   const { width, ...container } = useOwnWidth();
   return (
     <View {...container} className="flex-1 overflow-hidden">
-        {width > 0 && <Column available={width} {...props} />}
+      {width > 0 && <Column available={width} {...props} />}
       {children}
     </View>
   );
