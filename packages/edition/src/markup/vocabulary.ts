@@ -9,7 +9,10 @@ export type Apparatus = 'source' | 'editorial' | 'pending';
 export interface Placement {
   /** Indent level; 0 is the top. */
   depth: number;
-  /** Set on the block that opens a paragraph: `(c)(1)(ii)`, `(a)(Term)`, or `c3(a)` in the AIM. */
+  /**
+   * Set on the block that opens a paragraph: `(c)(1)(ii)`, `(a)(Term)`, or `c3(a)` in the AIM. The
+   * AIM's numbered figures and tables have one too: `FIG-4-3-2`.
+   */
   path?: string;
   /** The block is no part of the paragraph before it at its depth, only of that one's parent. */
   closesList?: boolean;
@@ -25,5 +28,9 @@ export type SpanClass =
   | 'label'
   | 'fraction'
   | 'caps'
+  /** A table's heading that the FAA's page lacks, as another edition prints it. */
+  | 'restored'
+  /** A caption's number that we counted, in place of the false one on the FAA's page. */
+  | 'counted'
   /** Words that are ours and not the government's, such as a missing figure's placeholder. */
   | 'aside';

@@ -1,5 +1,5 @@
 import { BOOK_TRAITS } from '@avregs/edition/format';
-import { stepsOf } from '@avregs/edition/markup';
+import { exhibitName, stepsOf } from '@avregs/edition/markup';
 
 import type { Section } from '../../db/sectionRepository';
 
@@ -16,10 +16,11 @@ function withDivisions(citation: string, path: string): string {
   }, citation);
 }
 
-/** `§ 61.57(c)(1)(ii)`, `AIM 5-4-5c3(a)`, or a glossary term. */
+/** `§ 61.57(c)(1)(ii)`, `AIM 5-4-5c3(a)`, `AIM 3-1-4, TBL 3-1-1`, or a glossary term. */
 export function shortCitation({ book, citation, heading }: Cited, path = ''): string {
   const { isAlphabetical, isCode } = BOOK_TRAITS[book];
   if (isAlphabetical) return heading;
+  if (exhibitName(path)) return `${citation}, ${exhibitName(path)}`;
   if (isCode && !citation.includes('§')) return withDivisions(citation, path);
   const joins = /§|^AIM \d/.test(citation) && !/^\([A-Z].{3}/.test(path);
   return path && !joins ? `${citation} ${path}` : citation + path;

@@ -51,6 +51,7 @@ function useEngineConfig(): TRenderEngineConfig {
         ...Object.fromEntries(paints),
         label: { fontWeight: '700' },
         aside: { color: palette.muted, fontStyle: 'italic' },
+        restored: { fontStyle: 'italic' },
         term: {
           color: palette.ink,
           textDecorationStyle: 'dotted',
