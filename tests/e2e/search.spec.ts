@@ -71,8 +71,8 @@ test('typing, repairs, suggestions and recent searches', async ({ app, page }) =
   await expect(app.text(/results for “supplemental oxygen”/)).toBeVisible();
   await field.press('Enter');
 
-  await rowsFor('x'.repeat(201));
-  await expect(app.text(/200 characters or fewer/)).toBeVisible();
+  await rowsFor('x'.repeat(1001));
+  await expect(app.text(/1,?000 characters or fewer/)).toBeVisible();
 
   await rowsFor('wlko');
   await expect(app.text('No matches')).toBeVisible();

@@ -45,10 +45,11 @@ storeCommand('export', 'print the newest editions, a JSON line per section').act
     (await import('./commands/export')).runExport(storeDirOf(options)),
 );
 
-storeCommand('search', 'answer each line of input with a JSON line of results').action(
-  async (options: StoreOption) =>
-    (await import('./commands/search')).runSearch(storeDirOf(options)),
-);
+storeCommand('search', 'answer each line of input with a JSON line of results')
+  .option('--explain', "add each signal's share of a result's score")
+  .action(async (options: StoreOption & { explain?: boolean }) =>
+    (await import('./commands/search')).runSearch(storeDirOf(options), options),
+  );
 
 storeCommand('changes', 'print what differs between the two newest editions').action(
   async (options: StoreOption) =>

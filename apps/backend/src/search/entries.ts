@@ -2,7 +2,8 @@ import { PHRASE_KINDS, sectionIds, traitsOf } from '@avregs/edition/format';
 
 import type { Reporter } from '../sources/draft';
 import type { BookRows, SectionText } from './bookText';
-import { readAudiences, type IndexTerms } from './searchData';
+import type { IndexTerms } from './indexTerms';
+import { readAudiences } from './searchData';
 import { sectionFinder } from './sectionFinder';
 import { headingPhrases, indexPhrases, subjectPhrases, type SectionPhrase } from './sectionPhrases';
 
@@ -64,7 +65,7 @@ export function textEntries(
       ...headingPhrases(section),
       { kind: PHRASE_KINDS.audience, text: audience?.words ?? '' },
       { kind: PHRASE_KINDS.context, text: [part?.[0], ...(isConsulted ? titles : [])].join(' ') },
-      ...terms.flatMap((one) => indexPhrases(section, one)),
+      ...terms.flatMap((one) => indexPhrases(section, one, report)),
       ...(isConsulted ? subjectPhrases(section) : []),
     ];
     const use = Math.max(0, ...terms.map((one) => one.use));

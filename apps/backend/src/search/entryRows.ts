@@ -2,7 +2,7 @@ import { PHRASE_CODE, type EditionRows, type Phrase } from '@avregs/edition/form
 import { rarity, stem, STOP_WORDS, tokenize } from '@avregs/edition/search';
 
 import type { Entry } from './entries';
-import type { IndexTerms } from './searchData';
+import type { IndexTerms } from './indexTerms';
 
 const MAX_PHRASES = 2 ** (PHRASE_CODE.bits - PHRASE_CODE.slotShift);
 
@@ -16,9 +16,9 @@ const stemsIn = (text: string) =>
 /** Words are weighed by our own data alone, so that an amendment elsewhere changes no entry. */
 export function countIndexed(written: IndexTerms[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { heading, terms, paragraphs } of written) {
-    for (const one of stemsIn([heading, terms, Object.values(paragraphs)].join(' '))) {
-      counts.set(one, (counts.get(one) ?? 0) + 1);
+  for (const { heading, lines } of written) {
+    for (const text of [heading, ...lines.flatMap(({ terms }) => terms)]) {
+      for (const one of stemsIn(text)) counts.set(one, (counts.get(one) ?? 0) + 1);
     }
   }
   return counts;
@@ -36,10 +36,12 @@ export function entryRows(
     const coded = phrases
       .filter(({ text }) => text.trim() !== '')
       .slice(0, MAX_PHRASES)
-      .map(({ kind, text, place }, slot): Phrase => {
+      // In the order of their rowids, which FTS5 indexes fastest.
+      .sort((a, b) => (a.passage ?? -1) - (b.passage ?? -1))
+      .map(({ kind, text, passage }, slot): Phrase => {
         const code =
           (slot << PHRASE_CODE.slotShift) + (kind << PHRASE_CODE.kindShift) + massOf(text);
-        return place ? [code, text, place] : [code, text];
+        return passage === undefined ? [code, text] : [code, text, passage];
       });
     const { id, body_hash, division_id } = section;
     return { section_id: id, body_hash, division_id, use, niche, phrases: JSON.stringify(coded) };

@@ -1,49 +1,71 @@
-import type { Passage } from '@avregs/edition/format';
-import type { BodyBlock } from '@avregs/edition/markup';
+import { NOTE_REACH, type Passage } from '@avregs/edition/format';
+import {
+  labelTable,
+  leadInsOf,
+  owningPaths,
+  readTable,
+  sentencesOf,
+  type BodyBlock,
+} from '@avregs/edition/markup';
+import { MAX_PASSAGES } from '@avregs/edition/search';
 
-/** A passage ends at the next top-level paragraph once it has this many characters. */
-const SHORTEST = 250;
-const LONGEST = 900;
+/** Sentences stay together up to this length, so that a passage can be quoted with its lead-in. */
+const LONGEST = 330;
 
-interface Stretch {
-  text: string;
+/** Where a passage starts, and where those start that lead into it. */
+interface Opening {
   start: number;
-  path: string;
-  opensTopic: boolean;
+  leadIns: number[];
 }
 
-/** A block whole, or a long one by its rows and sentences, so that no sentence is ever cut. */
-function stretchesOf(block: BodyBlock, path: string): Stretch[] {
-  const whole = `${block.text}\n`;
-  const texts = whole.length > LONGEST ? whole.split(/(?<=\n)|(?<=[a-z]{3}\. )(?=[A-Z])/) : [whole];
-  const opensTopic = block.depth === 0 && !block.box;
-  let end = block.start;
-  return texts.map((text, index) => {
-    end += text.length;
-    return { text, start: end - text.length, path, opensTopic: opensTopic && index === 0 };
-  });
+/** The first sentences of a long paragraph give the rest their subject. */
+function sentenceOpenings({ text, start }: BodyBlock): Opening[] {
+  const offsets = [0];
+  for (const sentence of sentencesOf(text).slice(1)) {
+    if (sentence.end - (offsets.at(-1) ?? 0) > LONGEST) offsets.push(sentence.start);
+  }
+  return offsets.map((offset) => ({ start: start + offset, leadIns: offset > 0 ? [start] : [] }));
+}
+
+/** The caption and column headings are one passage, which leads into every row. */
+function rowOpenings(table: BodyBlock): Opening[] {
+  const rows = labelTable(readTable(table)).rows.filter(({ row }) => row.end > row.start);
+  const rowAt = (offset: number) => rows.findLast(({ row }) => row.start <= offset)?.row.start ?? 0;
+  const head = rows[0]?.row.start === table.start ? [] : [table.start];
+  return [
+    ...head.map((start) => ({ start, leadIns: [] })),
+    ...rows.map(({ row, groups }) => ({
+      start: row.start,
+      leadIns: [...head, ...groups.map(({ start }) => rowAt(start))],
+    })),
+  ];
 }
 
 export function passagesOf(blocks: BodyBlock[]): Passage[] {
+  const [paths, blockLeadIns] = [owningPaths(blocks), leadInsOf(blocks)];
   const passages: Passage[] = [];
+  const indexAt = new Map<number, number>();
   let byte = 0;
-  let path = '';
-  for (const block of blocks) {
-    path = block.apparatus || block.tag === 'h3' ? '' : path;
-    path = block.path ?? path;
-    for (const stretch of stretchesOf(block, path)) {
-      let passage = passages.at(-1);
-      const length = stretch.start - (passage?.[2] ?? 0);
-      const isFull = stretch.opensTopic || length + stretch.text.length > LONGEST;
-      if (!passage || (isFull && length >= SHORTEST)) {
-        passage = [byte, 0, stretch.start, []];
-        passages.push(passage);
+  blocks.forEach((block, at) => {
+    const above = blockLeadIns[at]?.map(({ start }) => start) ?? [];
+    const openings = block.tag === 'table' ? rowOpenings(block) : sentenceOpenings(block);
+    const whole = `${block.text}\n`;
+    openings.forEach(({ start, leadIns }, index) => {
+      const end = openings[index + 1]?.start ?? Infinity;
+      const bytes = Buffer.byteLength(whole.slice(start - block.start, end - block.start));
+      const last = passages[MAX_PASSAGES - 1];
+      if (last) return void (last[1] += bytes);
+
+      for (const leadIn of [...above, ...leadIns].map((offset) => indexAt.get(offset) ?? -1)) {
+        const passage = passages[leadIn];
+        if (passage) passage[4] = Math.min(passages.length - leadIn, NOTE_REACH - 1);
       }
-      const [firstByte, , start, paragraphs] = passage;
-      byte += Buffer.byteLength(stretch.text);
-      passage[1] = byte - firstByte;
-      if (path !== (paragraphs.at(-1)?.[1] ?? '')) paragraphs.push([stretch.start - start, path]);
-    }
-  }
+      const passage: Passage = [byte, bytes, start, paths[at] ? [[0, paths[at]]] : []];
+      if (block.apparatus) passage[4] = NOTE_REACH;
+      else indexAt.set(start, passages.length);
+      passages.push(passage);
+      byte += bytes;
+    });
+  });
   return passages;
 }

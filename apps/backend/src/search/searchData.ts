@@ -4,17 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { DATA_DIR } from '../paths';
-
-const phrases = z.array(z.string().min(1));
-
-const indexTermsSchema = z.object({
-  id: z.string(),
-  heading: z.string(),
-  use: z.int().min(1).max(3),
-  terms: phrases,
-  /** By paragraph path. */
-  paragraphs: z.record(z.string(), phrases).default({}),
-});
+import { parseIndexTerms, type IndexTerms } from './indexTerms';
 
 const audienceSchema = z.object({
   /** Toc nodes or sections; the nearest one above a section decides. */
@@ -23,7 +13,6 @@ const audienceSchema = z.object({
   niche: z.number().min(0).max(1),
 });
 
-export type IndexTerms = z.infer<typeof indexTermsSchema>;
 export type Audience = z.infer<typeof audienceSchema>;
 
 function linesOf(file: string): string[] {
@@ -42,9 +31,12 @@ function readJsonLines<Row>(file: string, schema: z.ZodType<Row>): Row[] {
 }
 
 export function readIndexTerms(): IndexTerms[] {
-  return readdirSync(path.join(DATA_DIR, 'index-terms'))
+  return ['index-terms', 'questions']
+    .flatMap((folder) =>
+      readdirSync(path.join(DATA_DIR, folder)).map((name) => `${folder}/${name}`),
+    )
     .sort()
-    .flatMap((name) => readJsonLines(`index-terms/${name}`, indexTermsSchema));
+    .flatMap((file) => parseIndexTerms(file, linesOf(file)));
 }
 
 export const readAudiences = () => readJsonLines('audiences.jsonl', audienceSchema);

@@ -1,13 +1,16 @@
-import { PHRASE_KINDS, traitsOf, type PhrasePlace } from '@avregs/edition/format';
+import { PHRASE_KINDS, traitsOf } from '@avregs/edition/format';
 import { toPlainText } from '@avregs/edition/markup';
+import { tokenize } from '@avregs/edition/search';
 
+import type { Reporter } from '../sources/draft';
 import type { SectionText } from './bookText';
-import type { IndexTerms } from './searchData';
+import type { IndexTerms, WrittenPlace } from './indexTerms';
 
 export interface SectionPhrase {
   kind: number;
   text: string;
-  place?: PhrasePlace;
+  /** The index of the passage that it stands for. */
+  passage?: number;
 }
 
 const LEADING_STYLE =
@@ -15,15 +18,8 @@ const LEADING_STYLE =
 const CAPTION = /<(?:fig)?caption>(.*?)<\/(?:fig)?caption>/;
 const LONGEST_SUBJECT = 120;
 
-/** The block at `index` and those set in under it. */
-function placeOf({ blocks, passages, plain }: SectionText, index: number): PhrasePlace {
-  const { start = 0, depth = 0 } = blocks[index] ?? {};
-  let next = index + 1;
-  while (blocks[next] && !(blocks[next]?.path && (blocks[next]?.depth ?? 0) <= depth)) next++;
-  const end = blocks[next]?.start ?? plain.length;
-  const passageAt = (offset: number) => passages.findLastIndex((passage) => passage[2] <= offset);
-  return [start, end, passageAt(start), passageAt(end - 1)];
-}
+const passageAt = ({ passages }: SectionText, offset: number) =>
+  passages.findLastIndex(([, , start]) => start <= offset);
 
 /** `MISSED APPROACH POINT (MAP)` has two names; a rule's heading may have two halves. */
 export function headingPhrases({ id, heading }: SectionText): SectionPhrase[] {
@@ -43,24 +39,35 @@ export function headingPhrases({ id, heading }: SectionText): SectionPhrase[] {
 
 /** The subjects that open paragraphs, the terms that they define, and captions. */
 export function subjectPhrases(section: SectionText): SectionPhrase[] {
-  return section.blocks.flatMap(({ html, tag, text: blockText, box, apparatus }, index) => {
+  return section.blocks.flatMap(({ html, tag, text: blockText, box, apparatus, start }) => {
     if (box || apparatus) return [];
     const styled = tag === 'h3' ? html : (LEADING_STYLE.exec(html)?.[2] ?? CAPTION.exec(html)?.[1]);
     const text = toPlainText(styled ?? '').replace(/^(?:TBL|FIG)\s*\S+/, '');
     if (!/[a-z]{2}/i.test(text) || text.length > LONGEST_SUBJECT) return [];
     const defines = /^[^.]{0,120}\bmeans\b/.test(blockText.slice(blockText.indexOf(text)));
     const kind = defines ? PHRASE_KINDS.definedTerm : PHRASE_KINDS.subject;
-    return { kind, text, place: placeOf(section, index) };
+    return { kind, text, passage: passageAt(section, start) };
   });
 }
 
-/** A term whose paragraph has gone still finds the section. */
-export function indexPhrases(section: SectionText, written: IndexTerms): SectionPhrase[] {
-  const kind = PHRASE_KINDS.indexTerm;
-  const placed = Object.entries(written.paragraphs).flatMap(([path, terms]) => {
-    const index = section.blocks.findIndex((block) => block.path === path);
-    const place = index < 0 ? undefined : placeOf(section, index);
-    return terms.map((text) => ({ kind, text, place }));
+function offsetOf({ blocks, plain }: SectionText, { path, words }: WrittenPlace) {
+  const start = path === '' ? 0 : blocks.find((block) => block.path === path)?.start;
+  if (words === '') return start;
+  // The words outlive a change of labels, so they are sought even where the path has gone.
+  const pattern = new RegExp(tokenize(words).join('[^a-z0-9]+'), 'gi');
+  pattern.lastIndex = start ?? 0;
+  return pattern.exec(plain)?.index;
+}
+
+/** A term whose place has gone is reported, and still finds the section. */
+export function indexPhrases(section: SectionText, written: IndexTerms, report: Reporter) {
+  return written.lines.flatMap(({ place, terms }): SectionPhrase[] => {
+    const offset = place && offsetOf(section, place);
+    if (place && offset === undefined) {
+      const name = [place.path, place.words && `"${place.words}"`].join(' ').trim();
+      report(`The index terms of ${section.id} ${name} match no place in it.`);
+    }
+    const passage = offset === undefined ? undefined : passageAt(section, offset);
+    return terms.map((text) => ({ kind: PHRASE_KINDS.indexTerm, text, passage }));
   });
-  return [...written.terms.map((text) => ({ kind, text })), ...placed];
 }

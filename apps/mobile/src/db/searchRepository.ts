@@ -15,7 +15,7 @@ export function searchBooks(
     all: (sql, params) => (signal.aborted ? stopped() : database.all(sql, params)),
     get: (sql, params) => (signal.aborted ? stopped() : database.get(sql, params)),
   } satisfies Partial<typeof database>;
-  return search({ ...database, ...reads }, query, filter);
+  return search({ ...database, ...reads }, query, { filter });
 }
 
 export async function listRecentSearches(): Promise<string[]> {

@@ -4,8 +4,9 @@ import type { TableSpec } from './tableSpec';
 export const SEARCH_BODY_COLUMNS = { passages: 'TEXT' } as const;
 
 /**
- * A few paragraphs of `plain`, indexed as one row. SQLite cuts it out by bytes, since counting
- * characters would read the text from its start each time.
+ * A paragraph of `plain`, a few sentences of a long one, or a table's row, indexed as one row. In
+ * format 1 it is several paragraphs. SQLite cuts it out by bytes, since counting characters would
+ * read the text from its start each time.
  */
 export type Passage = [
   firstByte: number,
@@ -13,7 +14,12 @@ export type Passage = [
   start: number,
   /** Where each paragraph starts within the passage. The first may have begun before it. */
   paragraphs: [offset: number, path: string][],
+  /** To how many of the passages after it this one is a lead-in, or `NOTE_REACH`. */
+  reach?: number,
 ];
+
+/** Marks an editorial or source note, which is searched but never shown. No reach is as long. */
+export const NOTE_REACH = 127;
 
 export const PHRASE_KINDS = {
   heading: 0,
@@ -27,11 +33,10 @@ export const PHRASE_KINDS = {
 } as const;
 
 /** How a phrase's code packs its place in the entry, its kind, and the weight of its words. */
-export const PHRASE_CODE = { slotShift: 9, kindShift: 6, maxMass: 63, bits: 20 } as const;
+export const PHRASE_CODE = { slotShift: 9, kindShift: 6, maxMass: 63, bits: 21 } as const;
 
-/** The paragraph that a phrase names, as offsets into `plain` and as indexes of passages. */
-export type PhrasePlace = [start: number, end: number, firstPassage: number, lastPassage: number];
-export type Phrase = [code: number, text: string, place?: PhrasePlace];
+/** `passage` is the index of the one that it stands for. Format 1 has a list, with that index third. */
+export type Phrase = [code: number, text: string, passage?: number];
 
 /** The short phrases by which one section is found. Reserved sections have none. */
 const SEARCH_ENTRY = {
@@ -57,7 +62,7 @@ const SEARCH_WORD = {
     stem: 'TEXT',
     /** Separated by spaces, the shortest first. */
     words: 'TEXT',
-    /** In how many sections' index terms it is, in all books. A phrase's weight comes from this. */
+    /** In how many index terms it is, in all books. A phrase's weight comes from this. */
     indexings: 'INTEGER',
     entries: 'INTEGER',
     passages: 'INTEGER',

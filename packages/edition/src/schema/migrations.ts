@@ -3,6 +3,7 @@ import { CONTENT_SCHEMA } from './contentTables';
 import { ADD_FORMATS_AND_CHECKSUMS } from './steps/formatsAndChecksums';
 import { CREATE_HISTORY_TABLES } from './steps/historyTables';
 import { CREATE_RECENT_PLACES } from './steps/recentPlaces';
+import { rebuildSearchIndexes } from './steps/searchIndexes';
 import { CREATE_USER_TABLES } from './steps/userTables';
 
 interface Migration {
@@ -15,7 +16,11 @@ interface Migration {
 /** Step n takes `PRAGMA user_version` from n to n + 1. Released steps never change. */
 const STEPS: Migration[][] = [
   [{ kept: CREATE_USER_TABLES }, { kept: CREATE_HISTORY_TABLES }],
-  [{ kept: ADD_FORMATS_AND_CHECKSUMS }, { kept: CREATE_RECENT_PLACES }],
+  [
+    { kept: ADD_FORMATS_AND_CHECKSUMS },
+    { content: rebuildSearchIndexes },
+    { kept: CREATE_RECENT_PLACES },
+  ],
 ];
 
 export async function schemaVersion(sql: Sql): Promise<number> {

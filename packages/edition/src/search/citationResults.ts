@@ -1,8 +1,11 @@
 import { closestPath, type Citation } from '../citations';
-import { sectionIds, type Book, type Passage } from '../format';
+import { sectionIds, type Book } from '../format';
+import { readBlocks } from '../markup';
 import type { Sql, SqlValue } from '../sql';
-import { inFilter, MAX_RESULTS, type SearchFilter, type SearchResult } from './results';
-import { openingSnippet } from './snippet';
+import { quoteAt } from './quote';
+import { inScope, MAX_RESULTS, type SearchResult, type SearchScope } from './results';
+import { OPENING_PASSAGE, passageText } from './schema';
+import { excerptOf } from './snippet';
 import { startingWith } from './vocabulary';
 
 interface SectionRow {
@@ -13,12 +16,11 @@ interface SectionRow {
   opening: string;
 }
 
-const EXCERPT = 300;
-
-function sectionsWhere(sql: Sql, filter: SearchFilter, condition: string, params: SqlValue[]) {
+function sectionsWhere(sql: Sql, scope: SearchScope, condition: string, params: SqlValue[]) {
   return sql.all<SectionRow>(
-    `SELECT id, book, citation, heading, substr(plain, 1, ${EXCERPT}) AS opening
-     FROM (SELECT * FROM section s WHERE ${condition} AND ${inFilter('s', filter)}
+    `SELECT id, book, citation, heading, 
+       ifnull((SELECT ${passageText('plain', 'value')} ${OPENING_PASSAGE}), '') AS opening
+     FROM (SELECT * FROM section s WHERE ${condition} AND ${inScope('s', scope)}
            ORDER BY order_key LIMIT ${MAX_RESULTS}) JOIN body ON hash = body_hash
      ORDER BY order_key`,
     params,
@@ -26,33 +28,33 @@ function sectionsWhere(sql: Sql, filter: SearchFilter, condition: string, params
 }
 
 function toResult({ opening, ...section }: SectionRow): SearchResult {
-  return { kind: 'section', ...section, snippet: openingSnippet(opening) };
+  return {
+    kind: 'section',
+    ...section,
+    snippet: { text: excerptOf(opening.trimEnd()).text, bold: [] },
+  };
 }
 
 async function atParagraph(sql: Sql, row: SectionRow, labels: string[]): Promise<SearchResult> {
-  if (labels.length === 0) return toResult(row);
-  const body = await sql.get<{ passages: string; plain: string }>(
-    'SELECT passages, plain FROM section JOIN body ON hash = body_hash WHERE id = ?',
+  const body = await sql.get<{ html: string }>(
+    'SELECT html FROM section JOIN body ON hash = body_hash WHERE id = ?',
     [row.id],
   );
-  const paragraphs = (JSON.parse(body?.passages ?? '[]') as Passage[]).flatMap(([, , start, all]) =>
-    all.map(([offset, path]) => ({ offset: start + offset, path })),
-  );
+  const blocks = readBlocks(body?.html ?? '');
   const path = closestPath(
-    paragraphs.map((paragraph) => paragraph.path),
+    blocks.flatMap((block) => block.path ?? []),
     labels,
   );
-  const found = paragraphs.find((paragraph) => paragraph.path === path);
-  if (!body || !found) return toResult(row);
-  const opening = body.plain.slice(found.offset, found.offset + EXCERPT);
-  return { ...toResult({ ...row, opening }), ...found };
+  const block = path && blocks.find((one) => one.path === path);
+  const { snippet, ...place } = quoteAt(blocks, block ? block.start : 0);
+  return { ...toResult(row), snippet, ...(block && place) };
 }
 
 /** The range such as `91.27-91.99` that holds the section `id`. */
-async function rangeHolding(sql: Sql, filter: SearchFilter, id: string) {
+async function rangeHolding(sql: Sql, scope: SearchScope, id: string) {
   const [, part, number] = /^14CFR-(\d+)\.(\d+)$/.exec(id) ?? [];
   if (!part) return undefined;
-  const ranges = await sectionsWhere(sql, filter, `id BETWEEN ? AND ? AND id GLOB '*.*-*'`, [
+  const ranges = await sectionsWhere(sql, scope, `id BETWEEN ? AND ? AND id GLOB '*.*-*'`, [
     ...startingWith(sectionIds.rule(`${part}.`)),
   ]);
   return ranges.find((range) => {
@@ -61,11 +63,11 @@ async function rangeHolding(sql: Sql, filter: SearchFilter, id: string) {
   });
 }
 
-async function tocResult(sql: Sql, filter: SearchFilter, id: string): Promise<SearchResult[]> {
+async function tocResult(sql: Sql, scope: SearchScope, id: string): Promise<SearchResult[]> {
   const rows = await sql.all<Omit<SectionRow, 'opening'> & { within: string }>(
     `SELECT t.id, t.book, t.label AS citation, t.title AS heading,
        (SELECT trim(label || ' ' || title) FROM toc WHERE id = t.parent_id) AS within
-     FROM toc t WHERE t.id = ? AND ${inFilter('t', filter)}`,
+     FROM toc t WHERE t.id = ? AND ${inScope('t', { filter: scope.filter })}`,
     [id],
   );
   return rows.map(({ within, ...node }) => ({
@@ -75,19 +77,19 @@ async function tocResult(sql: Sql, filter: SearchFilter, id: string): Promise<Se
   }));
 }
 
-async function namedBy(sql: Sql, filter: SearchFilter, { sections, tocId }: Citation) {
+async function namedBy(sql: Sql, scope: SearchScope, { sections, tocId }: Citation) {
   for (const { id, labels } of sections) {
-    const [row] = await sectionsWhere(sql, filter, 'id = ?', [id]);
+    const [row] = await sectionsWhere(sql, scope, 'id = ?', [id]);
     if (row) return [await atParagraph(sql, row, labels)];
   }
-  return tocId ? tocResult(sql, filter, tocId) : [];
+  return tocId ? tocResult(sql, scope, tocId) : [];
 }
 
-async function nearTo(sql: Sql, filter: SearchFilter, { sections, idPrefix }: Citation) {
-  const range = await rangeHolding(sql, filter, sections.at(-1)?.id ?? '');
+async function nearTo(sql: Sql, scope: SearchScope, { sections, idPrefix }: Citation) {
+  const range = await rangeHolding(sql, scope, sections.at(-1)?.id ?? '');
   const [start = ''] = idPrefix?.split('*') ?? [];
   const completions = idPrefix
-    ? await sectionsWhere(sql, filter, 'id BETWEEN ? AND ? AND id GLOB ?', [
+    ? await sectionsWhere(sql, scope, 'id BETWEEN ? AND ? AND id GLOB ?', [
         ...startingWith(start),
         `${idPrefix}*`,
       ])
@@ -96,12 +98,12 @@ async function nearTo(sql: Sql, filter: SearchFilter, { sections, idPrefix }: Ci
 }
 
 /** What the likeliest reading of a citation names, and what it may be the start or a part of. */
-export async function citationResults(sql: Sql, readings: Citation[], filter: SearchFilter) {
+export async function citationResults(sql: Sql, readings: Citation[], scope: SearchScope) {
   let near: SearchResult[] = [];
   for (const citation of readings) {
-    const named = await namedBy(sql, filter, citation);
-    if (named.length > 0) return { named, near: await nearTo(sql, filter, citation) };
-    if (near.length === 0) near = await nearTo(sql, filter, citation);
+    const named = await namedBy(sql, scope, citation);
+    if (named.length > 0) return { named, near: await nearTo(sql, scope, citation) };
+    if (near.length === 0) near = await nearTo(sql, scope, citation);
   }
   return { named: [], near };
 }

@@ -4,6 +4,7 @@ export type { TextRange } from './ranges';
 export { canJoin } from './parseQuery';
 export * from './words';
 export { MAX_QUERY_LENGTH, MAX_RESULTS, MIN_QUERY_LENGTH } from './results';
-export type { SearchAnswer, SearchFilter, SearchResult, Snippet } from './results';
+export type * from './results';
+export { MAX_PASSAGES } from './schema';
 export { search } from './search';
 export { snippetRuns } from './snippet';

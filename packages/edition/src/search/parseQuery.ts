@@ -37,6 +37,12 @@ export function spellings(text: string): Form[] {
   return [...new Set([text, ungroup(text), group(text), spaced].map(toForm))].filter(Boolean);
 }
 
+/** What stands between quotes, as it was typed. */
+export const quotedIn = (query: string) =>
+  [...query.matchAll(QUOTED)].map(([, text = '']) => text.trim()).filter(toForm);
+
+export const withoutQuotes = (query: string) => query.replace(QUOTED, ' $1 ');
+
 export function parseQuery(query: string): ParsedQuery {
   const quotes = [...query.matchAll(QUOTED)];
   const words: QueryWord[] = [];

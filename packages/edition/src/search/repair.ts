@@ -2,6 +2,9 @@ import { distance } from 'fastest-levenshtein';
 
 import type { Sql } from '../sql';
 import type { QueryWord } from './parseQuery';
+import { planQuery } from './plan';
+import type { Notice } from './results';
+import type { Respellings } from './terms';
 import { isEnglish, lookUpWords, wordsStartingWith, type Usage } from './vocabulary';
 import { STOP_WORDS } from './words';
 
@@ -9,8 +12,6 @@ const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MAX_REPAIRS = 4;
 /** Among shorter words, nearly anything is one slip from something. */
 const SHORTEST = 4;
-
-export type Respellings = Map<string, string>;
 
 /** A repair and how far it is from what was typed. A slip of one key is 1. */
 type Candidate = [text: string, cost: number];
@@ -77,7 +78,7 @@ async function repairOf(sql: Sql, typed: string, isOpen: boolean): Promise<strin
 }
 
 /** What was probably meant by each of `words` that is neither English nor far from a known word. */
-export async function respell(sql: Sql, query: string, words: QueryWord[]): Promise<Respellings> {
+async function respell(sql: Sql, query: string, words: QueryWord[]): Promise<Respellings> {
   const respellings: Respellings = new Map();
   for (const { text, end } of words.slice(0, MAX_REPAIRS)) {
     const repair = await repairOf(sql, text, end === query.length);
@@ -86,9 +87,22 @@ export async function respell(sql: Sql, query: string, words: QueryWord[]): Prom
   return respellings;
 }
 
-export function replaceWords(query: string, words: QueryWord[], respellings: Respellings): string {
+function replaceWords(query: string, words: QueryWord[], respellings: Respellings): string {
   return words.reduceRight((text, word) => {
     const repair = respellings.get(word.text);
     return repair ? text.slice(0, word.start) + repair + text.slice(word.end) : text;
   }, query);
+}
+
+/** The plan of the query once its typos are repaired, and what to tell the user about that. */
+export async function planWithRepairs(sql: Sql, query: string) {
+  const typed = await planQuery(sql, query);
+  const respellings = await respell(sql, query, [...typed.unknown, ...typed.doubtful]);
+  const repaired = replaceWords(query, typed.unknown, respellings);
+  const plan = respellings.size > 0 ? await planQuery(sql, repaired, respellings) : typed;
+  const notices = typed.unknown.map(({ text }): Notice => {
+    const word = respellings.get(text);
+    return word ? { kind: 'repaired', typed: text, word } : { kind: 'leftOut', word: text };
+  });
+  return { plan, notices };
 }

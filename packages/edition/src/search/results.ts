@@ -4,21 +4,28 @@ import type { TextRange } from './ranges';
 export type SearchFilter = Book | 'ALL';
 
 export const MIN_QUERY_LENGTH = 2;
-export const MAX_QUERY_LENGTH = 200;
+export const MAX_QUERY_LENGTH = 1000;
 export const MAX_RESULTS = 30;
 
+/** Where to search. Both are applied before any limit. */
+export interface SearchScope {
+  filter?: SearchFilter;
+  /** The toc id of a part or a chapter. */
+  divisionId?: string;
+}
+
+export interface SearchOptions extends SearchScope {
+  /** Gives each ranked result its `shares`. */
+  explain?: boolean;
+}
+
 export interface Snippet {
+  /** Official text, to be shown whole. Newlines part paragraphs, tabs cells, and `…` marks a cut. */
   text: string;
   bold: TextRange[];
 }
 
-export interface SearchResult {
-  /** A toc node is a whole part, subpart, chapter or section of the manual. */
-  kind: 'section' | 'toc';
-  id: string;
-  book: Book;
-  citation: string;
-  heading: string;
+export interface Quotation {
   /** The paragraph that the snippet comes from. */
   path?: string;
   /** Where to open the section, in its `plainText`. Unset to open it at the top. */
@@ -28,16 +35,46 @@ export interface SearchResult {
   hitQuery?: string;
 }
 
+export interface SearchResult extends Quotation {
+  /** A toc node is a whole part, subpart, chapter or section of the manual. */
+  kind: 'section' | 'toc';
+  id: string;
+  book: Book;
+  citation: string;
+  heading: string;
+  /** On the first result: another paragraph of its section that answers nearly as well. */
+  runnerUp?: Quotation;
+  /** What each signal added to the score. */
+  shares?: Record<string, number>;
+}
+
+/** How the query that was run differs from the one typed. */
+export type Notice =
+  | { kind: 'repaired'; typed: string; word: string }
+  | { kind: 'leftOut'; word: string }
+  | { kind: 'phraseNotFound'; phrase: string };
+
+export interface Division {
+  id: string;
+  label: string;
+  title: string;
+}
+
 export interface SearchAnswer {
   results: SearchResult[];
-  /** The query that was run, where it differs from the one typed by more than case. */
-  repairedQuery?: string;
+  /** The parts and chapters that the results can be narrowed to, the best first. */
+  divisions: Division[];
+  notices: Notice[];
   /** Glossary terms to try, when nothing matched. */
   suggestions: string[];
   /** Why the query was not run. */
   message?: string;
 }
 
-/** A condition on a row that has a `book`. The filter is one of our constants, never typed text. */
-export const inFilter = (row: string, filter: SearchFilter) =>
-  filter === 'ALL' ? '1' : `+${row}.book = '${filter}'`;
+const literal = (text: string) => `'${text.replaceAll("'", "''")}'`;
+
+/** A condition on a row that has a `book` and, if the scope names one, a `division_id`. */
+export function inScope(row: string, { filter = 'ALL', divisionId }: SearchScope): string {
+  const inBook = filter === 'ALL' ? '1' : `+${row}.book = ${literal(filter)}`;
+  return divisionId ? `${inBook} AND +${row}.division_id = ${literal(divisionId)}` : inBook;
+}

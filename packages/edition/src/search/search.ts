@@ -3,40 +3,38 @@ import { foldDashes } from '../format';
 import type { Sql } from '../sql';
 import { citationResults } from './citationResults';
 import { isBareNumber } from './intent';
-import { planQuery } from './plan';
-import { rankSections } from './rankSql';
-import { replaceWords, respell } from './repair';
+import { planWithRepairs } from './repair';
 import {
   MAX_QUERY_LENGTH,
   MAX_RESULTS,
   MIN_QUERY_LENGTH,
   type SearchAnswer,
-  type SearchFilter,
+  type SearchOptions,
   type SearchResult,
+  type SearchScope,
 } from './results';
+import { searchText } from './searchText';
 import { suggestTerms } from './suggestions';
-import { textResults } from './textResults';
 
-const refusal = (message: string): SearchAnswer => ({ results: [], suggestions: [], message });
+const refusal = (message: string): SearchAnswer => ({
+  results: [],
+  divisions: [],
+  notices: [],
+  suggestions: [],
+  message,
+});
 
-async function searchText(sql: Sql, query: string, filter: SearchFilter) {
-  let plan = await planQuery(sql, query);
-  const respellings = await respell(sql, query, [...plan.unknown, ...plan.doubtful]);
-  const repaired = replaceWords(query, plan.unknown, respellings);
-  if (respellings.size > 0) plan = await planQuery(sql, repaired, respellings);
-  const rows = plan.terms.length > 0 ? await rankSections(sql, plan, filter) : [];
-  return {
-    results: textResults(rows, plan),
-    isExact: rows[0]?.exact === 1,
-    repairedQuery: repaired === query ? undefined : repaired.trim(),
-  };
+async function searchWords(sql: Sql, query: string, options: SearchOptions) {
+  const { plan, notices } = await planWithRepairs(sql, query);
+  const found = await searchText(sql, plan, options);
+  return { ...found, notices: [...notices, ...found.notices] };
 }
 
 /** The sections whose text cites this one by its number. */
-async function mentionsOf(sql: Sql, { citation }: SearchResult, filter: SearchFilter) {
+async function mentionsOf(sql: Sql, { citation }: SearchResult, scope: SearchScope) {
   const number = /\d+\.\d+[a-z]?$|\d+-\d+-\d+$/.exec(citation)?.[0];
   if (!number) return [];
-  const { results } = await searchText(sql, number, filter);
+  const { results } = await searchWords(sql, number, scope);
   return results.filter(({ snippet }) => foldDashes(snippet.text).includes(number));
 }
 
@@ -50,7 +48,7 @@ function firstOfEach(results: SearchResult[]): SearchResult[] {
 export async function search(
   sql: Sql,
   query: string,
-  filter: SearchFilter = 'ALL',
+  options: SearchOptions = {},
 ): Promise<SearchAnswer> {
   const { length } = query.trim();
   if (length < MIN_QUERY_LENGTH) return refusal(`Type at least ${MIN_QUERY_LENGTH} characters.`);
@@ -59,20 +57,26 @@ export async function search(
   }
 
   const typed = query.replace(/\s+/g, ' ');
-  const { named, near } = await citationResults(sql, parseCitation(typed), filter);
+  const { named, near } = await citationResults(sql, parseCitation(typed), options);
   const [first] = named;
   if (first && !isBareNumber(typed)) {
-    const mentions = await mentionsOf(sql, first, filter);
-    return { results: firstOfEach([first, ...near, ...mentions]), suggestions: [] };
+    const mentions = await mentionsOf(sql, first, options);
+    return {
+      results: firstOfEach([first, ...near, ...mentions]),
+      divisions: [],
+      notices: [],
+      suggestions: [],
+    };
   }
 
-  const text = await searchText(sql, typed, filter);
+  const text = await searchWords(sql, typed, options);
   // 121.5 starts a citation and 1200 is a part, but to a pilot they are a frequency and a code.
   const slang = text.isExact ? text.results.slice(0, 3) : [];
   const results = firstOfEach([...slang.slice(0, 1), ...named, ...slang, ...near, ...text.results]);
   return {
     results,
-    repairedQuery: named.length + near.length > 0 ? undefined : text.repairedQuery,
+    divisions: text.divisions,
+    notices: named.length + near.length > 0 ? [] : text.notices,
     suggestions: results.length > 0 ? [] : await suggestTerms(sql, typed),
   };
 }

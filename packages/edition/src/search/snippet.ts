@@ -1,5 +1,7 @@
 import type { Passage } from '../format';
-import { mergeRanges, type TextRange } from './ranges';
+import { sentencesOf } from '../markup';
+import { cutTo } from './cuts';
+import type { TextRange } from './ranges';
 import type { Snippet } from './results';
 
 const LENGTH = 180;
@@ -30,54 +32,17 @@ function richestRun(hits: Hit[]): Hit[] {
   return best.run;
 }
 
-/** The start of the run's line or sentence if the run still fits after it, or else of a word. */
-function startBefore(text: string, run: TextRange, floor: number): number {
-  const earliest = Math.min(run.start - LEAD, run.end + LEAD - LENGTH);
-  const line = Math.max(floor, text.slice(0, run.start).lastIndexOf('\n') + 1);
-  if (line >= earliest) return line;
-  const sentence = text.slice(0, run.start).lastIndexOf('. ') + 2;
-  if (sentence > Math.max(1, earliest)) return sentence;
-  return run.start - LEAD + text.slice(run.start - LEAD, run.start).indexOf(' ') + 1;
-}
-
 export function pathAt([, , , paragraphs]: Passage, offset: number): string | undefined {
   return paragraphs.filter(([start]) => start <= offset).at(-1)?.[1] || undefined;
 }
 
-/** About a snippet's length from `start`, and on at least to `through`, ending with a word. */
-function snippetFrom(text: string, hits: TextRange[], start: number, through: number): Snippet {
-  const limit = Math.max(start + LENGTH, through);
-  const space = text.slice(limit).search(/\s/);
-  const end = space < 0 ? text.length : limit + space;
-  const opening = /(?:^|\n|\. )$/.test(text.slice(Math.max(0, start - 3), start)) ? '' : '…';
-  // Tabs stay, so that the cells of a table can be shown apart.
-  const shown = text
-    .slice(start, end)
-    .replace(/[^\S\t]/g, ' ')
-    .trimEnd();
-  const shift = opening.length - start;
-  const bold = mergeRanges(text, hits)
-    .filter((hit) => hit.start >= start && hit.start < start + shown.length)
-    .map((hit) => ({
-      start: hit.start + shift,
-      end: Math.min(hit.end, start + shown.length) + shift,
-    }));
-  const closing = text.slice(end).trim() === '' ? '' : '…';
-  return { text: opening + shown + closing, bold };
-}
-
-export const openingSnippet = (text: string, hits: TextRange[] = []) =>
-  snippetFrom(text, hits, 0, 0);
-
-/** Cuts the best part out of `text` from `floor` on, and says where its first hit is. */
-export function cutSnippet(text: string, hits: Hit[], floor: number) {
+/** About a snippet's length of `text` around its best hits, and where the first of those is. */
+export function excerptOf(text: string, hits: Hit[] = []) {
   const run = richestRun([...hits].sort((a, b) => a.start - b.start));
-  const at = run[0]?.start ?? floor;
-  const end = run.at(-1)?.end ?? at;
-  return {
-    snippet: snippetFrom(text, hits, startBefore(text, { start: at, end }, floor), end),
-    at,
-  };
+  const [at = 0, through = 0] = [run[0]?.start, run.at(-1)?.end];
+  const sentence = sentencesOf(text).find(({ end }) => at < end)?.start ?? 0;
+  const start = through + LEAD - sentence > LENGTH ? Math.max(sentence, at - LEAD) : sentence;
+  return { text: cutTo(text, [{ start, end: Math.max(start + LENGTH, through) }]), at };
 }
 
 /** The snippet as pieces to print in order. */

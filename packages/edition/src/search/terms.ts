@@ -1,6 +1,5 @@
 import type { Sql } from '../sql';
 import { joinedForms, ownForms, type ParsedQuery, type QueryWord } from './parseQuery';
-import type { Respellings } from './repair';
 import { completionsOf, equivalentsOf, lookUpWords, type Vocabulary } from './vocabulary';
 import { TUNING } from './weights';
 import { ASKING_WORDS, rarity, stemsOf, type Form } from './words';
@@ -12,20 +11,23 @@ export interface QueryTerm {
   loose: Form[];
   /** What it weighs within a phrase, and within the query. */
   mass: number;
-  weight: number;
-  /** About how many entries and passages hold it. */
-  entries: number;
+  counts: { indexings: number; entries: number; passages: number };
+  asking?: boolean;
+  /** About how many phrases and passages hold it. */
+  phrases: number;
   passages: number;
   /** False for a word that tells index terms apart but would only be noise in the text. */
   inText: boolean;
   required: boolean;
 }
 
+/** What was probably meant by each mistyped word. */
+export type Respellings = Map<string, string>;
+
 const RARE_PASSAGES = 12;
 const LONGEST_EQUIVALENT = 5;
 /** The share of its rarest word's uses that a phrase is taken to have. */
 const PHRASE_SHARE = 0.25;
-const PASSAGES_PER_ENTRY = 8;
 
 const unique = <Item>(items: Item[]) => [...new Set(items)];
 const tokensOf = (words: QueryWord[]) => words.flatMap((word) => word.text.split(' '));
@@ -45,20 +47,37 @@ function runsOf(words: QueryWord[]) {
 }
 
 function termOf(tokens: string[], exact: Form[], loose: Form[], usageOf: Vocabulary) {
-  const count = (forms: Form[], field: 'entries' | 'passages') =>
+  type Count = 'indexings' | 'entries' | 'passages';
+  const count = (forms: Form[], field: Count) =>
     forms.reduce((sum, form) => {
       const counts = form.split(' ').map((token) => usageOf(token)?.[field] ?? 0);
       return sum + Math.min(...counts) * (counts.length > 1 ? PHRASE_SHARE : 1);
     }, 0);
-  const uses = (field: 'entries' | 'passages') =>
-    count(exact, field) + TUNING.looseUses * count(loose, field);
-  const weight = rarity(
-    TUNING.leastUses + uses('entries') + (TUNING.textUses * uses('passages')) / PASSAGES_PER_ENTRY,
-  );
+  const uses = (field: Count) => count(exact, field) + TUNING.looseUses * count(loose, field);
   const all = [...exact, ...loose];
-  const spread = { entries: count(all, 'entries'), passages: count(all, 'passages') };
-  const mass = tokens.reduce((sum, token) => sum + rarity(usageOf(token)?.indexings ?? 0), 0);
-  return { exact, loose, mass, weight, ...spread, inText: true, required: false };
+  const counts = {
+    indexings: uses('indexings'),
+    entries: uses('entries'),
+    passages: uses('passages'),
+  };
+  return {
+    exact,
+    loose,
+    mass: tokens.reduce((sum, token) => sum + rarity(usageOf(token)?.indexings ?? 0), 0),
+    counts,
+    phrases: Math.max(count(all, 'indexings'), count(all, 'entries')),
+    passages: count(all, 'passages'),
+    inText: true,
+    required: false,
+  };
+}
+
+export function weightOf({ counts: { indexings, entries, passages }, asking }: QueryTerm): number {
+  const rare = rarity(TUNING.leastUses + entries + TUNING.textUses * passages);
+  const topical = (indexings + TUNING.topicalFloor) / (entries + TUNING.topicalPrior);
+  return (
+    rare ** TUNING.rarityPower * topical ** TUNING.topicalPower * (asking ? TUNING.askingWord : 1)
+  );
 }
 
 /** Everything that the books say about the query's words, in three statements. */
@@ -103,7 +122,7 @@ export function wordTerm(word: QueryWord, { words, openWord }: ParsedQuery, know
   const loose = unique([...equivalents(word), ...continued]);
 
   const term = termOf((finished[0] ?? word.text).split(' '), exact, loose, usageOf);
-  const asking = { weight: term.weight * TUNING.askingWord, inText: false };
+  const asking = { asking: true, inText: false };
   const standsAlone = /^[^\d ]{2,}$/.test(word.text) && others.length + loose.length === 0;
   return {
     word,

@@ -1,89 +1,104 @@
-import type { Passage, PhrasePlace } from '../format';
-import { SENTENCE_WORDS } from './findHits';
-import { foldInPlace, formFinder } from './formFinder';
+import { BOOK_TRAITS, type Book, type Passage } from '../format';
+import { readBlocks } from '../markup';
+import type { Sql } from '../sql';
+import { hitMarker, withForms } from './hitMarker';
 import type { Plan } from './plan';
-import type { RankedRow } from './rankSql';
-import type { SearchResult } from './results';
-import { cutSnippet, openingSnippet, pathAt, type Hit } from './snippet';
-import { TUNING } from './weights';
-import { STOP_WORDS, tokenize, type Form } from './words';
+import { quoteAt } from './quote';
+import { mergeRanges } from './ranges';
+import type { Ranked } from './rank';
+import type { Division, Quotation, SearchOptions, SearchResult } from './results';
+import { OPENING_PASSAGE, passageText } from './schema';
+import { excerptOf, pathAt } from './snippet';
+import { WEIGHTS } from './weights';
 
-interface Sought {
-  form: Form;
-  term: number;
-  weight: number;
+interface ResultRow {
+  book: Book;
+  citation: string;
+  heading: string;
+  /** JSON: the section's `Division`, and the `Passage` to show. */
+  division: string;
+  passage: string | null;
+  text: string | null;
+  /** The whole body, of the first result alone. */
+  html: string | null;
+  passages: string | null;
 }
 
-/** Finders are made once for all the results. */
-function hitFinder() {
-  const finders = new Map<Form, ReturnType<typeof formFinder>>();
-  return (text: string, sought: Sought[]) =>
-    sought.flatMap(({ form, term, weight }) => {
-      const find = finders.get(form) ?? formFinder(form);
-      finders.set(form, find);
-      return find(text).map(({ start, end }): Hit & Sought => ({ start, end, form, term, weight }));
-    });
+/** A passage that scores within this of the best is at least a fifth as likely to be the answer. */
+const CLOSE_SECOND = Math.log(5);
+
+const RESULT_ROWS = `
+  WITH shown AS MATERIALIZED (
+    SELECT picked.key AS place, s.book, citation, heading, division_id, b.key,
+      ifnull(passages -> (picked.value ->> 1), (SELECT value ${OPENING_PASSAGE})) AS passage
+    FROM json_each(?) picked CROSS JOIN section s ON s.id = picked.value ->> 0
+    CROSS JOIN body b ON hash = body_hash)
+  SELECT book, citation, heading, passage, ${passageText('plain', 'passage')} AS text,
+    (SELECT json_object('id', id, 'label', label, 'title', title) FROM toc WHERE id = division_id) AS division,
+    iif(place = 0, html, NULL) AS html, iif(place = 0, json(passages), NULL) AS passages
+  FROM shown CROSS JOIN body USING (key) ORDER BY place`;
+
+/** A definition seldom repeats its term, so one found by its name is shown from its start. */
+const isNamed = ({ signals }: Ranked) => signals.glossary === 1 && (signals.headingFit ?? 0) > 0.5;
+
+function sharesOf({ signals }: Ranked) {
+  const shares = Object.entries(WEIGHTS).map(([name, weight]) => {
+    return [name, Number((weight * (signals[name] ?? 0)).toFixed(2))] as const;
+  });
+  return Object.fromEntries(shares.filter(([, share]) => share !== 0));
 }
 
-/** Adds the forms found that `findHits` would not think of: equivalents and finished words. */
-function withForms(query: string, found: Sought[]): string {
-  const squashed = tokenize(query).join('');
-  const isTyped = (form: Form) => squashed.includes(form.replaceAll(' ', ''));
-  const others = [...new Set(found.map(({ form }) => form))].filter((form) => !isTyped(form));
-  const added = others.map((form) => (form.includes(' ') ? `"${form}"` : form));
-  return [query.trim(), ...added].join(' ');
-}
-
-export function textResults(rows: RankedRow[], plan: Plan): SearchResult[] {
-  const find = hitFinder();
-  const terms = plan.terms.filter((term) => term.inText);
-  const exact = terms.flatMap(({ exact: forms, weight }, term) =>
-    forms.map((form) => ({ form, term, weight })),
+/** The best passage of a section, and a close second that the first does not show. */
+function quotationsOf(section: Ranked, row: ResultRow): [Quotation, Quotation?] {
+  const blocks = readBlocks(row.html ?? '');
+  const passages = JSON.parse(row.passages ?? '[]') as Passage[];
+  const startOf = ({ index }: { index: number }) => passages[index]?.[2] ?? 0;
+  const [best, ...others] = isNamed(section) ? [] : section.passages;
+  const first = quoteAt(blocks, best ? startOf(best) : 0);
+  const isShown = (start: number) => {
+    const block = blocks.find((one) => start <= one.start + one.text.length);
+    return first.snippet.text.includes(block?.text.slice(start - block.start).slice(0, 30) ?? '');
+  };
+  const second = others.find(
+    (other) => other.score > (best?.score ?? 0) - CLOSE_SECOND && !isShown(startOf(other)),
   );
-  const loose = terms.flatMap(({ loose: forms, weight }, term) =>
-    forms.map((form) => ({ form, term, weight: weight * TUNING.looseMatch })),
-  );
-  const sentence = plan.sentence
-    .filter((form) => form.split(' ').length >= SENTENCE_WORDS)
-    .map((form) => ({ form, term: 0, weight: 1 }));
+  return [first, second && quoteAt(blocks, startOf(second))];
+}
 
-  function hitsIn(text: string, heading: string) {
-    const asTyped = find(text, sentence);
-    if (asTyped.length > 0) return asTyped;
-    const hits = find(text, exact);
-    const missing = loose.filter(({ term }) => !hits.some((hit) => hit.term === term));
-    hits.push(...find(text, missing));
-    if (hits.length > 0) return hits;
-    // Slang found the section through an index term, so its subject stands in for the query.
-    const named = find(text, [{ form: tokenize(heading).join(' '), term: 0, weight: 1 }]);
-    if (named.length > 0) return named;
-    const subject = tokenize(heading).filter((word) => word.length > 2 && !STOP_WORDS.has(word));
-    return find(
-      text,
-      subject.map((form, term) => ({ form, term, weight: 1 })),
-    );
+export async function textResults(sql: Sql, ranked: Ranked[], plan: Plan, options: SearchOptions) {
+  const picks = ranked.map((one) => [one.id, isNamed(one) ? null : one.passages[0]?.index]);
+  const rows = await sql.all<ResultRow>(RESULT_ROWS, [JSON.stringify(picks)]);
+  const hitsIn = hitMarker(plan);
+
+  function excerpt(row: ResultRow, fromStart: boolean): Quotation {
+    const whole = (row.text ?? '').trimEnd();
+    const passage = JSON.parse(row.passage ?? '[0,0,0,[]]') as Passage;
+    const { text, at } = excerptOf(whole, fromStart ? [] : hitsIn(whole, row.heading));
+    return { path: pathAt(passage, at), offset: passage[2] + at, snippet: { text, bold: [] } };
   }
 
-  return rows.map(({ id, book, citation, heading, ...row }) => {
-    const section = { kind: 'section', id, book, citation, heading } as const;
-    if (row.named) {
-      // A definition seldom repeats its term, so it is shown from its start, under its name.
-      const entry = `${heading}: ${row.text ?? ''}`;
-      return { ...section, snippet: openingSnippet(entry, hitsIn(foldInPlace(entry), heading)) };
-    }
-    const passage = JSON.parse(row.passage ?? '[0,0,0,[]]') as Passage;
-    const base = passage[2];
-    const [from = 0, to = Infinity] = JSON.parse(row.place ?? '[]') as Partial<PhrasePlace>;
-    const floor = Math.max(0, from - base);
-    const text = (row.text ?? '').slice(0, to - base);
-    const hits = hitsIn(foldInPlace(text.slice(floor)), heading).map((hit) => ({
-      ...hit,
-      start: hit.start + floor,
-      end: hit.end + floor,
-    }));
-    const { snippet, at } = cutSnippet(text, hits, floor);
-    const hitQuery = withForms(plan.typed, hits);
-    const place = { path: pathAt(passage, at), offset: base + at };
-    return { ...section, ...place, snippet, hitQuery };
+  const results = rows.map((row, place): SearchResult => {
+    const section = ranked[place] as Ranked;
+    const { book, citation, heading } = row;
+    const [first, second] =
+      place === 0 ? quotationsOf(section, row) : [excerpt(row, isNamed(section))];
+    const marked = (quotation: Quotation, name = '') => {
+      const text = name + quotation.snippet.text;
+      const hits = hitsIn(text, heading);
+      const snippet = { text, bold: mergeRanges(text, hits) };
+      return { ...quotation, snippet, hitQuery: withForms(plan.typed, hits) };
+    };
+    return {
+      ...{ kind: 'section', id: section.id, book, citation, heading },
+      ...marked(first, isNamed(section) && BOOK_TRAITS[book].isAlphabetical ? `${heading}: ` : ''),
+      runnerUp: second && marked(second),
+      shares: options.explain ? sharesOf(section) : undefined,
+    };
   });
+  const divisions = [
+    ...new Set(
+      rows.filter(({ book }) => !BOOK_TRAITS[book].isAlphabetical).map(({ division }) => division),
+    ),
+  ];
+  return { results, divisions: divisions.map((one) => JSON.parse(one) as Division) };
 }

@@ -1,6 +1,15 @@
-import { stemmer as stem } from 'stemmer';
+import { stemmer } from 'stemmer';
 
-export { stem };
+const stems = new Map<string, string>();
+const KEPT_STEMS = 50_000;
+
+/** Stemming is slow without a JIT, and each keystroke asks for the same words again. */
+export function stem(word: string): string {
+  if (stems.size > KEPT_STEMS) stems.clear();
+  const known = stems.get(word) ?? stemmer(word);
+  stems.set(word, known);
+  return known;
+}
 
 const wordSet = (words: string) => new Set(words.split(/\s+/));
 

@@ -17,7 +17,13 @@ function countOf({ length }: SearchResult[]): string {
 
 /** Memoised, so that a keystroke redraws the field at once and the list only with its answer. */
 export const ResultList = memo(function ResultList({ answer }: { answer: AnsweredSearch }) {
-  const { query, filter, repairedQuery, results } = answer;
+  const { query, filter, notices, results } = answer;
+  const repairedQuery = notices
+    .filter((notice) => notice.kind === 'repaired')
+    .reduce<string | undefined>(
+      (text, { typed, word }) => (text ?? query.trim().toLowerCase()).replace(typed, word),
+      undefined,
+    );
   const open = useOpen();
   const ref = useRef<FlashListRef<SearchResult>>(null);
   useEffect(() => {

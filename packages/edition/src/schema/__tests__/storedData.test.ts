@@ -73,7 +73,7 @@ describe.each([1])('a database of version %i', (version) => {
   it('opens with every kind of user data, and keeps it through an update', async () => {
     const db = await openFrozen(version);
     await expectUserData(db);
-    expect((await search(db, 'steady wind', 'ALL')).results[0].id).toBe('14CFR-901.1');
+    expect((await search(db, 'steady wind')).results[0].id).toBe('14CFR-901.1');
 
     const store = newFolder();
     await publishDrafts(store, [
@@ -83,7 +83,7 @@ describe.each([1])('a database of version %i', (version) => {
       ]),
     ]);
     await installStore(db, store);
-    expect((await search(db, '"long tail"', 'ALL')).results).toHaveLength(1);
+    expect((await search(db, '"long tail"')).results).toHaveLength(1);
     await expectUserData(db);
     await db.close();
   });
