@@ -12,6 +12,8 @@ export interface ReaderParams {
   offset?: number;
   /** A search whose hits are marked. */
   query?: string;
+  /** That search as the user typed it, before repairs and equivalents. */
+  typed?: string;
 }
 
 export type LibraryRoutes = {

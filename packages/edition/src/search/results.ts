@@ -48,11 +48,16 @@ export interface SearchResult extends Quotation {
   shares?: Record<string, number>;
 }
 
-/** How the query that was run differs from the one typed. */
+/** How the query that was run differs from the one typed, or what it names that isn't here. */
 export type Notice =
   | { kind: 'repaired'; typed: string; word: string }
   | { kind: 'leftOut'; word: string }
-  | { kind: 'phraseNotFound'; phrase: string };
+  /** A word that the books barely use was kept, and its likely repair was sought too. */
+  | { kind: 'added'; word: string }
+  | { kind: 'shortened'; words: number }
+  | { kind: 'phraseNotFound'; phrase: string }
+  | { kind: 'notFound'; typed: string }
+  | { kind: 'notHeld'; typed: string; kindOfDocument: string };
 
 export interface Division {
   id: string;

@@ -7,7 +7,7 @@ const NEARBY = 200;
 
 /** Search names the best passage, which may match by its index terms and hold no hit itself. */
 export function openingGoal(asked: number | undefined, hit?: TextRange): Goal | undefined {
-  if (hit && (asked === undefined || Math.abs(hit.start - asked) < NEARBY)) {
+  if (hit && (asked === undefined || (asked < hit.end && hit.start < asked + NEARBY))) {
     return { offset: hit.start, gently: true };
   }
   return asked === undefined ? undefined : { offset: asked };
