@@ -21,6 +21,7 @@ SPORT:
   - weather
   - hazards
   - emergencies
+  - accidents
   - aeromedical
 
 PRIVATE:
@@ -44,6 +45,7 @@ PRIVATE:
   - weather
   - hazards
   - emergencies
+  - accidents
   - aeromedical
 
 INSTRUMENT:
@@ -85,11 +87,13 @@ COMMERCIAL:
   - weather
   - hazards
   - emergencies
+  - accidents
   - aeromedical
   - high-altitude
 
 CFI:
   - instructor
+  - training-security
   - student
   - instructor-courses
   - pilot-certificates
@@ -111,10 +115,12 @@ CFI:
   - weather
   - hazards
   - emergencies
+  - accidents
   - aeromedical
 
 CFII:
   - instructor
+  - training-security
   - instrument
   - pilot-certificates
   - tests
@@ -165,6 +171,7 @@ ATP:
   - ifr-advanced
   - airport-aids
   - hazards
+  - accidents
   - aeromedical
 
 REMOTE:
@@ -176,6 +183,7 @@ REMOTE:
   - remote-airports
   - remote-weather
   - remote-fitness
+  - accidents
 
 FE:
   - engineer

@@ -1,4 +1,5 @@
 import { traitsOf, type EditionRows } from '@avregs/edition/format';
+import { owningPaths } from '@avregs/edition/markup';
 
 import { runListsOf, type Block } from '../markup/blocks';
 import { groupsOf, sectionsOf, type BookDraft, type Reporter } from '../sources/draft';
@@ -31,10 +32,10 @@ export function createLinker(linkable: Linkable) {
 
   function linkBlocks(id: string, blocks: Block[], findTerms?: ReturnType<typeof termFinderFor>) {
     const findRuleReferences = ruleReferenceFinder(targets);
-    let path = '';
-    for (const block of linkableBlocks(blocks)) {
-      path = block.path ?? path;
-      const place = { id, path };
+    const linked = linkableBlocks(blocks);
+    const paths = owningPaths(linked);
+    for (const [index, block] of linked.entries()) {
+      const place = { id, path: paths[index] ?? '' };
       const prose = new Set(proseOf(block));
       for (const runs of runListsOf(block)) {
         const text = matchableText(runs);

@@ -1,5 +1,5 @@
-import { BOOK_TRAITS, sectionIds, traitsOf } from '@avregs/edition/format';
-import { readAttributes, type LinkTarget } from '@avregs/edition/markup';
+import { sectionIds, type CfrTitle } from '@avregs/edition/format';
+import { readAttributes, stepsOf, type LinkTarget } from '@avregs/edition/markup';
 
 /** Everything that can be linked to, in all three books. */
 export interface Linkable {
@@ -7,22 +7,15 @@ export interface Linkable {
   tocIds: string[];
 }
 
-const RESERVED_RANGE = /^14CFR-(\w+)\.(\d+)[a-z]?-\1\.(\d+)[a-z]?$/;
+const RESERVED_RANGE = /^(\d+CFR-(\w+))\.(\d+)[a-z]?-\2\.(\d+)[a-z]?$/;
 const SFAR_NUMBER = /-SFAR([\d-]+)$/;
-const LAST_LABEL = /(?:\([^()]*\)|\[\w+\]|\d+|[a-z]+)$/;
 
 /** The part that holds a section or toc node of the regulations. */
-export function partOf(id: string): string | undefined {
-  if (!traitsOf(id).isCode) return undefined;
-  return /^-(?:Part-)?(\d+[a-z]?)\b/.exec(id.slice(BOOK_TRAITS.REG.rootTocId.length))?.[1];
-}
+export const partOf = (id: string) => /^\d+CFR-(?:Part-)?(\d+[a-z]?)\b/.exec(id)?.[1];
 
 /** `(a)(1)` gives itself and `(a)`; the manual's `c3(a)` gives itself, `c3` and `c`. */
-export function lineageOf(path: string): string[] {
-  const parent = path.replace(LAST_LABEL, '');
-  if (parent === path) return path ? [path] : [];
-  return [path, ...lineageOf(parent)];
-}
+export const lineageOf = (path: string): string[] =>
+  stepsOf(path).map((_, dropped, steps) => steps.slice(0, steps.length - dropped).join(''));
 
 function pathsIn(bodyHtml: string): Set<string> {
   return new Set(bodyHtml.split('\n').flatMap((block) => readAttributes(block)['data-path'] ?? []));
@@ -40,7 +33,7 @@ export class Targets {
     this.tocIds = new Set(tocIds);
     for (const { id, bodyHtml } of sections) {
       this.paths.set(id, pathsIn(bodyHtml));
-      const [, part, from, to] = RESERVED_RANGE.exec(id) ?? [];
+      const [, part, , from, to] = RESERVED_RANGE.exec(id) ?? [];
       if (part) {
         const range = { id, from: Number(from), to: Number(to) };
         this.reserved.set(part, [...(this.reserved.get(part) ?? []), range]);
@@ -75,9 +68,10 @@ export class Targets {
   }
 
   /** The id of a section such as `91.103`, or of the reserved range that holds its number. */
-  ruleId(number: string): string | undefined {
-    if (this.paths.has(sectionIds.rule(number))) return sectionIds.rule(number);
-    const [part = '', inPart = ''] = number.split('.');
+  ruleId(number: string, title: CfrTitle): string | undefined {
+    const id = sectionIds.rule(number, title);
+    if (this.paths.has(id)) return id;
+    const [part = '', inPart = ''] = id.split('.');
     const place = parseInt(inPart, 10);
     return this.reserved.get(part)?.find(({ from, to }) => from <= place && place <= to)?.id;
   }

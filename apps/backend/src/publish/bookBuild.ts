@@ -63,6 +63,7 @@ function editionsToFollow(plan: BuildPlan, ledger: Ledger, book: Book, issue: Is
 export const inputsOf = ({ source, builder }: BuildPlan, ledger: Ledger, issue: Issue) => ({
   sourceId: source.id,
   issueDate: issue.effectiveDate,
+  titleDates: issue.titleDates,
   builder,
   books: BOOKS.filter((book) => ledger.editions.some((entry) => entry.book === book)),
 });

@@ -21,6 +21,7 @@ const inputsSchema = z.object({
   sourceId: z.string(),
   /** Later than the edition's own date after a reissue that changed nothing. */
   issueDate: z.iso.date(),
+  titleDates: z.optional(z.record(z.string(), z.iso.date())),
   builder: z.string(),
   /** The books that were there to be linked to. */
   books: z.array(z.enum(BOOKS)),

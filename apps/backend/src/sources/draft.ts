@@ -33,6 +33,8 @@ export interface Issue {
   effectiveDate: string;
   /** Where the source states it; the FAA's pages don't. */
   currentThrough?: string;
+  /** The titles of the CFR are issued one by one. The book's date is the latest of theirs. */
+  titleDates?: Record<string, string>;
 }
 
 /** Takes a line for the build's report: something odd that lost no text. */

@@ -19,6 +19,9 @@ export class SourceError extends Error {
   }
 }
 
+/** The source answered, and has no such file. */
+export class MissingFileError extends SourceError {}
+
 export interface BookReader {
   /** Cheap: reads only the listing pages. */
   findIssue(source: Source): Promise<Issue>;

@@ -17,7 +17,7 @@ const topicSchema = z.strictObject({
   /** By section id, the heading that it has, or the several that it has had. */
   sections: z
     .record(
-      z.string().regex(/^(14CFR|AIM)-\d\S+$/),
+      z.string().regex(/^(\d+CFR|AIM)-\d\S+$/),
       z.union([text.transform((heading) => [heading]), z.array(text).min(1)]),
     )
     .transform((sections) => Object.entries(sections))

@@ -8,13 +8,15 @@ import {
   topic,
 } from '../../../../../tests/support/drafts';
 import { runListsOf } from '../../markup/blocks';
+import { toBodyHtml } from '../../markup/toBodyHtml';
 import { joinLinkables, linkableOfDraft } from '../../publish/linkable';
 import { sectionsOf } from '../../sources/draft';
 import { linkPointers } from '../../sources/glossary/linkPointers';
 import { createLinker } from '../index';
 
 const DATE = '2025-01-01';
-const at = (paths) => paths.split(' ').map((path) => paragraph('Text.', { path }));
+const at = (paths) =>
+  paths.split(' ').map((path) => paragraph('Text.', { path: path.replace('_', ' ') }));
 const inPart = (id, ...body) => ({ ...rule('0', '', ...body), id: `14CFR-${id}` });
 const defines = (name) => paragraph(`${name} means something.`, { path: `(${name})` });
 
@@ -31,7 +33,14 @@ const BOOKS = [
     rule('121.1', ''),
     rule('1250.103-1', ''),
     inPart('91-AppA', 'Text.'),
-    inPart('121-AppA', 'Text.'),
+    inPart('91-AppB', ...at('(a) (c) (c)(11)')),
+    inPart(
+      '91-AppD',
+      ...at('(Section_1) (Section_1)(a) (Section_3) (Section_3)(a) (Section_3)(b)'),
+    ),
+    inPart('121-AppA', ...at('(4) (4)(d) (4)(d)(1) (34)')),
+    inPart('121-AppE', ...at('(Section_E121.3) (Section_E121.3)(f)')),
+    inPart('121-AppF', ...at('(Part_I) (Part_I)(a) (Part_I)(b) (Part_II) (Part_II)(a)')),
     inPart('91-SFAR50-2', 'The whole of a special rule.'),
     inPart('121-SFAR50-2', 'A stub.'),
   ]),
@@ -61,6 +70,11 @@ const BOOKS = [
 linkPointers(sectionsOf(BOOKS[2].root));
 const linkable = joinLinkables(BOOKS.map(linkableOfDraft));
 linkable.tocIds.push('14CFR-Part-91-B', '14CFR-Part-91-C', '14CFR-Part-121-B');
+linkable.tocIds.push('49CFR-Part-830', '49CFR-Part-830-B');
+linkable.sections.push(
+  { id: '49CFR-830.5', heading: '', bodyHtml: toBodyHtml(at('(a) (a)(4)')) },
+  { id: '49CFR-830.6', heading: '', bodyHtml: '' },
+);
 const link = createLinker(linkable);
 
 function shown({ text, link: target }) {

@@ -63,7 +63,7 @@ describe('in a rule', () => {
     );
   });
 
-  it("leaves plain an appendix's own numbering, and NASA's acquisition rules", () => {
+  it("leaves plain a paragraph that its appendix lacks, and NASA's acquisition rules", () => {
     linksAsWritten('14CFR-91-AppA')('paragraph (a) of this section');
     linksAsWritten('14CFR-1250.103-1')('FAR 61.3 and part 61, unlike [14 CFR 61.3|61.3]');
   });
@@ -74,6 +74,50 @@ describe('in a rule', () => {
       '[§ 61.3(|61.3#(a)][a|61.3#(a)][)|61.3#(a)] and [§ 61.5|61.5]1',
     );
   });
+});
+
+describe('into an appendix', () => {
+  it.each([
+    '[appendix D|91-AppD#(Section 3)], [section 3|91-AppD#(Section 3)] of this part',
+    '[paragraph (c)|91-AppB#(c)] of [appendix B|91-AppB#(c)], or [appendix B(c)(11)|91-AppB#(c)(11)]',
+    'that meet [section 3|91-AppD#(Section 3)] of [appendix D|91-AppD#(Section 3)], or those',
+    '[section 34|121-AppA#(34)] of [appendix A|121-AppA#(34)] of [part 121|Part-121]',
+    '[appendix A|121-AppA#(4)(d)(1)] of [part 121|Part-121], [paragraph 4.(d)(1)|121-AppA#(4)(d)(1)]',
+    '[appendix F|121-AppF#(Part II)(a)], [part II|121-AppF#(Part II)(a)], [paragraph (a)|121-AppF#(Part II)(a)], of [part 121|Part-121]',
+    '[sections 3(a)|91-AppD#(Section 3)(a)] and [(b)|91-AppD#(Section 3)(b)] of [appendix D|91-AppD#(Section 3)(a)]',
+    'under [section E121.3(f)|121-AppE#(Section E121.3)(f)]',
+    'section 9 of [appendix D|91-AppD], and section 3 of the Act',
+    'section 3 of [appendix D|91-AppD] to this part in effect on May 1, 1970',
+    'ICAO Annex 16, Appendix D, section 3',
+  ])('links %s', linksAsWritten(RULE));
+
+  it.each([
+    ['91-AppD', '(Section 3)(b)', '[paragraph (a)|91-AppD#(Section 3)(a)] of this section'],
+    ['91-AppD', '(Section 3)(b)', '[section 1|91-AppD#(Section 1)] of this appendix'],
+    ['91-AppD', '(Section 1)(a)', 'paragraph (b) of this section'],
+    ['91-AppD', '(Section 3)', 'Section 3. Fields.'],
+    ['91-AppD', '(Section 3)', 'Table 2, section 1'],
+    ['121-AppF', '(Part I)(b)', '[paragraph (a)|121-AppF#(Part I)(a)] of this appendix'],
+    ['121-AppF', '(Part I)(b)', 'part II, paragraph (a), of appendix Z'],
+  ])('in %s at %s links %s', (name, path, expected) => {
+    linksAsWritten(`14CFR-${name}`, { path })(expected);
+  });
+});
+
+describe('Title 49', () => {
+  it.each([
+    '[49 CFR 830.5(a)(4)|49CFR-830.5#(a)(4)] and [§ 830.6|49CFR-830.6]',
+    '[49 CFR part 830|49CFR-Part-830], [subpart B|49CFR-Part-830-B]. Under [part 830|49CFR-Part-830].',
+    'the National Transportation Safety Board under [part 830|49CFR-Part-830] of its regulations',
+    'the Coast Guard under part 830 of its regulations, and 10 CFR part 830',
+    '[14 CFR part 830|49CFR-Part-830], but not 49 CFR parts 61 through 121',
+  ])('is reached from %s', linksAsWritten(RULE));
+
+  it.each([
+    '[§ 830.5(a)|49CFR-830.5#(a)] and [subpart B|49CFR-Part-830-B] of this part',
+    '§ 61.3 of this chapter, § 91.3 and part 121',
+    '[14 CFR part 61|Part-61] and [14 CFR 91.3|91.3]',
+  ])('means itself unless it names Title 14: %s', linksAsWritten('49CFR-830.6'));
 });
 
 describe('in the manual', () => {

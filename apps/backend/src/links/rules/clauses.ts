@@ -2,7 +2,9 @@ import { readingsOf } from '../../sources/ecfr/numbering';
 import { LIST_JOINT, matchAt } from '../context';
 import type { Stretch } from '../spans';
 
-export type Kind = 'paragraph' | 'section' | 'appendix' | 'table' | 'sfar' | 'subpart' | 'part';
+/** A `division` is a numbered piece of an appendix: `section 3`, `part II`, `paragraph 4.(d)`. */
+export type Kind =
+  'paragraph' | 'division' | 'section' | 'appendix' | 'table' | 'sfar' | 'subpart' | 'part';
 
 export interface Item extends Stretch {
   /** `91.103`, `121` or `B`. Empty in an item that is only labels. */
@@ -27,6 +29,7 @@ const KEYWORDS: [Kind, string][] = [
   ['part', 'parts?'],
   ['appendix', 'appendi(?:x(?:es)?|ces)'],
   ['table', 'tables?'],
+  ['division', 'attachments?'],
   ['sfar', '(?:Special Federal Aviation Regulation(?: \\(SFAR\\))?|SFARs?)(?: Nos?\\.?)?'],
 ];
 const KEYWORD = KEYWORDS.map(([kind, words]) => `(?<${kind}>${words})`).join('|');
@@ -43,21 +46,38 @@ const NOT_A_QUANTITY =
 const NUMBERS: Record<Exclude<Kind, 'paragraph'>, RegExp> = {
   // `1250.103-1` is one section, and `91.3-91.5` two.
   section: /\d{1,4}[a-z]?\.\d{1,4}[a-z]?(?:-\d{1,2}(?!\d|[a-z]?\.\d))?(?!\w|\.\d)/y,
-  part: new RegExp(`\\d{1,4}[a-z]?${NOT_A_QUANTITY}`, 'y'),
+  part: new RegExp(`\\d{1,4}[a-z]?${NOT_A_QUANTITY}(?! of [Aa]ppendix)`, 'y'),
   subpart: /(?:[A-Z]{1,2}|\d{1,4}(?:\.\d{1,2})?)(?!\w|\.\d)/y,
+  division: new RegExp(
+    `(?:No\\. )?(?:[A-Z]\\d{1,4}(?:\\.\\d{1,4})*|\\d{1,2}|[IVX]{1,4}|[A-Z])${NOT_A_QUANTITY}`,
+    'y',
+  ),
   appendix: /[A-Z](?!\w|\.\d)/y,
   table: /[A-Z](?![\w-]|\.\d)/y,
   sfar: new RegExp(`\\d{1,3}(?:-\\d{1,2})?${NOT_A_QUANTITY}`, 'y'),
 };
 const QUANTITY_GUARD = new RegExp(NOT_A_QUANTITY, 'y');
 const LABEL = / ?\((\w{1,5})\)/y;
+/** Appendices also write `paragraph 4.c.(1)`. */
+const DIVISION_LABEL = /\.? ?\((\w{1,5})\)|\.([A-Za-z])\b/y;
 const MAX_LABELS = 8;
+const WITH_LABELS: Kind[] = ['paragraph', 'division', 'section', 'appendix'];
+
+/** What a keyword can introduce where it has several senses, the likeliest first. */
+const READINGS: Partial<Record<Kind, Kind[]>> = {
+  paragraph: ['paragraph', 'division'],
+  section: ['section', 'division'],
+  // The manual writes `14 CFR 91.3`, `14 CFR 97` and even `14 CFR part 91.3`.
+  part: ['section', 'part', 'division'],
+};
 
 function readItem(kind: Kind, text: string, start: number): Item | undefined {
   const number = kind === 'paragraph' ? '' : (matchAt(NUMBERS[kind], text, start)?.[0] ?? '');
   const item: Item = { start, end: start + number.length, number, labels: [] };
-  while ((kind === 'section' || kind === 'paragraph') && item.labels.length < MAX_LABELS) {
-    const [written = '', label = ''] = matchAt(LABEL, text, item.end) ?? [];
+  while (WITH_LABELS.includes(kind) && item.labels.length < MAX_LABELS) {
+    const pattern = kind === 'division' ? DIVISION_LABEL : LABEL;
+    const [written = '', bracketed, label = bracketed ?? ''] =
+      matchAt(pattern, text, item.end) ?? [];
     if (readingsOf(label).length === 0) break;
     item.labels.push(label);
     item.end += written.length;
@@ -84,9 +104,8 @@ function readClause(text: string, opening: RegExpExecArray): Clause | undefined 
   const { title, ...keywords } = opening.groups ?? {};
   const named = KEYWORDS.find(([kind]) => keywords[kind])?.[0];
   if (!named && !title) return undefined;
-  // The manual writes `14 CFR 91.3`, `14 CFR 97` and even `14 CFR part 91.3`.
-  const kinds: Kind[] = !named || named === 'part' ? ['section', 'part'] : [named];
-  for (const kind of kinds) {
+  const stated = named ?? 'part';
+  for (const kind of READINGS[stated] ?? [stated]) {
     const first = readItem(kind, text, opening.index + opening[0].length);
     if (!first || (kind !== 'paragraph' && !first.number)) continue;
     const items = readList(kind, text, first);

@@ -1,24 +1,25 @@
-import { sectionIds, tocIds } from '@avregs/edition/format';
+import { CFR_TITLES, cfrTitleOf, sectionIds, tocIds, type CfrTitle } from '@avregs/edition/format';
 import type { LinkTarget } from '@avregs/edition/markup';
 
 import { OTHER_DOCUMENT, sentenceBefore, textAfter } from '../context';
 import type { Place, Span } from '../spans';
 import { lineageOf, partOf, type Targets } from '../targets';
+import { codedAppendixId, IS_APPENDIX, linksIntoAppendix } from './appendixPieces';
 import { readClauses, type Clause, type Item } from './clauses';
 import { completeLabels, toPath } from './labelLists';
-import { withScopes, type Scoped } from './scopes';
+import { chainOf, isAppendix, isPiece, withScopes, type Scoped } from './scopes';
 
 /** NASA's chapter cites the acquisition and grant rules as plain "part 31" or "FAR 31.205". */
 const FIRST_NASA_PART = 1200;
 /** Standards number their pieces "Part 3" and "section 2.1" too. */
 const FIRST_UNMISTAKABLE_PART = 11;
 const AS_IT_ONCE_STOOD =
-  /^(?: of this \w+)?,? \(?(?:as )?(?:in effect|effective) (?:on |prior to |before |as of )?[A-Z]/;
+  /^(?: (?:of|to) this \w+)?,? \(?(?:as )?(?:in effect|effective) (?:on |prior to |before |as of )?[A-Z]/;
 /** A letter that can't be a roman numeral opens a path at the section's first level. */
 const FROM_THE_TOP = /^[a-hj-uwyz]$/;
-const IS_RULE_SECTION = /^14CFR-\w+\./;
-const SECTION_OR_APPENDIX = /§|\b(?:[Ss]ections?|[Aa]ppendix) [\dA-Z]/;
-const PART_NAMED = /(?:\b[Pp]arts?|[Ss]ections?|§|CFR) ?(\d+[a-z]?)/g;
+const IS_RULE_SECTION = /^\d+CFR-\w+\./;
+const SECTION_OR_APPENDIX = /§|\b(?:[Ss]ections?|[Aa]ppendix|[Aa]ttachment|SFAR) [\dA-Z]/;
+const PART_NAMED = /(?:\b[Pp]arts?|[Ss]ections?(?! \d{1,2}\b(?!\.\d))|§|CFR) ?(\d+[a-z]?)/g;
 
 interface Citing extends Place {
   text: string;
@@ -29,6 +30,13 @@ interface Citing extends Place {
 
 const partNumberOf = ({ number }: Item) => number.split('.')[0] ?? '';
 
+/** Title 14 has no part 830, so there a `part 830` is Title 49's, even when called `14 CFR`. */
+function titleHolding(part: string, { namedTitle }: Scoped, { id, targets }: Citing): CfrTitle {
+  const stated = namedTitle ?? cfrTitleOf(id) ?? 14;
+  if (stated !== 14) return stated;
+  return CFR_TITLES.find((title) => targets.toc(tocIds.part(part, title))) ?? stated;
+}
+
 function isOurs(item: Item, clause: Scoped, citing: Citing): boolean {
   const { within } = clause;
   if (within !== 'unsaid') return within !== 'elsewhere';
@@ -36,7 +44,8 @@ function isOurs(item: Item, clause: Scoped, citing: Citing): boolean {
   const homePart = partOf(citing.id);
   if (part === homePart && clause.keyword.startsWith('§')) return true;
   if (citing.foreignParts.has(part)) return false;
-  if (parseInt(homePart ?? '') >= FIRST_NASA_PART) return parseInt(part) >= FIRST_NASA_PART;
+  const isNasas = cfrTitleOf(citing.id) === 14 && parseInt(homePart ?? '') >= FIRST_NASA_PART;
+  if (isNasas) return parseInt(part) >= FIRST_NASA_PART;
   return clause.keyword.startsWith('§') || parseInt(part) >= FIRST_UNMISTAKABLE_PART;
 }
 
@@ -69,7 +78,7 @@ function paragraphLinks(
 function sectionIdOf(item: Item, clause: Scoped, citing: Citing) {
   const isInAppendix = clause.outer && !['part', 'subpart'].includes(clause.outer.kind);
   if (isInAppendix || !isOurs(item, clause, citing)) return undefined;
-  return citing.targets.ruleId(item.number);
+  return citing.targets.ruleId(item.number, titleHolding(partNumberOf(item), clause, citing));
 }
 
 /** With no owner named, a reference means what is at hand, unless its sentence is about another. */
@@ -78,7 +87,10 @@ function meansWhatIsAtHand(clause: Clause, { id, text }: Citing): boolean {
   const before = sentenceBefore(text, clause.start);
   if (/\b[Tt]his $/.test(before)) return true;
   if (OTHER_DOCUMENT.test(before)) return false;
-  if (clause.kind === 'paragraph') return !SECTION_OR_APPENDIX.test(before);
+  // Tables have sections of their own.
+  if (clause.kind === 'division' && /\bTable\b/.test(before + textAfter(text, clause.end)))
+    return false;
+  if (isPiece(clause)) return !SECTION_OR_APPENDIX.test(before);
   const named = Array.from(before.matchAll(PART_NAMED), (match) => match[1]);
   return named.every((part) => part === partOf(id));
 }
@@ -86,7 +98,6 @@ function meansWhatIsAtHand(clause: Clause, { id, text }: Citing): boolean {
 function ownParagraphLinks(clause: Scoped, citing: Citing) {
   const { within } = clause;
   const { id, path, targets } = citing;
-  // An appendix numbers freely and restarts, so its "this section" names no one paragraph.
   if (!IS_RULE_SECTION.test(id)) return [];
   if (within === 'section') return paragraphLinks(clause, citing, () => id, id);
   const isNear =
@@ -114,10 +125,32 @@ function holdingPart(clause: Scoped, citing: Citing): string | undefined {
   return isHome ? partOf(citing.id) : undefined;
 }
 
+/** For a paragraph or division of an appendix; undefined if the clause is neither. */
+function appendixPieceLinks(clause: Scoped, citing: Citing) {
+  const { id, path, text, targets } = citing;
+  const chain = chainOf(clause);
+  const holder = chain.find((outer) => !isPiece(outer));
+  const outermost = chain.at(-1) ?? clause;
+  if (holder) {
+    if (!isAppendix(holder)) return undefined;
+    const [appendix, ...others] = linksOf(holder, citing);
+    const isSure = others.length === 0 && !AS_IT_ONCE_STOOD.test(textAfter(text, outermost.end));
+    return isSure && appendix?.id ? linksIntoAppendix(clause, appendix.id, '', targets) : [];
+  }
+  const coded = targets.section(codedAppendixId(outermost));
+  if (coded) return linksIntoAppendix(clause, coded.id, '', targets);
+  if (!IS_APPENDIX.test(id)) return undefined;
+  const isOwn =
+    clause.within === 'unsaid' ? meansWhatIsAtHand(clause, citing) : clause.within !== 'title';
+  return isOwn ? linksIntoAppendix(clause, id, path, targets) : [];
+}
+
 function linksOf(clause: Scoped, citing: Citing): (LinkTarget | undefined)[] {
   const { targets } = citing;
   const { within, outer } = clause;
   if (within === 'elsewhere') return [];
+  const inAppendix = isPiece(clause) && appendixPieceLinks(clause, citing);
+  if (inAppendix || clause.kind === 'division') return inAppendix || [];
   if (clause.kind === 'section') {
     return paragraphLinks(clause, citing, (item) => sectionIdOf(item, clause, citing));
   }
@@ -133,42 +166,64 @@ function linksOf(clause: Scoped, citing: Citing): (LinkTarget | undefined)[] {
   if (clause.kind === 'part') {
     const isLinked = (item: Item) => !outer && isOurs(item, clause, citing);
     return clause.items.map((item) =>
-      isLinked(item) ? targets.toc(tocIds.part(item.number)) : undefined,
+      isLinked(item)
+        ? targets.toc(tocIds.part(item.number, titleHolding(item.number, clause, citing)))
+        : undefined,
     );
   }
   const part = holdingPart(clause, citing);
-  const inPart = (name: string) =>
-    part ? targets.section(sectionIds.inPart(part, name)) : undefined;
-  return clause.items.map(({ number }) => {
+  const title = titleHolding(part ?? '', clause, citing);
+  return clause.items.map(({ number, labels }) => {
+    if (clause.kind === 'sfar') return targets.section(targets.sfarId(number));
     if (clause.kind === 'subpart') {
       // NASA's subparts carry their part, as in `subpart 1214.3`.
       const holder = number.includes('.') ? number.split('.')[0] : part;
-      return holder ? targets.toc(tocIds.subpart(holder, number)) : undefined;
+      return holder ? targets.toc(tocIds.subpart(holder, number, title)) : undefined;
     }
     const ofSubpart = outer?.kind === 'subpart' ? `-Subpart${outer.items[0]?.number}` : '';
-    const link =
-      clause.kind === 'sfar'
-        ? targets.section(targets.sfarId(number))
-        : inPart(`${clause.kind === 'table' ? 'Table' : 'App'}${number}${ofSubpart}`);
-    return link?.id === citing.id ? undefined : link;
+    const name = `${clause.kind === 'table' ? 'Table' : 'App'}${number}${ofSubpart}`;
+    return targets.section(part && sectionIds.inPart(part, name, title), toPath(labels));
   });
 }
 
-/** Makes a finder of references to Title 14, to be given one section's texts in reading order. */
+const pathOf = (link?: LinkTarget) => (link?.kind === 'section' && link.path) || '';
+
+/** All of `appendix D, section 3` is one reference, so each of its clauses leads to section 3. */
+function aimAtPieces(links: Map<Scoped, (LinkTarget | undefined)[]>) {
+  for (const [clause, [link]] of links) {
+    if (!link?.id || !IS_APPENDIX.test(link.id)) continue;
+    for (const outer of chainOf(clause)) {
+      const [own, ...others] = links.get(outer) ?? [];
+      const leadsThere = own?.id === link.id && pathOf(link).startsWith(pathOf(own));
+      if (leadsThere && others.length === 0) links.set(outer, [link]);
+    }
+  }
+}
+
+/** Makes a finder of references to the CFR, to be given one section's texts in reading order. */
 export function ruleReferenceFinder(targets: Targets) {
   const foreignParts = new Set<string>();
   return (text: string, place: Place): Span[] => {
-    const clauses = withScopes(readClauses(text), text);
     const citing = { ...place, text, targets, foreignParts };
-    return clauses.flatMap((clause) => {
-      if (clause.title && clause.title !== '14') {
-        for (const item of clause.items) foreignParts.add(partNumberOf(item));
+    const links = new Map<Scoped, (LinkTarget | undefined)[]>();
+    for (const clause of withScopes(readClauses(text), text)) {
+      if (clause.title && clause.namedTitle !== 14) {
+        for (const part of clause.items.map(partNumberOf)) {
+          const isHeld = clause.namedTitle && targets.toc(tocIds.part(part, clause.namedTitle));
+          if (!isHeld) foreignParts.add(part);
+        }
       }
-      const links = linksOf(clause, citing);
-      return clause.items.flatMap(({ start, end }, index) => {
-        const link = links[index];
-        return link ? { start, end, link } : [];
-      });
-    });
+      links.set(clause, linksOf(clause, citing));
+    }
+    aimAtPieces(links);
+    // An appendix and its divisions name themselves in their titles.
+    const isHere = (link: LinkTarget) =>
+      link.id === place.id && IS_APPENDIX.test(place.id) && ['', place.path].includes(pathOf(link));
+    return [...links].flatMap(([clause, found]) =>
+      clause.items.flatMap(({ start, end }, index) => {
+        const link = found[index];
+        return link && !isHere(link) ? { start, end, link } : [];
+      }),
+    );
   };
 }

@@ -1,4 +1,4 @@
-import { DEFINITIONS_SECTION_ID, foldDashes, traitsOf } from '@avregs/edition/format';
+import { cfrTitleOf, DEFINITIONS_SECTION_ID, foldDashes, traitsOf } from '@avregs/edition/format';
 import { toPlainText, type LinkTarget } from '@avregs/edition/markup';
 
 import type { Block } from '../../markup/blocks';
@@ -45,7 +45,8 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
   const dictionary = buildDictionary(linkable, targets);
   const { phrases, redefined } = dictionary;
   const openings = openingsOf(phrases);
-  const hasTerms = (id: string) => !isAmong(OTHER_SUBJECTS, parseInt(partOf(id) ?? ''));
+  const hasTerms = (id: string) =>
+    cfrTitleOf(id) !== 49 && !isAmong(OTHER_SUBJECTS, parseInt(partOf(id) ?? ''));
   const meaningsOf = (isCode: boolean) =>
     meaningsIn(
       linkable.sections

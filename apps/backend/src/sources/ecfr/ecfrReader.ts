@@ -1,11 +1,11 @@
+import { CFR_TITLES, OFFICIAL_SOURCE } from '@avregs/edition/format';
 import { z } from 'zod';
 
 import { decodeText } from '../parsing/dom';
-import { ECFR_SITE, SourceError, type BookReader } from '../source';
+import { SourceError, type BookReader } from '../source';
+import { textUrl, TITLES_URL } from './addresses';
 import { readTitle } from './readTitle';
-
-const API = `${ECFR_SITE}api/versioner/v1/`;
-const TITLES_URL = `${API}titles.json`;
+import { readTitle49 } from './title49';
 
 const titleList = z.object({
   titles: z.array(z.looseObject({ number: z.number() })),
@@ -18,6 +18,9 @@ const titleStatus = z.object({
   processing_in_progress: z.boolean().optional(),
 });
 
+const earlier = (a: string, b: string) => (a < b ? a : b);
+const later = (a: string, b: string) => (a > b ? a : b);
+
 function parseTitleList(json: string) {
   try {
     return titleList.parse(JSON.parse(json));
@@ -29,16 +32,31 @@ function parseTitleList(json: string) {
 export const ecfrReader: BookReader = {
   async findIssue(source) {
     const { titles, meta } = parseTitleList(decodeText(TITLES_URL, await source.read(TITLES_URL)));
-    const status = titleStatus.safeParse(titles.find(({ number }) => number === 14)).data;
-    if (!status) throw new SourceError(TITLES_URL, 'Title 14 is not listed with its dates');
-    if (meta?.import_in_progress || status.processing_in_progress) {
+    const isOfficial = source.id === OFFICIAL_SOURCE;
+    const listed = CFR_TITLES.flatMap((title) => {
+      const status = titleStatus.safeParse(titles.find(({ number }) => number === title)).data;
+      if (status) return { title, ...status };
+      if (title !== 14 && !isOfficial) return [];
+      throw new SourceError(TITLES_URL, `Title ${title} is not listed with its dates`);
+    });
+    // On the day of the latest issue, every title's latest text was in force.
+    const effectiveDate = listed.map((one) => one.latest_issue_date).reduce(later);
+    const currentThrough = listed.map((one) => one.up_to_date_as_of).reduce(earlier);
+    const isUnfinished =
+      meta?.import_in_progress ||
+      listed.some((one) => one.processing_in_progress) ||
+      (isOfficial && currentThrough < effectiveDate);
+    if (isUnfinished) {
       throw new SourceError(TITLES_URL, 'eCFR has an import in progress; try again later');
     }
-    return { effectiveDate: status.latest_issue_date, currentThrough: status.up_to_date_as_of };
+    const titleDates = Object.fromEntries(listed.map((one) => [one.title, one.latest_issue_date]));
+    return { effectiveDate, currentThrough, titleDates };
   },
 
   async read(source, issue, report) {
-    const url = `${API}full/${issue.effectiveDate}/title-14.xml`;
-    return { ...issue, book: 'REG', root: readTitle(url, await source.read(url), report) };
+    const url = textUrl(14, issue.titleDates?.[14] ?? issue.effectiveDate);
+    const root = readTitle(url, await source.read(url), report);
+    root.children.push(...(await readTitle49(source, issue.titleDates?.[49], report)));
+    return { ...issue, book: 'REG', root };
   },
 };

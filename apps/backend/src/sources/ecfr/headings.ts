@@ -1,4 +1,4 @@
-import { foldDashes, sectionIds } from '@avregs/edition/format';
+import { foldDashes, sectionIds, type CfrTitle } from '@avregs/edition/format';
 
 /** A `HEAD` cut in two; `lead + heading` is all of it. */
 export interface SectionName {
@@ -13,24 +13,34 @@ const SECTION_LEAD = /^(?:§§?|Sections?|Secs?\.)? ?(\d[\w.()]*(?: ?[-–—] ?
 /** `91.27-91.99` is a range; `1250.103-1` is one section. */
 const isRange = (number: string) => /^(\w+)\..*-\1\./.test(number);
 
-export function nameSection(n: string, head: string, part: string): SectionName {
+export function nameSection(
+  n: string,
+  head: string,
+  part: string,
+  cfrTitle: CfrTitle,
+): SectionName {
   const [lead = '', written = ''] = SECTION_LEAD.exec(head) ?? [];
   const number = foldDashes(n || written).replace(/[§\s]/g, '');
   const heading = head.slice(lead.length);
   // Part 241 numbers its sections 03, 1-1 or 19-8.4, without the part.
   if (!number.startsWith(`${part}.`) && !/^\d+[a-z]?\./.test(number)) {
     const citation = `Part ${part}, Section ${number}`;
-    return { id: sectionIds.inPart(part, `Sec${number}`), citation, lead, heading };
+    return { id: sectionIds.inPart(part, `Sec${number}`, cfrTitle), citation, lead, heading };
   }
   const sign = isRange(number) || lead.startsWith('§§') ? '§§' : '§';
-  return { id: sectionIds.rule(number), citation: `${sign} ${number}`, lead, heading };
+  return { id: sectionIds.rule(number, cfrTitle), citation: `${sign} ${number}`, lead, heading };
 }
 
 /** The designation ends at a dash, unless that joins a range as in `Appendixes B—C`. */
 const APPENDIX_LEAD =
   /^(.{1,120}?)(?: ?(?:—|--)(?![A-Z](?: \[| to |$)) ?| [-–] (?=\w\w)| (?=\[)|$)/;
 
-export function nameAppendix(n: string, head: string, part: string): SectionName {
+export function nameAppendix(
+  n: string,
+  head: string,
+  part: string,
+  cfrTitle: CfrTitle,
+): SectionName {
   const [lead = '', designation = n] = APPENDIX_LEAD.exec(head) ?? [];
   const name = foldDashes(designation)
     .replace(/ (?:to|of) Part \S+$/i, '')
@@ -41,7 +51,7 @@ export function nameAppendix(n: string, head: string, part: string): SectionName
     .replace(/ (?:to|of) /g, '-')
     .replace(/[^\w.-]/g, '');
   return {
-    id: sectionIds.inPart(part, compact || 'App'),
+    id: sectionIds.inPart(part, compact || 'App', cfrTitle),
     citation: `Part ${part}, ${name || 'Appendix'}`,
     lead,
     heading: head.slice(lead.length),

@@ -1,4 +1,4 @@
-import { BOOK_TRAITS, tocIds } from '@avregs/edition/format';
+import { CFR_TITLES, tocIds, type CfrTitle } from '@avregs/edition/format';
 import { isTag, type AnyNode, type Element } from 'domhandler';
 import { existsOne } from 'domutils';
 
@@ -25,6 +25,7 @@ interface Scope {
 }
 
 interface Reading {
+  cfrTitle: CfrTitle;
   dialect: Dialect;
   claimId(wanted: string): string;
   rankOf(part: string): number;
@@ -34,6 +35,11 @@ const ENVELOPES = ['ecfr', 'dlpstextclass', 'text', 'body', 'ecfrbrws', 'div1'];
 const FILE_METADATA = ['amddate', 'volume', 'header', 'cfrtoc'];
 const KNOWN_LEVEL = /^div[2-9]$/;
 const RESERVED = /^\[reserved\]\.?$/i;
+const RANKS_PER_TITLE = 100_000;
+
+/** Title 14 goes without saying; a citation of any other names its title. */
+const withTitle = (citation: string, { cfrTitle }: Reading) =>
+  cfrTitle === 14 ? citation : `${cfrTitle} CFR ${citation}`;
 
 const isNumberedDiv = ({ name }: Element) => /^div\d+$/.test(name);
 const holdsLevels = (element: Element) => existsOne(isNumberedDiv, element.children);
@@ -43,12 +49,12 @@ const isSection = (level: Element) =>
   isNamed(level, 'div8', 'div9') || (!KNOWN_LEVEL.test(level.name) && !holdsLevels(level));
 
 /** Parts 1203, 1203a and 1203b each get a rank of their own. */
-function partRanks(): Reading['rankOf'] {
+function partRanks(cfrTitle: CfrTitle): Reading['rankOf'] {
   let last = 0;
   return (part) => {
     const [, number = 0, suffix = '`'] = /^(\d{1,4})([a-i])?/.exec(part) ?? [];
     last = Math.max(Number(number) * 10 + suffix.charCodeAt(0) - 96, last + 1);
-    return last;
+    return CFR_TITLES.indexOf(cfrTitle) * RANKS_PER_TITLE + last;
   };
 }
 
@@ -62,17 +68,17 @@ function takeHead(nodes: AnyNode[], dialect: Dialect) {
 }
 
 function readSection(level: Element, part: string, reading: Reading): DraftSection {
-  const { dialect } = reading;
+  const { dialect, cfrTitle } = reading;
   const { head, rest, checked } = takeHead(level.children, dialect);
   const isFreeForm = level.name !== 'div8' && level.attribs.type !== 'SECTION';
   const nameOf = isFreeForm ? nameAppendix : nameSection;
-  const { id, citation, lead, heading } = nameOf(level.attribs.n ?? '', head, part);
+  const { id, citation, lead, heading } = nameOf(level.attribs.n ?? '', head, part, cfrTitle);
   const blocks = readBody(rest, { name: citation, heading, isFreeForm }, dialect);
   checkWords(dialect.url, checked, [{ name: citation, lead: lead + heading, blocks }]);
   return {
     kind: 'section',
     id: reading.claimId(id),
-    citation,
+    citation: withTitle(citation, reading),
     heading: heading || head || citation,
     reserved: RESERVED.test(heading),
     blocks,
@@ -84,17 +90,24 @@ function readInImpliedPart(level: Element, reading: Reading): DraftGroup {
   const numbers = [level, ...level.children.filter(isLevel)].map(({ attribs }) => attribs.n);
   const [, named, numbered] = /Part (\w+)|(\d+[a-z]?)\.\d/.exec(numbers.join()) ?? [];
   const part = named ?? numbered ?? '0';
-  const id = reading.claimId(tocIds.part(part));
+  const id = reading.claimId(tocIds.part(part, reading.cfrTitle));
   const rank = reading.rankOf(part);
   const children = [readLevel(level, { id, part }, reading)];
-  return { kind: 'group', id, label: `Part ${part}`, title: '', rank, notes: [], children };
+  const label = withTitle(`Part ${part}`, reading);
+  return { kind: 'group', id, label, title: '', rank, notes: [], children };
 }
 
-function groupId(level: Element, number: string, title: string, scope: Scope): string {
+function groupId(
+  level: Element,
+  number: string,
+  title: string,
+  scope: Scope,
+  cfrTitle: CfrTitle,
+): string {
   if (level.name === 'div3') return tocIds.ruleChapter(number);
   if (level.name === 'div4') return tocIds.subchapter(scope.chapter ?? '', number);
-  if (level.name === 'div5') return tocIds.part(number);
-  if (level.name === 'div6' && scope.part) return tocIds.subpart(scope.part, number);
+  if (level.name === 'div5') return tocIds.part(number, cfrTitle);
+  if (level.name === 'div6' && scope.part) return tocIds.subpart(scope.part, number, cfrTitle);
   // A subject group's own number is a token that changes from issue to issue.
   return [scope.id, ...(title.match(/\w+/g) ?? [number])].join('-');
 }
@@ -122,13 +135,14 @@ function readLevel(level: Element, scope: Scope, reading: Reading): DraftGroup |
 
   const { levels, number: written, ...group } = readContents(level.children, reading);
   const number = written || (level.attribs.n ?? '').replace(/\s/g, '');
-  const id = reading.claimId(groupId(level, number, group.title, scope));
+  const id = reading.claimId(groupId(level, number, group.title, scope, reading.cfrTitle));
   const isPart = level.name === 'div5';
   const rank = isPart ? reading.rankOf(number) : undefined;
   const chapter = level.name === 'div3' ? number : scope.chapter;
   const inner = { id, chapter, part: isPart ? number : scope.part };
   const children = levels.map((child) => readLevel(child, inner, reading));
-  return { kind: 'group', id, ...group, rank, children };
+  const label = isPart && group.label ? withTitle(group.label, reading) : group.label;
+  return { kind: 'group', id, ...group, label, rank, children };
 }
 
 function unwrap(node: AnyNode): AnyNode[] {
@@ -137,24 +151,35 @@ function unwrap(node: AnyNode): AnyNode[] {
 }
 
 /** Reads a whole title, or the bare part or section that a filtered request returns. */
-export function readTitle(url: string, bytes: Uint8Array, report: Reporter): DraftGroup {
+export function readTitle(
+  url: string,
+  bytes: Uint8Array,
+  report: Reporter,
+  cfrTitle: CfrTitle = 14,
+): DraftGroup {
   const document = parseXml(url, bytes);
   if (!ENVELOPES.includes(document.name) && !isNumberedDiv(document)) {
     throw new SourceError(url, `the XML is not eCFR's: its root is <${document.name}>`);
   }
   const dialect = ecfrDialect(url, report);
-  const reading = { dialect, claimId: uniqueIds(dialect.report), rankOf: partRanks() };
+  const reading = {
+    cfrTitle,
+    dialect,
+    claimId: uniqueIds(dialect.report),
+    rankOf: partRanks(cfrTitle),
+  };
   const { label, title, notes, levels } = readContents(unwrap(document), reading);
-  const id = BOOK_TRAITS.REG.rootTocId;
+  const id = tocIds.title(cfrTitle);
+  const expected = `Title ${cfrTitle}`;
   const root: DraftGroup = {
     kind: 'group',
     id,
-    label: label || 'Title 14',
+    label: label || expected,
     title: title || 'Aeronautics and Space',
     notes,
     children: levels.map((level) => readLevel(level, { id }, reading)),
   };
-  if (root.label !== 'Title 14') dialect.report(`the file holds ${root.label}, not Title 14`);
+  if (root.label !== expected) dialect.report(`the file holds ${root.label}, not ${expected}`);
   if (sectionsOf(root).length === 0) throw new SourceError(url, 'the XML holds no sections');
   return root;
 }

@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 
-import { SourceError, type Source } from '../source';
+import { MissingFileError, SourceError, type Source } from '../source';
 import { pathInCopy } from './layout';
 import { MAX_FILE_BYTES, TOO_LARGE } from './limits';
 
@@ -24,8 +24,8 @@ export function folderSource(id: string, folder: string): Source {
     async read(url) {
       const file = pathInCopy(url);
       return readWhole(new URL(file, root)).catch((error: NodeJS.ErrnoException) => {
-        const cause = error.code === 'ENOENT' ? `missing (no ${file} in ${folder})` : error.message;
-        throw new SourceError(url, cause);
+        if (error.code !== 'ENOENT') throw new SourceError(url, error.message);
+        throw new MissingFileError(url, `missing (no ${file} in ${folder})`);
       });
     },
   };

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import ky, { HTTPError } from 'ky';
 
-import { FAA_SITE, SourceError, type Source } from '../source';
+import { FAA_SITE, MissingFileError, SourceError, type Source } from '../source';
 import { BrokenReply, fetchWhole, RefusedReply } from './fetchWhole';
 
 const HEADERS = {
@@ -50,7 +50,8 @@ function explain(url: string, address: URL, error: unknown, busyStatuses: number
     if (busyStatuses.includes(status)) {
       return new OutageError(url, `still ${answer} after ${RETRIES + 1} tries`);
     }
-    return new SourceError(url, status === 404 ? `missing (${answer})` : answer);
+    if (status === 404) return new MissingFileError(url, `missing (${answer})`);
+    return new SourceError(url, answer);
   }
   const { cause, message } = error as Error & { cause?: NodeJS.ErrnoException };
   const reason = cause?.code ?? cause?.message ?? message;

@@ -13,7 +13,7 @@ function officialManners(url: string): Manners {
   // Waits of 8, 16 and 32 s outlast the FAA's temporary 403s.
   if (url.startsWith(FAA_SITE)) return { stallMs: 20_000, backoffMs: 8_000, paceMs: 1_000 };
   // eCFR assembles the whole title before it sends the first byte.
-  return { stallMs: url.endsWith('.xml') ? 120_000 : 20_000, backoffMs: 2_000 };
+  return { stallMs: url.includes('.xml') ? 120_000 : 20_000, backoffMs: 2_000 };
 }
 
 export function officialSource(): Source {

@@ -5,7 +5,7 @@ import { EntryRow } from '../../ui/EntryRow';
 import { EditionCurrency } from '../updates/EditionCurrency';
 
 const COVERS = {
-  REG: { icon: 'document-text', subtitle: '14 CFR, Aeronautics and Space' },
+  REG: { icon: 'document-text', subtitle: '14 CFR and parts of 49 CFR' },
   AIM: { icon: 'book', subtitle: 'Aeronautical Information Manual' },
   GLOSSARY: { icon: 'chatbubbles', subtitle: 'Pilot/Controller Glossary' },
 } as const;

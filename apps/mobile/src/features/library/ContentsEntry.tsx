@@ -9,8 +9,9 @@ import type { ContentsRow } from './contents';
 
 /** `§§ 91.101–91.199`, for a subpart. */
 function sectionRange({ first, last }: ContentsRow): string | undefined {
-  if (!first?.startsWith('§ ') || !last?.startsWith('§ ')) return undefined;
-  return first === last ? first : `§${first}–${last.slice(2)}`;
+  const [from, to] = [first, last].map((citation) => /(?<!§)§ (.+)/.exec(citation ?? '')?.[1]);
+  if (!first || !from || !to) return undefined;
+  return from === to ? first : `${first.replace('§', '§§')}–${to}`;
 }
 
 export function ContentsEntry({ row }: { row: ContentsRow }) {
@@ -19,7 +20,7 @@ export function ContentsEntry({ row }: { row: ContentsRow }) {
 
   if (row.isHeading) {
     const name = [label, title].filter(Boolean).join(' · ');
-    if (!label.startsWith('Chapter')) return <GroupTitle title={name} />;
+    if (!/^(?:Chapter|Title) /.test(label)) return <GroupTitle title={name} />;
     return (
       <AppText role="heading" kind="strong" className="px-1 pt-5">
         {name}

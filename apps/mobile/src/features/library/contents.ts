@@ -10,9 +10,9 @@ import {
 
 export type ContentsRow = TocEntry & { isHeading: boolean };
 
-/** Chapters, subchapters and subject groups head a list; nobody wants to tap through them. */
+/** Title 49, chapters, subchapters and subject groups head a list; nobody wants to tap through them. */
 export const isHeadingGroup = ({ id, label }: { id: string; label: string }) =>
-  label === '' || id.startsWith(tocIds.ruleChapter(''));
+  label === '' || id === tocIds.title(49) || id.startsWith(tocIds.ruleChapter(''));
 
 async function rowsUnder(parentIds: string[]): Promise<Map<string, ContentsRow[]>> {
   const rows = new Map<string, ContentsRow[]>(parentIds.map((id) => [id, []]));

@@ -8,9 +8,10 @@ import { DISCLAIMER } from './disclaimer';
 const FACTS = {
   Disclaimer: DISCLAIMER,
   'Content sources':
-    'Title 14 comes from the eCFR (ecfr.gov), which is not the official legal edition. The ' +
-    'Aeronautical Information Manual and the Pilot/Controller Glossary come from the FAA ' +
-    '(faa.gov). Study tracks and search terms are model-labelled, and are not the FAA’s.',
+    'Title 14 and the parts of Title 49 come from the eCFR (ecfr.gov), which is not the ' +
+    'official legal edition. The Aeronautical Information Manual and the Pilot/Controller ' +
+    'Glossary come from the FAA (faa.gov). Study tracks and search terms are model-labelled, ' +
+    'and are not the FAA’s.',
   Credit: 'Typo repair uses the SCOWL word lists, copyright 2000–2016 by Kevin Atkinson.',
   Privacy: 'There are no accounts. Searches, notes and highlights stay on this device.',
   Version: Constants.expoConfig?.version,

@@ -54,7 +54,11 @@ it.each([
   ['1,000<sup>1</sup>', '1,000¹'],
   ['10<sup>-5</sup>', '10⁻⁵'],
   ['V<sub>1</sub>', 'V₁'],
-  ['W<sup>2/3</sup>', 'W^(2/3)'],
+  ['W<sup>2/3</sup>', 'W²⁄³'],
+  ['d<sup>−1.03</sup>', 'd⁻¹˙⁰³'],
+  ['179<sup>∘</sup>', '179°'],
+  ['<sup>3/</sup><sub>16</sub>', '³⁄₁₆'],
+  ['e<sup>π</sup>', 'e^(π)'],
   ['7 <span class="fraction">1/2</span>', '7\u00a01/2'],
 ])('shows %s as %s without vertical alignment', (html, expected) => {
   expect(shown(paintHtml(passageOf(html), [], false))).toBe(expected);

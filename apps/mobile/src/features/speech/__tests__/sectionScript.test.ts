@@ -22,6 +22,16 @@ test('a section opens with its citation and heading', () => {
   expect(script()).toEqual(['section 901 point 1, Kites.']);
 });
 
+test('a section of Title 49 names its title', () => {
+  const section = { book: 'REG', citation: '49 CFR § 830.5', heading: 'Kites.', bodyHtml: '' };
+  expect([...sectionScript(section)]).toEqual(['49 CFR section 830 point 5, Kites.']);
+});
+
+test('an (i) under a number is a letter once there has been an (h)', () => {
+  const lines = said(labelled('(4)(h)', 1, '(h)'), labelled('(4)(i)', 1, '(i)'));
+  expect(lines.at(-1)).toBe('I: Text.');
+});
+
 test.each([
   ['See § 91.103.', 'See section 91 point 103.'],
   ['See <a href="/section/x">§§ 91.3</a> and 91.7.', 'See sections 91 point 3 and 91 point 7.'],

@@ -13,16 +13,27 @@ type Readable = Pick<Section, 'book' | 'citation' | 'heading' | 'bodyHtml'>;
 const LABEL = /<span class="label">(.*?)<\/span> /;
 const SIMPLE_LABEL = /^\(?(\w+)[.)]$/;
 
-function paragraphLine({ html, path = '', depth }: BodyBlock, say: (html: string) => string) {
+/** An appendix can letter the paragraphs of a number, and then `(i)` follows an `(h)`. */
+function followsLetter(path: string, paths: Set<string | undefined>): boolean {
+  const [, parent, letter] = /^(.*)\(([a-z])\)$/.exec(path) ?? [];
+  return !!letter && paths.has(`${parent}(${String.fromCharCode(letter.charCodeAt(0) - 1)})`);
+}
+
+function paragraphLine(
+  { html, path = '', depth }: BodyBlock,
+  paths: Set<string | undefined>,
+  say: (html: string) => string,
+) {
   const label = SIMPLE_LABEL.exec(toPlainText(LABEL.exec(html)?.[1] ?? ''))?.[1];
   if (!label) return say(html);
-  const name = spokenLabel(label, labelsIn(path).at(-2));
+  const name = spokenLabel(label, followsLetter(path, paths) ? '' : labelsIn(path).at(-2));
   return `${depth === 0 ? 'Paragraph ' : ''}${name}: ${say(html.replace(LABEL, ''))}`;
 }
 
 function* linesOf({ book, citation, heading, bodyHtml }: Readable): Generator<string> {
   const footnotes = footnotesOf(bodyHtml);
   const say = (html: string) => markupToWords(html, footnotes);
+  const paths = new Set<string | undefined>();
   let wasPending = false;
 
   yield textToWords(BOOK_TRAITS[book].isAlphabetical ? heading : `${citation}, ${heading}`);
@@ -34,7 +45,8 @@ function* linesOf({ book, citation, heading, bodyHtml }: Readable): Generator<st
     wasPending = isPending;
 
     if (block.tag === 'table') yield* tableLines(block, say);
-    else yield paragraphLine(block, say);
+    else yield paragraphLine(block, paths, say);
+    paths.add(block.path);
   }
 }
 
