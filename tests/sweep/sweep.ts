@@ -1,4 +1,5 @@
-// Opens every section of the corpus in the production web build and compares it with its text.
+// Opens the corpus in the production web build. `text` compares every section with its stored text,
+// and `places` judges the geometry of the screen at seeded places.
 import { availableParallelism } from 'node:os';
 
 import { chromium } from '@playwright/test';
@@ -9,38 +10,53 @@ import { driveApp } from '../e2e/support/app';
 import { chromiumOptions } from '../e2e/support/browser';
 import { webBuild } from '../e2e/support/builds';
 import { storedSections } from './corpus';
-import { IN_PAGE } from './places';
+import { IN_PAGE, samplePlaces, sweepPlaces } from './places';
 
 // A phone's width, but tall enough to draw most sections without scrolling.
 const VIEWPORT = { width: 390, height: 4000 };
+const PARAGRAPHS = 2048;
+const PAGES = Math.max(1, Math.min(availableParallelism() - 1, 4));
 
-async function sweepWith(browser, origin, queue, faults) {
-  const page = await browser.newPage({ viewport: VIEWPORT });
-  await page.addInitScript(IN_PAGE);
-  await driveApp(page, origin).install();
-  let section;
-  const report = (fault) => {
-    faults.push(fault);
-    console.log(`${section?.id} ${fault}`);
-  };
-  page.on('pageerror', (error) => report(`threw: ${error.message}`));
-  while ((section = queue.shift())) {
+async function sweepText({ page }, sections, onFault) {
+  for (const section of sections) {
     const fault = await page.evaluate((one) => globalThis.sweepSection(one), section);
-    if (fault) report(fault);
-    if (queue.length % 500 === 0) console.log(`${queue.length} to go`);
+    if (fault) onFault(`${section.id} ${fault}`);
   }
 }
 
+const SWEEPS = {
+  text: { list: storedSections, run: sweepText },
+  places: {
+    list: async (seed = '1') => samplePlaces(await storedSections(), PARAGRAPHS, Number(seed)),
+    run: sweepPlaces,
+  },
+};
+
 runScript(async () => {
-  const sections = await storedSections(process.argv[2] ?? '');
+  const [name, choice] = process.argv.slice(2);
+  if (!Object.hasOwn(SWEEPS, name)) throw new Error('Say "text [id prefix]" or "places [seed]".');
+  const items = await SWEEPS[name].list(choice);
   const site = await serveWebExport(webBuild('newer'), 0);
   const browser = await chromium.launch(chromiumOptions);
-  const queue = [...sections];
-  const faults = [];
-  const pages = Array.from({ length: Math.max(1, Math.min(availableParallelism() - 1, 4)) });
-  await Promise.all(pages.map(() => sweepWith(browser, site.url, queue, faults)));
+  let faults = 0;
+  const report = (fault) => {
+    faults += 1;
+    console.log(fault);
+  };
+
+  const share = Math.ceil(items.length / PAGES);
+  async function sweepShare(turn) {
+    const page = await browser.newPage({ viewport: VIEWPORT });
+    await page.addInitScript(IN_PAGE);
+    const app = driveApp(page, site.url);
+    await app.install();
+    page.on('pageerror', (error) => report(`${page.url()} threw: ${error.message}`));
+    await SWEEPS[name].run(app, items.slice(turn * share, (turn + 1) * share), report);
+  }
+  console.log(`Opening ${items.length} in ${PAGES} pages`);
+  await Promise.all(Array.from({ length: PAGES }, (_, turn) => sweepShare(turn)));
   await browser.close();
   await site.close();
-  console.log(`${sections.length} sections opened, ${faults.length} faults`);
-  process.exitCode = faults.length > 0 ? 1 : 0;
+  console.log(`${items.length} opened, ${faults} faults`);
+  process.exitCode = faults > 0 ? 1 : 0;
 });

@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import {
   HTMLContentModel,
   HTMLElementModel,
@@ -56,6 +57,8 @@ function useEngineConfig(): TRenderEngineConfig {
           color: palette.ink,
           textDecorationStyle: 'dotted',
           textDecorationColor: palette.muted,
+          // Android's underline is always solid, and alone would pass for emphasis.
+          ...(Platform.OS === 'android' && { backgroundColor: palette.raised }),
         },
       },
     };

@@ -11,9 +11,12 @@ import {
 
 import { usePalette } from '../../../theme/palette';
 import { InlineFigure } from '../figure/InlineFigure';
+import { LongPressContext } from './Selectable';
 import { TextInteractionContext } from './textInteraction';
 
-function Span({ tnode, style, ...rest }: TextProps & { tnode: TText | TPhrasing }) {
+type SpanProps = TextProps & { tnode: TText | TPhrasing };
+
+function Span({ tnode, style, ...rest }: SpanProps) {
   return (
     <Text style={[tnode.getNativeStyles() as TextStyle, style]} {...rest}>
       {tnode.type === 'text' ? tnode.data : <TNodeChildrenRenderer tnode={tnode} />}
@@ -21,11 +24,15 @@ function Span({ tnode, style, ...rest }: TextProps & { tnode: TText | TPhrasing 
   );
 }
 
+function PressableSpan(props: SpanProps) {
+  return <Span {...props} onLongPress={useContext(LongPressContext)} />;
+}
+
 const Link: CustomTextualRenderer = ({ tnode }) => {
   const { onLink, onWord } = useContext(TextInteractionContext);
   const target = fromHref(tnode.attributes.href ?? '');
   if (!target || !onLink || onWord) return <Span tnode={tnode} />;
-  return <Span tnode={tnode} role="link" onPress={() => onLink(target)} />;
+  return <PressableSpan tnode={tnode} role="link" onPress={() => onLink(target)} />;
 };
 
 const Painted: CustomTextualRenderer = ({ tnode }) => {
@@ -33,14 +40,8 @@ const Painted: CustomTextualRenderer = ({ tnode }) => {
   const id = tnode.attributes['data-highlight'];
   // A link under a highlight stays a link.
   const opens = id && onHighlight && !onWord && tnode.parent?.tagName !== 'a';
-  return (
-    <Span
-      tnode={tnode}
-      testID={tnode.classes[0]}
-      style={{ color: usePalette().ink }}
-      onPress={opens ? () => onHighlight(id) : undefined}
-    />
-  );
+  const look = { tnode, testID: tnode.classes[0], style: { color: usePalette().ink } };
+  return opens ? <PressableSpan {...look} onPress={() => onHighlight(id)} /> : <Span {...look} />;
 };
 
 const Word: CustomTextualRenderer = ({ tnode }) => {

@@ -4,6 +4,8 @@ import { listGeometry, type Anchor, type DrawnRows, type TextRow } from './listG
 import { indexAt } from './offsets';
 import type { Goal, ReaderPlace } from './readerPlace';
 
+/** On phones `requestAnimationFrame` is a timer of no length, and need not wait for a frame. */
+const FRAME_MS = 16;
 const STEADY_FRAMES = 3;
 const MOST_FRAMES = 40;
 /** Scroll positions are rounded to pixels. */
@@ -25,12 +27,12 @@ export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: S
 
   let held = place.getState().wayBack;
   let anchor: Anchor | undefined;
-  let nextFrame: number | undefined;
+  let nextFrame: ReturnType<typeof setTimeout> | undefined;
   let lastScrolled = 0;
   let travelled = 0;
 
   function pause() {
-    if (nextFrame !== undefined) cancelAnimationFrame(nextFrame);
+    clearTimeout(nextFrame);
     nextFrame = undefined;
   }
 
@@ -67,7 +69,8 @@ export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: S
     if (!isThere) list.current?.scrollToOffset({ offset, animated: false });
     const hasArrived = isThere && !!anchor;
     if (frame < MOST_FRAMES && !(hasArrived && steady >= STEADY_FRAMES)) {
-      nextFrame = requestAnimationFrame(() => settle(frame + 1, hasArrived ? steady + 1 : 0));
+      const again = () => settle(frame + 1, hasArrived ? steady + 1 : 0);
+      nextFrame = setTimeout(again, frame === 0 ? 0 : FRAME_MS);
     }
     if (hasArrived || frame === MOST_FRAMES) {
       report();
