@@ -32,7 +32,7 @@ const test = base.extend({
     await apply(app);
     await becomePro(app);
     await app.tab('Settings').click();
-    await expect(app.text('You have the newest editions.')).toBeVisible();
+    await expect(app.text('The update server has nothing newer')).toBeVisible();
     updates.second = await updates.publish(SECOND);
     updates.requests = [];
     await provide(updates);
@@ -99,7 +99,7 @@ for (const server of Object.keys(SERVERS)) {
         for (const file of [entry, ...entry.deltas]) file.sha256 = '0'.repeat(64);
       });
       await check(app);
-      await expectFailure(app, 'did not match its checksum');
+      await expectFailure(app, 'The download arrived damaged');
 
       restore();
       await check(app);
@@ -128,7 +128,7 @@ test('a delta that is gone falls back to the full file', async ({ freshApp: app,
 test('a file larger than the manifest said is refused', async ({ freshApp: app, updates }) => {
   updates.editManifest((entry) => Object.assign(entry, { size: 1000, deltas: [] }));
   await check(app);
-  await expectFailure(app, 'did not match its checksum');
+  await expectFailure(app, 'The download arrived damaged');
 });
 
 test('a download that stalls fails', async ({ freshApp: app, updates }) => {
@@ -168,7 +168,7 @@ test('after launch it checks at most daily, and learns how current it is', async
   await expect(app.button('Apply update')).toBeVisible();
   updates.editManifest((entry) => (entry.currentThrough = '2020-02-01'));
   await app.launch('/settings');
-  await expect(app.text('You have the newest editions.')).toBeVisible();
+  await expect(app.text('The update server has nothing newer')).toBeVisible();
   await expect(app.text('May be out of date: last confirmed Feb 1, 2020')).toBeVisible();
 
   updates.requests = [];

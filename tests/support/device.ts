@@ -46,15 +46,10 @@ export async function highlight(db, sectionId, quote, nth = 0) {
   const end = start + quote.length;
   const { textBefore, textAfter } = anchorAt(text, start, end);
   const id = randomUUID();
-  await db.run(`INSERT INTO highlight VALUES (?, ?, ?, ?, ?, ?, ?, 'yellow', 'My note', 1, 0)`, [
-    id,
-    sectionId,
-    start,
-    end,
-    quote,
-    textBefore,
-    textAfter,
-  ]);
+  await db.run(
+    `INSERT INTO highlight VALUES (?, ?, ?, ?, ?, ?, ?, 'yellow', 'My note', 1, 0, NULL)`,
+    [id, sectionId, start, end, quote, textBefore, textAfter],
+  );
   return id;
 }
 

@@ -14,7 +14,7 @@ export const hasBackend = build.backendUrl !== undefined;
 function addressOf(path: string): string {
   const url = new URL(path, new URL(build.backendUrl ?? '', globalThis.location?.href));
   if (url.protocol !== 'https:' && !__DEV__ && !THIS_DEVICE.includes(url.hostname)) {
-    throw new UpdateFault('server', 'The update server does not use HTTPS.');
+    throw new UpdateFault('insecure', 'The update server does not use HTTPS, so it was not asked.');
   }
   return url.href;
 }
@@ -44,7 +44,7 @@ function parseManifest(text: string): Manifest {
   try {
     return manifestSchema.parse(JSON.parse(text));
   } catch {
-    throw new UpdateFault('server', 'The update server’s answer could not be read.');
+    throw new UpdateFault('garbled', 'The update server’s answer could not be read.');
   }
 }
 
@@ -56,7 +56,7 @@ export async function fetchManifest(): Promise<Manifest> {
       cache: 'no-cache',
     });
     if (!response.ok) {
-      throw new UpdateFault('server', `The update server answered ${response.status}.`);
+      throw new UpdateFault('server', 'The update server is not working at the moment.');
     }
     watch.restart();
     return parseManifest(await response.text());
@@ -72,7 +72,7 @@ export async function fetchEditionFile(
   { url, size, sha256 }: EditionFile,
   onProgress: (fraction: number) => void,
 ): Promise<LocalFile> {
-  const damaged = new UpdateFault('damaged', 'The download did not match its checksum.');
+  const damaged = new UpdateFault('damaged', 'The download arrived damaged.');
   const watch = watchForStall();
   try {
     return await downloadFile(addressOf(url), {

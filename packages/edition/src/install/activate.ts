@@ -24,7 +24,10 @@ async function applyPair(tx: Sql, pairId: number) {
     'id <> ? AND (from_id, to_id) = (SELECT from_id, to_id FROM edition_pair WHERE id = ?)',
     [pairId, pairId],
   );
-  await tx.run('UPDATE edition_pair SET applied_at = ? WHERE id = ?', [Date.now(), pairId]);
+  await tx.run('UPDATE edition_pair SET applied_at = ?, is_news = 1 WHERE id = ?', [
+    Date.now(),
+    pairId,
+  ]);
   await deletePairs(tx, 'id = ? AND NOT EXISTS (SELECT 1 FROM change_record WHERE pair_id = ?)', [
     pairId,
     pairId,

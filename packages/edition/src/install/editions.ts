@@ -31,7 +31,9 @@ export function findEdition(editions: readonly Edition[], book: Book, status: Ed
   return editions.find((edition) => edition.book === book && edition.status === status);
 }
 
-/** Records an attempt at an edition, in place of the book's earlier attempts. */
+const OTHER_ATTEMPTS = `edition WHERE book = ? AND id <> ? AND status IN ('downloading', 'failed')`;
+
+/** Records an attempt at an edition, in place of the book's attempts at any but a later one. */
 export async function markAttempt(
   sql: Sql,
   entry: EditionFacts,
@@ -57,20 +59,34 @@ export async function markAttempt(
       status,
     ],
   );
-  await sql.run(
-    `DELETE FROM edition WHERE book = ? AND id <> ? AND status IN ('downloading', 'failed')`,
-    [entry.book, entry.id],
-  );
+  await sql.run(`DELETE FROM ${OTHER_ATTEMPTS} AND effective_date <= ?`, [
+    entry.book,
+    entry.id,
+    entry.effectiveDate,
+  ]);
 }
 
 /**
  * A manifest that lists an edition the device has extends the date it is known to be current. Its
- * revision rises too if the text left that state and came back to it.
+ * revision rises too if the text left that state and came back to it. Unless the manifest is an old
+ * copy, any other edition that the device failed to get has been replaced or withdrawn.
  */
-export function confirmCurrent(sql: Sql, entry: ManifestEntry): Promise<void> {
-  return sql.run(
+export async function confirmCurrent(sql: Sql, entry: ManifestEntry): Promise<void> {
+  await sql.run(
     `UPDATE edition SET current_through = max(current_through, ?), revision = max(revision, ?)
      WHERE id = ?`,
     [entry.currentThrough, entry.revision, entry.id],
   );
+  await sql.run(
+    `DELETE FROM ${OTHER_ATTEMPTS} AND current_through <= ?
+       AND EXISTS (SELECT 1 FROM edition WHERE id = ?)`,
+    [entry.book, entry.id, entry.currentThrough, entry.id],
+  );
+}
+
+/** Of an edition in a format too new for this app, only that it follows the active one is known. */
+export async function markLaterFormat(sql: Sql, book: Book, format: number): Promise<void> {
+  const active = findEdition(await listEditions(sql), book, 'active');
+  if (active)
+    await markAttempt(sql, { ...active, id: `${book}~format-${format}`, format }, 'failed');
 }

@@ -1,4 +1,5 @@
 export * from './activate';
+export * from './currency';
 export { EditionRefused } from './editionFile';
 export * from './editions';
 export * from './installEdition';

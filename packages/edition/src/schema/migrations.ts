@@ -4,6 +4,7 @@ import { ADD_FORMATS_AND_CHECKSUMS } from './steps/formatsAndChecksums';
 import { CREATE_HISTORY_TABLES } from './steps/historyTables';
 import { CREATE_RECENT_PLACES } from './steps/recentPlaces';
 import { rebuildSearchIndexes } from './steps/searchIndexes';
+import { ADD_UPDATE_MARKS } from './steps/updateMarks';
 import { CREATE_USER_TABLES } from './steps/userTables';
 
 interface Migration {
@@ -20,6 +21,7 @@ const STEPS: Migration[][] = [
     { kept: ADD_FORMATS_AND_CHECKSUMS },
     { content: rebuildSearchIndexes },
     { kept: CREATE_RECENT_PLACES },
+    { kept: ADD_UPDATE_MARKS },
   ],
 ];
 

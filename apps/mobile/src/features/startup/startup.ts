@@ -14,6 +14,7 @@ import {
 } from '../../db/upkeepRepository';
 import { showToast } from '../../ui/toast';
 import { reportCrash } from '../crashReports/startCrashReports';
+import { explainFailure } from '../updates/explainFailure';
 import { checkForUpdates } from '../updates/updates';
 
 type Startup =
@@ -56,7 +57,7 @@ async function openLibrary(): Promise<RepairReport | undefined> {
     // A full disk after an app upgrade must not lock a pilot out of the editions already there.
     if (!(await hasEveryBook())) throw error;
     reportCrash(error);
-    showToast({ text: `Newer content could not be installed. ${causeOf(error)}` });
+    showToast({ text: `Newer content could not be installed. ${explainFailure(error)}` });
   }
   return restored;
 }

@@ -1,14 +1,11 @@
-import { BOOK_TRAITS, BOOKS } from '@avregs/edition/format';
+import { BOOKS, EDITION_FORMAT } from '@avregs/edition/format';
 import { findEdition } from '@avregs/edition/install';
-import { View } from 'react-native';
 
-import { AppText } from '../../ui/AppText';
 import { Callout } from '../../ui/Callout';
-import { formatDay } from '../../ui/formatDay';
-import { IconTile } from '../../ui/IconTile';
-import { Panel } from '../../ui/Panel';
 import { LabelButton } from '../../ui/LabelButton';
 import { useEditions } from '../library/editions';
+import { EditionsPanel } from './EditionsPanel';
+import { UpdateNews } from './UpdateNews';
 import { applyUpdate, useUpdates } from './updates';
 
 /** Says only what the user can act on. It waits for the last book, so that one tap applies all. */
@@ -18,31 +15,22 @@ export function UpdateBanner() {
   const isIdle = useUpdates(({ activity }) => activity === 'idle');
   const isApplying = useUpdates(({ activity }) => activity === 'applying');
   const ready = BOOKS.flatMap((book) => findEdition(editions, book, 'ready') ?? []);
+  const notice = editions.some(({ format }) => format > EDITION_FORMAT)
+    ? 'Update the app to get the newest editions.'
+    : problem?.level === 'notice' && problem.text;
 
   return (
     <>
-      {problem?.level === 'notice' && (
-        <Callout tone="warning" icon="cloud-download" text={problem.text} />
-      )}
+      {!!notice && <Callout tone="warning" icon="cloud-download" text={notice} />}
+      <UpdateNews />
       {ready.length > 0 && (isIdle || isApplying) && (
-        <Panel>
-          <View className="flex-row items-center gap-3">
-            <IconTile name="cloud-done" />
-            <View className="flex-1 gap-0.5">
-              <AppText kind="strong">An update is ready</AppText>
-              {ready.map(({ book, effectiveDate }) => (
-                <AppText key={book} kind="small" tone="muted">
-                  {`${BOOK_TRAITS[book].name} of ${formatDay(effectiveDate)}`}
-                </AppText>
-              ))}
-            </View>
-          </View>
+        <EditionsPanel icon="cloud-done" title="An update is ready" editions={ready}>
           <LabelButton
             label={isApplying ? 'Applying…' : 'Apply update'}
             disabled={isApplying}
             onPress={applyUpdate}
           />
-        </Panel>
+        </EditionsPanel>
       )}
     </>
   );

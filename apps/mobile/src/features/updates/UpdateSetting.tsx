@@ -1,5 +1,4 @@
-import { BOOK_TRAITS, BOOKS } from '@avregs/edition/format';
-import { findEdition } from '@avregs/edition/install';
+import { BOOK_TRAITS } from '@avregs/edition/format';
 import { View } from 'react-native';
 
 import { hasBackend } from '../../api/backend';
@@ -8,14 +7,15 @@ import { MeterBar } from '../../ui/MeterBar';
 import { Panel } from '../../ui/Panel';
 import { Tag } from '../../ui/Tag';
 import { LabelButton } from '../../ui/LabelButton';
-import { useEditions } from '../library/editions';
+import { useBookStatuses, type BookStatus } from './bookStatus';
 import { EditionCurrency } from './EditionCurrency';
 import { UpdateBanner } from './UpdateBanner';
 import { checkForUpdates, useUpdates } from './updates';
 
-function statusOf(
+/** Speaks of the check alone. How current each book is stands above it. */
+function describeCheck(
   { activity, problem, checkedAt }: ReturnType<typeof useUpdates.getState>,
-  hasReady: boolean,
+  statuses: BookStatus[],
 ): string {
   if (!hasBackend) return 'This build has no update server.';
   if (activity === 'checking') return 'Checking…';
@@ -24,27 +24,29 @@ function statusOf(
   }
   // The banner above gives a notice, and says when an update is ready.
   if (problem) return problem.level === 'notice' ? '' : problem.text;
-  return checkedAt && !hasReady ? 'You have the newest editions.' : '';
+  if (!checkedAt || statuses.some(({ state }) => state === 'outdated')) return '';
+  return statuses.every(({ state }) => state === 'current')
+    ? 'You have the newest editions.'
+    : 'The update server has nothing newer, but may itself be behind. Check the official texts.';
 }
 
 export function UpdateSetting() {
-  const editions = useEditions();
+  const statuses = useBookStatuses();
   const updates = useUpdates();
   const { activity, problem } = updates;
-  const status = statusOf(
-    updates,
-    editions.some((edition) => edition.status === 'ready'),
-  );
+  const status = describeCheck(updates, statuses);
 
   return (
     <>
       <UpdateBanner />
       <Panel>
-        {BOOKS.map((book) => (
+        {statuses.map(({ edition: { book }, ...currency }) => (
           <View key={book} className="gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-2">
               <AppText kind="strong">{BOOK_TRAITS[book].name}</AppText>
-              {findEdition(editions, book, 'failed') && <Tag tone="danger" text="Update failed" />}
+              {currency.state === 'outdated' && currency.newer.status === 'failed' && (
+                <Tag tone="danger" text="Update failed" />
+              )}
             </View>
             <EditionCurrency book={book} />
           </View>

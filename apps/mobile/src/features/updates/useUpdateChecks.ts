@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { watchClock } from './clock';
 import { checkForUpdates, checkIfDue } from './updates';
 
 const LOOK_EVERY_MS = 30 * 60 * 1000;
@@ -9,13 +9,6 @@ const LOOK_EVERY_MS = 30 * 60 * 1000;
 export function useUpdateChecks(): void {
   useEffect(() => {
     void checkForUpdates();
-    const timer = setInterval(checkIfDue, LOOK_EVERY_MS);
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'active') checkIfDue();
-    });
-    return () => {
-      clearInterval(timer);
-      listener.remove();
-    };
+    return watchClock(checkIfDue, LOOK_EVERY_MS);
   }, []);
 }

@@ -78,7 +78,7 @@ test.each([
   spoil = fault;
   const app = await launch('first');
   await app.checkForUpdates();
-  expect(app.useUpdates.getState().problem.text).toContain('checksum');
+  expect(app.useUpdates.getState().problem.text).toContain('arrived damaged');
   expect(await app.statuses()).toEqual(['active', 'failed']);
   expect(readdirSync(phone.disk.cache)).toEqual([]);
 });
