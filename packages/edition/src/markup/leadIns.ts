@@ -6,27 +6,36 @@ const ANNOUNCES_MORE = /(?:[:—–-]|\b(?:following|follows|below)\b[^.]{0,200}
 const isItem = ({ tag, path, html }: BodyBlock) =>
   tag === 'p' && (!!path || html.startsWith('<span class="label">', html.indexOf('>') + 1));
 
-/** Text with no label that announces what follows, and so may stand at the depth of its own list. */
-const isIntro = (block: BodyBlock) =>
-  block.tag === 'p' && !isItem(block) && ANNOUNCES_MORE.test(block.text);
+const isProse = (block: BodyBlock) => block.tag === 'p' && !isItem(block);
+
+const announces = (block: BodyBlock) => isProse(block) && ANNOUNCES_MORE.test(block.text);
+
+/** Whether `lead` stops governing at `block`. */
+function endsAt(lead: BodyBlock, block: BodyBlock, isInnermost: boolean): boolean {
+  if (lead.depth !== block.depth) return lead.depth > block.depth;
+  // A box stands at the depth of its paragraph, and nothing in it ends that paragraph.
+  if (block.box && !lead.box) return false;
+  const isHeading = block.tag === 'h3';
+  if (lead.tag === 'h3') {
+    return lead.path
+      ? !!block.closesList || (!!block.path && (isHeading || isItem(block)))
+      : isHeading;
+  }
+  if (isHeading || block.closesList) return true;
+  return isItem(lead) ? isItem(block) : isInnermost && announces(block);
+}
 
 /** Those of the `open` blocks that still govern `block`. */
 function governing(open: BodyBlock[], block: BodyBlock, before?: BodyBlock): BodyBlock[] {
   const outside = block.opensBox || !block.box ? open.filter((lead) => !lead.box) : open;
-  const startsAnew = isItem(block) || !!block.closesList;
-  const ended = outside.findIndex((lead, index) => {
-    if (lead.depth > block.depth) return true;
-    // A box stands at the depth of its paragraph, and nothing in it ends that paragraph.
-    if (lead.depth < block.depth || (block.box && !lead.box)) return false;
-    if (block.tag === 'h3') return true;
-    if (isItem(lead)) return startsAnew;
-    return lead.tag !== 'h3' && (!!block.closesList || (isIntro(block) && !outside[index + 1]));
-  });
-  if (ended < 0) return outside;
-  const kept = outside.slice(0, ended);
-  const isAnnounced = isItem(block) && before && before === outside.at(-1) && isIntro(before);
-  if (!isAnnounced) return kept;
-  return [...kept.filter((lead) => !isIntro(lead) || lead.depth < block.depth), before];
+  const ended = outside.findIndex((lead) => endsAt(lead, block, lead === outside.at(-1)));
+  const kept = ended < 0 ? outside : outside.slice(0, ended);
+  // The sentence that opens a list may stand at the depth of its items.
+  const follows = before && isItem(block) && isProse(before) && before.depth <= block.depth;
+  if (!follows || before.apparatus || before.box !== block.box) return kept;
+  if (ended >= 0 && !announces(before)) return kept;
+  const isReplaced = (lead: BodyBlock) => isProse(lead) && lead.depth >= before.depth;
+  return [...kept.filter((lead) => !isReplaced(lead)), before];
 }
 
 /**
@@ -39,15 +48,10 @@ export function leadInsOf(blocks: readonly BodyBlock[]): BodyBlock[][] {
     if (block.apparatus) return [];
     const leadIns = governing(open, block, blocks[index - 1]);
     const last = leadIns.at(-1);
-    if (block.tag === 'h3' || isItem(block) || isIntro(block)) open = [...leadIns, block];
     // A list without labels ends with its sentence, or with the table that it announced.
-    else if (
-      last &&
-      isIntro(last) &&
-      !last.opensBox &&
-      (block.tag !== 'p' || block.text.endsWith('.'))
-    )
-      open = leadIns.slice(0, -1);
+    const endsList = block.tag !== 'p' || block.text.endsWith('.');
+    if (block.tag === 'h3' || isItem(block) || announces(block)) open = [...leadIns, block];
+    else if (endsList && last && isProse(last) && !last.opensBox) open = leadIns.slice(0, -1);
     else open = leadIns;
     return leadIns;
   });

@@ -62,3 +62,21 @@ test('each list has its own opening sentence, with or without labels', () => {
     '(b) A bell.': ['By night:'],
   });
 });
+
+test('a numbered heading outlasts the plain ones under it, and any sentence can open a list', () => {
+  expect(
+    leadIns(
+      '<h3 data-path="(1)">1. Kites</h3>',
+      '<h3>Rules</h3>',
+      '<h3>Advice</h3>',
+      '<p data-depth="1">This is not for paper kites.</p>',
+      item(1, 'a.', 'Run.'),
+      '<p data-depth="1">Walking will do.</p>',
+      item(1, 'b.', 'Let go.'),
+      item(0, '2.', 'Gliders.', ' data-path="(2)"'),
+    ),
+  ).toMatchObject({
+    'b. Let go.': ['1. Kites', 'Advice', 'This is not for paper kites.'],
+    '2. Gliders.': [],
+  });
+});
