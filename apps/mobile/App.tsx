@@ -20,6 +20,7 @@ void SplashScreen.preventAutoHideAsync();
 export default function App() {
   const loaded = usePreferencesLoaded();
   const theme = usePreferences((preferences) => preferences.theme);
+  const nightBrightness = usePreferences((preferences) => preferences.nightBrightness);
 
   useEffect(() => {
     if (loaded) SplashScreen.hide();
@@ -30,7 +31,7 @@ export default function App() {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryCache}>
-          <ThemeRoot choice={theme}>
+          <ThemeRoot choice={theme} nightBrightness={nightBrightness}>
             <StartupGate>
               <HtmlProvider>
                 <AppNavigation />

@@ -7,10 +7,30 @@
     <title>%WEB_TITLE%</title>
     <script>
       // Before the first paint, so that a stored dark theme never starts on a white page.
-      document.documentElement.style.colorScheme =
-        /"theme":"(light|dark)"/.exec(localStorage.getItem('preferences'))?.[1] ?? '';
+      document.documentElement.dataset.theme =
+        /"theme":"(\w+)"/.exec(localStorage.getItem('preferences'))?.[1] ?? '';
     </script>
     <style>
+      [data-theme='light'] {
+        color-scheme: light;
+      }
+      [data-theme='dark'],
+      [data-theme='night'] {
+        color-scheme: dark;
+        background: black;
+      }
+      /* What the browser draws itself is otherwise bright in any theme. */
+      #root * {
+        scrollbar-color: var(--grid) transparent;
+      }
+      #root :focus-visible:not(input, textarea) {
+        outline: 2px solid var(--accent);
+        outline-offset: -2px;
+      }
+      ::selection {
+        color: var(--ink);
+        background: var(--selection);
+      }
       html,
       body,
       #root {

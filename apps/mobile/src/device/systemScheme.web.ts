@@ -1,3 +1,4 @@
+/** public/index.html gives the attribute its effect. */
 export function overrideSystemScheme(scheme: 'light' | 'dark' | undefined): void {
-  document.documentElement.style.colorScheme = scheme ?? '';
+  document.documentElement.dataset.theme = scheme ?? '';
 }

@@ -1,6 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
 import { ChangesScreen } from '../screens/ChangesScreen';
@@ -10,16 +9,19 @@ import { FigureScreen } from '../screens/FigureScreen';
 import { LookupScreen } from '../screens/LookupScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { ReaderScreen } from '../screens/ReaderScreen';
-import { usePalette, useScheme } from '../theme/palette';
+import { usePalette, useScheme, useThemeName } from '../theme/palette';
+import { createPaneStack } from './createPaneStack';
 import { linking } from './linking';
 import type { AppRoutes } from './routes';
 import { TabShell } from './TabShell';
 
-const Screens = createNativeStackNavigator<AppRoutes>();
+const Screens = createPaneStack<AppRoutes>();
 
+/** With Metro's inline requires, `getComponent` loads a screen's code when it is first opened. */
 export function AppNavigation() {
   const palette = usePalette();
   const dark = useScheme() === 'dark';
+  const autoHideHomeIndicator = useThemeName() === 'night';
   const theme = useMemo(
     () => ({
       dark,
@@ -39,15 +41,23 @@ export function AppNavigation() {
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <BottomSheetModalProvider>
-        <Screens.Navigator screenOptions={{ headerShown: false }}>
+        <Screens.Navigator screenOptions={{ headerShown: false, autoHideHomeIndicator }}>
           <Screens.Screen name="Tabs" component={TabShell} />
-          <Screens.Screen name="Contents" component={ContentsScreen} />
-          <Screens.Screen name="Reader" component={ReaderScreen} />
-          <Screens.Screen name="Lookup" component={LookupScreen} options={{ animation: 'fade' }} />
-          <Screens.Screen name="Figure" component={FigureScreen} options={{ animation: 'fade' }} />
-          <Screens.Screen name="Changes" component={ChangesScreen} />
-          <Screens.Screen name="Diff" component={DiffScreen} />
-          <Screens.Screen name="Paywall" component={PaywallScreen} />
+          <Screens.Screen name="Contents" getComponent={() => ContentsScreen} />
+          <Screens.Screen name="Reader" getComponent={() => ReaderScreen} />
+          <Screens.Screen
+            name="Lookup"
+            getComponent={() => LookupScreen}
+            options={{ animation: 'fade' }}
+          />
+          <Screens.Screen
+            name="Figure"
+            getComponent={() => FigureScreen}
+            options={{ animation: 'fade' }}
+          />
+          <Screens.Screen name="Changes" getComponent={() => ChangesScreen} />
+          <Screens.Screen name="Diff" getComponent={() => DiffScreen} />
+          <Screens.Screen name="Paywall" getComponent={() => PaywallScreen} />
         </Screens.Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>

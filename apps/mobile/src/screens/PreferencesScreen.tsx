@@ -1,5 +1,6 @@
 import { SubscriptionSetting } from '../features/pro/SubscriptionSetting';
 import { AboutPanel } from '../features/settings/AboutPanel';
+import { KeepAwakeSetting } from '../features/settings/KeepAwake';
 import { useTextScale } from '../features/settings/preferences';
 import { TextSizeSetting } from '../features/settings/TextSizeSetting';
 import { ThemeSetting } from '../features/settings/ThemeSetting';
@@ -25,6 +26,7 @@ export function PreferencesScreen() {
           <AppText className="rounded-xl bg-ground p-3" style={readingType(useTextScale())}>
             Rules and definitions will read at this size.
           </AppText>
+          <KeepAwakeSetting />
         </Panel>
         <GroupTitle title="Content" />
         <UpdateSetting />

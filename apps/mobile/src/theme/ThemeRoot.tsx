@@ -2,39 +2,50 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
 import { overrideSystemScheme } from '../device/systemScheme';
-import { SchemeContext, type Palette, type Scheme } from './palette';
+import { schemeOf, ThemeContext, type Palette, type ThemeName } from './palette';
 import palettes from './palettes.json';
 
 const asVariables = (palette: Palette) =>
   vars(Object.fromEntries(Object.entries(palette).map(([role, color]) => [`--${role}`, color])));
 
-const VARIABLES = { light: asVariables(palettes.light), dark: asVariables(palettes.dark) };
-
 interface Props {
-  choice: Scheme | 'system';
+  choice: ThemeName | 'system';
+  /** Below 1, Night lies under a black veil, sheets and figures included. */
+  nightBrightness: number;
   children: ReactNode;
 }
 
-export function ThemeRoot({ choice, children }: Props) {
+export function ThemeRoot({ choice, nightBrightness, children }: Props) {
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
-  const scheme = choice === 'system' ? systemScheme : choice;
-  const barContent = scheme === 'dark' ? 'light' : 'dark';
+  const theme = choice === 'system' ? systemScheme : choice;
+  const barContent = theme === 'light' ? 'dark' : 'light';
+  const variables = useMemo(() => asVariables(palettes[theme]), [theme]);
 
-  useLayoutEffect(() => overrideSystemScheme(choice === 'system' ? undefined : choice), [choice]);
+  useLayoutEffect(
+    () => overrideSystemScheme(choice === 'system' ? undefined : schemeOf(choice)),
+    [choice],
+  );
   // The window behind the screens shows during transitions and rotation.
-  useEffect(() => void setBackgroundColorAsync(palettes[scheme].ground), [scheme]);
+  useEffect(() => void setBackgroundColorAsync(palettes[theme].ground), [theme]);
 
   return (
-    <SchemeContext value={scheme}>
-      <View style={VARIABLES[scheme]} className="flex-1">
+    <ThemeContext value={theme}>
+      <View style={variables} className="flex-1">
         <View className="flex-1 bg-ground">{children}</View>
-        <StatusBar style={barContent} />
+        {theme === 'night' && nightBrightness < 1 && (
+          <View
+            className="pointer-events-none absolute inset-0 bg-scrim"
+            style={{ opacity: 1 - nightBrightness }}
+          />
+        )}
+        {/* The system draws it in full white, which no veil of ours can reach. */}
+        <StatusBar style={barContent} hidden={theme === 'night'} />
         <NavigationBar style={barContent} />
       </View>
-    </SchemeContext>
+    </ThemeContext>
   );
 }

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from './AppText';
 import { AppIcon, type AppIconName } from './AppIcon';
 import { IconTile } from './IconTile';
+import { selectedProps } from './selectedProps';
 
 interface Props {
   title: string;
@@ -16,6 +17,8 @@ interface Props {
   trailing?: ReactNode;
   /** Sets the title in the muted tone, as for a reserved section. */
   dimmed?: boolean;
+  /** Its text is open in the pane beside the list. */
+  selected?: boolean;
   children?: ReactNode;
 }
 
@@ -27,13 +30,15 @@ export function EntryRow({
   icon,
   trailing,
   dimmed,
+  selected,
   children,
 }: Props) {
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-12 flex-row items-center gap-3 rounded-xl border border-line bg-surface p-3 active:bg-raised"
+      {...selectedProps(selected)}
+      className={`min-h-12 flex-row items-center gap-3 rounded-xl border p-3 active:bg-raised ${selected ? 'border-accentFill bg-accentSoft' : 'border-line bg-surface'}`}
     >
       {icon && <IconTile name={icon} />}
       <View className="flex-1 gap-0.5">

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { AppIcon, type AppIconName } from './AppIcon';
 
 const LOOKS = {
-  primary: { frame: 'border-transparent bg-accentFill', tone: 'onAccent' },
+  primary: { frame: 'border-accentFill bg-buttonFill', tone: 'onAccent' },
   secondary: { frame: 'border-line bg-raised', tone: 'ink' },
   quiet: { frame: 'border-transparent bg-transparent', tone: 'accent' },
   danger: { frame: 'border-transparent bg-dangerSoft', tone: 'danger' },

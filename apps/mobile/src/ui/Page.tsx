@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePane } from './Pane';
 
 /** The ground of every screen, clear of the status bar and of a notch in landscape. */
 export function Page({ children }: { children?: ReactNode }) {
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right } = usePane().insets;
   return (
     <View
       testID="page"

@@ -1,17 +1,28 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { usePageColumn } from './pageColumn';
+import { useIsShort } from './windowShape';
 
-/** The top of a tab. `children` stay in place under the title while the page scrolls. */
+/**
+ * The top of a tab. `children` stay in place while the page scrolls: under the title, or on its
+ * line in a short window.
+ */
 export function TabTitle({ title, children }: { title: string; children?: ReactNode }) {
+  const isShort = useIsShort();
   return (
-    <View className="gap-2 pb-3 pt-4" style={{ paddingHorizontal: usePageColumn().margin }}>
-      <AppText role="heading" kind="title">
+    <View
+      className={isShort ? 'min-h-12 flex-row items-center gap-3' : 'gap-2 pb-3 pt-4'}
+      style={{ paddingHorizontal: usePageColumn().margin }}
+    >
+      <AppText role="heading" kind={isShort ? 'heading' : 'title'} maxFontSizeMultiplier={1.3}>
         {title}
       </AppText>
-      {children}
+      {Children.map(
+        children,
+        (child) => child && <View className={isShort ? 'grow' : 'grow-0'}>{child}</View>,
+      )}
     </View>
   );
 }

@@ -1,5 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePane } from './Pane';
 
 const GUTTER = 16;
 const PAGE_WIDTH = 720;
@@ -9,9 +8,8 @@ export function columnWithin(available: number, maxWidth: number) {
   return { width: available - 2 * margin, margin };
 }
 
-/** Centres content at a readable width, while the whole screen still scrolls. */
+/** Centres content at a readable width, while the whole pane still scrolls. */
 export function usePageColumn(maxWidth = PAGE_WIDTH) {
-  const { left, right, bottom } = useSafeAreaInsets();
-  const available = useWindowDimensions().width - left - right;
-  return { ...columnWithin(available, maxWidth), bottomPadding: bottom + 24 };
+  const { width, insets } = usePane();
+  return { ...columnWithin(width, maxWidth), bottomPadding: insets.bottom + 24 };
 }

@@ -10,8 +10,8 @@ const FACTS = {
   'Content sources':
     'Title 14 and the parts of Title 49 come from the eCFR (ecfr.gov), which is not the ' +
     'official legal edition. The Aeronautical Information Manual and the Pilot/Controller ' +
-    'Glossary come from the FAA (faa.gov). Study tracks and search terms are model-labelled, ' +
-    'and are not the FAA’s.',
+    'Glossary come from the FAA (faa.gov). Study tracks and search terms are not the FAA’s: ' +
+    'they were made by AI, and no instructor has reviewed them.',
   Credit: 'Typo repair uses the SCOWL word lists, copyright 2000–2016 by Kevin Atkinson.',
   Privacy: 'There are no accounts. Searches, notes and highlights stay on this device.',
   Version: Constants.expoConfig?.version,
