@@ -1,5 +1,5 @@
 import { PHRASE_CODE, type EditionRows, type Phrase } from '@avregs/edition/format';
-import { rarity, stem, STOP_WORDS, tokenize } from '@avregs/edition/search';
+import { passageLimit, PHRASE_INDEX, rarity, stem, STOP_WORDS, tokenize } from '@avregs/edition/search';
 
 import type { Entry } from './entries';
 import type { IndexTerms } from './indexTerms';
@@ -41,7 +41,8 @@ export function entryRows(
       .map(({ kind, text, passage }, slot): Phrase => {
         const code =
           (slot << PHRASE_CODE.slotShift) + (kind << PHRASE_CODE.kindShift) + massOf(text);
-        return passage === undefined ? [code, text] : [code, text, passage];
+        const isPlaced = passage !== undefined && passage < passageLimit(PHRASE_INDEX);
+return isPlaced ? [code, text, passage] : [code, text];
       });
     const { id, body_hash, division_id } = section;
     return { section_id: id, body_hash, division_id, use, niche, phrases: JSON.stringify(coded) };

@@ -7,7 +7,7 @@ import {
   sentencesOf,
   type BodyBlock,
 } from '@avregs/edition/markup';
-import { MAX_PASSAGES } from '@avregs/edition/search';
+import { PASSAGE_INDEX, passageLimit } from '@avregs/edition/search';
 
 /** Sentences stay together up to this length, so that a passage can be quoted with its lead-in. */
 const LONGEST = 330;
@@ -53,7 +53,7 @@ export function passagesOf(blocks: BodyBlock[]): Passage[] {
     openings.forEach(({ start, leadIns }, index) => {
       const end = openings[index + 1]?.start ?? Infinity;
       const bytes = Buffer.byteLength(whole.slice(start - block.start, end - block.start));
-      const last = passages[MAX_PASSAGES - 1];
+      const last = passages[passageLimit(PASSAGE_INDEX) - 1];
       if (last) return void (last[1] += bytes);
 
       for (const leadIn of [...above, ...leadIns].map((offset) => indexAt.get(offset) ?? -1)) {

@@ -33,7 +33,7 @@ export const PHRASE_KINDS = {
 } as const;
 
 /** How a phrase's code packs its place in the entry, its kind, and the weight of its words. */
-export const PHRASE_CODE = { slotShift: 9, kindShift: 6, maxMass: 63, bits: 21 } as const;
+export const PHRASE_CODE = { slotShift: 9, kindShift: 6, maxMass: 63, bits: 20 } as const;
 
 /** `passage` is the index of the one that it stands for. Format 1 has a list, with that index third. */
 export type Phrase = [code: number, text: string, passage?: number];

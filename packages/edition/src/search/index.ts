@@ -5,6 +5,6 @@ export { canJoin } from './parseQuery';
 export * from './words';
 export { MAX_QUERY_LENGTH, MAX_RESULTS, MIN_QUERY_LENGTH } from './results';
 export type * from './results';
-export { MAX_PASSAGES } from './schema';
+export { PASSAGE_INDEX, passageLimit, PHRASE_INDEX } from './schema';
 export { search } from './search';
 export { snippetRuns } from './snippet';

@@ -48,13 +48,13 @@ export function probesOf(plan: Plan, rows: 'phrases' | 'passages'): Probe[] {
     const exact = { match: anyOf(term.exact), words: anyFormBit(i) | exactBit(i), runs: 0, pull };
     if (term.loose.length === 0) return exact;
     const match = `${anyOf(term.loose)} NOT ${exact.match}`;
-    return [exact, { ...exact, match, words: anyFormBit(i) }];
+    return [exact, { match, words: anyFormBit(i), runs: 0, pull: pull / 2 }];
   });
   const pairs = plan.pairs.flatMap(([first, second], i) => {
     if (![first, second].every((term) => sought.includes(term))) return [];
     if (rows === 'passages' && !BUDGET.textPairs) return [];
     const match = `NEAR("${first.exact[0]}" "${second.exact[0]}", ${BUDGET.near})`;
-    return { match, words: 0, runs: 1 << i, pull: 0 };
+    return { match, words: 0, runs: 1 << i, pull: BUDGET.pairPull * (weightOf(first) + weightOf(second)) / 2 / whole };
   });
   const sentence = {
     match: anyOf(plan.sentence),

@@ -102,8 +102,8 @@ export function signalReader(plan: Plan) {
       headingRuns = 0,
       bestCover = 0,
       bestTight = 0;
-    for (const [passage, code, words, runs] of c.phrases) {
-      const kind = code >> PHRASE_CODE.kindShift;
+    for (const { passage, code, words, runs } of c.phrases) {
+      const kind = (code >> PHRASE_CODE.kindShift) & 7;
       if (kind >= PHRASE_KINDS.audience) {
         context |= words;
         if (kind === PHRASE_KINDS.audience) audience |= words;
@@ -139,7 +139,7 @@ export function signalReader(plan: Plan) {
       e.best = Math.max(e.best, covered);
       if (kind === PHRASE_KINDS.definedTerm) e.defines = tight;
     }
-    for (const [passage, reach, words, runs] of c.passages) {
+    for (const { passage, code: reach, words, runs } of c.passages) {
       count(inText, words);
       text |= words;
       textRuns |= runs;

@@ -1,4 +1,4 @@
-import { SEARCH_INDEXES, SEARCH_SCHEMA } from '../../search/schema';
+import { indexedColumns, SEARCH_INDEXES, SEARCH_SCHEMA } from '../../search/schema';
 import type { Sql } from '../../sql';
 
 /** The indexes hold nothing of their own, so those of any version are dropped and filled anew. */
@@ -7,10 +7,11 @@ export async function rebuildSearchIndexes(tx: Sql): Promise<void> {
     await tx.exec(`DROP ${kind} IF EXISTS ${name}`);
   }
   await tx.exec(SEARCH_SCHEMA);
-  for (const { index, table, list, columns } of SEARCH_INDEXES) {
+  for (const index of SEARCH_INDEXES) {
     await tx.exec(
-      `INSERT INTO ${index} (rowid, text)
-       SELECT ${columns('held')} FROM ${table} held CROSS JOIN json_each(held.${list}) p`,
+      `INSERT INTO ${index.name} (rowid, text)
+       SELECT ${indexedColumns(index, 'held')}
+       FROM ${index.table} held CROSS JOIN json_each(held.${index.list}) p`,
     );
   }
 }

@@ -1,0 +1,59 @@
+import type { Sql } from '../sql';
+import type { Probe } from './probes';
+import type { SearchIndex } from './schema';
+
+/** A probe, with the rowids that it matches in rising order. */
+export interface Postings extends Probe {
+  rowids: number[];
+}
+
+/** A row of an index, with the masks of the probes that match it. */
+export interface Match {
+  /** What the rowid holds after its key. */
+  passage: number;
+  code: number;
+  words: number;
+  runs: number;
+}
+
+/** Runs the probes, on the rows of `keys` alone if those are given. */
+export async function runProbes(sql: Sql, index: SearchIndex, probes: Probe[], keys?: number[]) {
+  if (probes.length === 0) return [];
+  const among = keys ? `WHERE rowid >> ${index.keyShift} IN (SELECT value FROM json_each(?))` : '';
+  const rows = await sql.all<{ rowids: string }>(
+    `SELECT (SELECT json_group_array(rowid) FROM ${index.name}(probe.value) ${among}) AS rowids
+     FROM json_each(?) probe`,
+    [...(keys ? [keys] : []), probes.map(({ match }) => match)].map((list) => JSON.stringify(list)),
+  );
+  return probes.map((probe, i): Postings => ({ ...probe, rowids: JSON.parse(rows[i]?.rowids ?? '[]') }));
+}
+
+function firstAtLeast(rising: number[], least: number): number {
+  let low = 0;
+  for (let high = rising.length; low < high; ) {
+    const middle = (low + high) >> 1;
+    if ((rising[middle] as number) < least) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The matching rows of the body or entry that has this key. */
+export function matchesOf(index: SearchIndex, postings: Postings[], key: number): Match[] {
+  const [keySize, passageSize] = [2 ** index.keyShift, 2 ** index.passageShift];
+  const matches = new Map<number, Match>();
+  for (const { rowids, words, runs } of postings) {
+    for (let at = firstAtLeast(rowids, key * keySize); at < rowids.length; at++) {
+      const row = (rowids[at] as number) - key * keySize;
+      if (row >= keySize) break;
+      const match = matches.get(row);
+      if (match) {
+        match.words |= words;
+        match.runs |= runs;
+      } else {
+        matches.set(row, { passage: Math.floor(row / passageSize), code: row % passageSize, words, runs });
+      }
+    }
+  }
+  return [...matches.values()];
+}
