@@ -14,7 +14,7 @@ export interface Entry {
   phrases: SectionPhrase[];
 }
 
-/** The glossary has no index terms. Its pointers and ICAO twins stand behind its definitions. */
+/** The glossary's pointers and ICAO twins stand behind its definitions. */
 const GLOSSARY_USE = { definition: 1, other: 0 };
 const POINTER = /^\(See ([^\n]+?)\.?\)$/;
 
@@ -73,12 +73,22 @@ export function textEntries(
   });
 }
 
-export function glossaryEntries(sections: SectionText[]): Entry[] {
+export function glossaryEntries(
+  sections: SectionText[],
+  written: IndexTerms[],
+  report: Reporter,
+): Entry[] {
+  const termsOf = termsBySection(sections, written, report);
   const entries = new Map(
     sections.map((section) => {
       const isMinor = POINTER.test(section.plain) || section.heading.includes('[ICAO]');
       const use = isMinor ? GLOSSARY_USE.other : GLOSSARY_USE.definition;
-      return [section.id, { section, use, niche: 0, phrases: headingPhrases(section) }];
+      const terms = termsOf.get(section.id) ?? [];
+      const phrases = [
+        ...headingPhrases(section),
+        ...terms.flatMap((one) => indexPhrases(section, one, report)),
+      ];
+      return [section.id, { section, use, niche: 0, phrases }];
     }),
   );
   const byName = new Map([...entries].map(([id, entry]) => [id.replace(/ \(.*\)$/, ''), entry]));

@@ -1,5 +1,12 @@
 import { PHRASE_CODE, type EditionRows, type Phrase } from '@avregs/edition/format';
-import { passageLimit, PHRASE_INDEX, rarity, stem, STOP_WORDS, tokenize } from '@avregs/edition/search';
+import {
+  passageLimit,
+  PHRASE_INDEX,
+  rarity,
+  stem,
+  STOP_WORDS,
+  tokenize,
+} from '@avregs/edition/search';
 
 import type { Entry } from './entries';
 import type { IndexTerms } from './indexTerms';
@@ -42,7 +49,7 @@ export function entryRows(
         const code =
           (slot << PHRASE_CODE.slotShift) + (kind << PHRASE_CODE.kindShift) + massOf(text);
         const isPlaced = passage !== undefined && passage < passageLimit(PHRASE_INDEX);
-return isPlaced ? [code, text, passage] : [code, text];
+        return isPlaced ? [code, text, passage] : [code, text];
       });
     const { id, body_hash, division_id } = section;
     return { section_id: id, body_hash, division_id, use, niche, phrases: JSON.stringify(coded) };

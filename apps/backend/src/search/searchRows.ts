@@ -24,7 +24,7 @@ export function searchListings(book: Book, rows: BookRows, report: Reporter) {
   const written = readIndexTerms();
   const own = written.filter(({ id }) => bookOf(id) === book);
   const entries = isGlossary
-    ? glossaryEntries(sections)
+    ? glossaryEntries(sections, own, report)
     : textEntries(sections, rows.toc, own, report);
   const general = isGlossary ? readEquivalents() : [];
   const counts = countIndexed(written);

@@ -3,9 +3,9 @@ import type { Sql } from '../sql';
 import { matchesOf, runProbes, type Match, type Postings } from './matches';
 import type { Plan } from './plan';
 import { anyOf, probesOf } from './probes';
-import { inScope, type SearchScope } from './results';
+import { inScope, type SearchOptions } from './results';
 import { PASSAGE_INDEX, PHRASE_INDEX, type SearchIndex } from './schema';
-import { BUDGET } from './weights';
+import { BUDGET } from './tuning';
 
 interface Shortlisted {
   id: string;
@@ -32,7 +32,7 @@ function keysByPull({ keyShift }: SearchIndex, postings: Postings[]): number[] {
     for (let from = 0, to = 0; from < rowids.length; from = to) {
       const key = Math.floor((rowids[from] as number) / keySize);
       while ((rowids[to] ?? Infinity) < (key + 1) * keySize) to++;
-      pulls.set(key, (pulls.get(key) ?? 0) + (pull * (to - from)) / (to - from + BUDGET.half));
+      pulls.set(key, (pulls.get(key) ?? 0) + (pull * (to - from)) / (to - from + 1));
     }
   }
   return [...pulls].sort((a, b) => b[1] - a[1]).map((entry) => entry[0]);
@@ -47,8 +47,16 @@ const HOLDS_QUOTED_PHRASE = `
       WHERE rowid >> ${PHRASE_CODE.kindShift} & 7 = ${PHRASE_KINDS.heading}))`;
 
 /** The first of each list of keys that are in an active edition and in scope, and those cited. */
-function shortlist(sql: Sql, plan: Plan, scope: SearchScope, keys: [entries: number[], bodies: number[]]) {
+function shortlist(
+  sql: Sql,
+  plan: Plan,
+  scope: SearchOptions,
+  keys: [entries: number[], bodies: number[]],
+) {
   const quoted = plan.terms.filter(({ required }) => required).map(({ exact }) => anyOf(exact));
+  const lists = scope.within
+    ? [[], [], [scope.within.sectionId]]
+    : [...keys, plan.intent.sectionIds];
   return sql.all<Shortlisted>(
     `WITH
       eligible AS NOT MATERIALIZED (
@@ -69,20 +77,26 @@ function shortlist(sql: Sql, plan: Plan, scope: SearchScope, keys: [entries: num
     SELECT section_id AS id, row_key AS entryKey, key AS bodyKey, book, division_id AS divisionId,
       use, niche, octet_length(phrases) AS phraseBytes, octet_length(plain) AS textBytes
     FROM shortlist CROSS JOIN search_entry_row USING (row_key) CROSS JOIN body ON hash = body_hash`,
-    [
-      ...quoted.flatMap((phrase) => [phrase, phrase]),
-      ...[...keys, plan.intent.sectionIds].map((list) => JSON.stringify(list)),
-    ],
+    [...quoted.flatMap((phrase) => [phrase, phrase]), ...lists.map((list) => JSON.stringify(list))],
   );
 }
 
 /** The rare words of the query pick the sections; the common ones are then sought in those alone. */
-export async function findCandidates(sql: Sql, plan: Plan, scope: SearchScope) {
+export async function findCandidates(sql: Sql, plan: Plan, scope: SearchOptions) {
   async function probe(index: SearchIndex) {
     const probes = probesOf(plan, index.list);
-    const rare = await runProbes(sql, index, probes.filter(({ pull }) => pull > 0));
+    const rare = await runProbes(
+      sql,
+      index,
+      probes.filter(({ pull }) => pull > 0),
+    );
     const matchesIn = async (keys: number[]) => {
-      const common = await runProbes(sql, index, probes.filter(({ pull }) => pull === 0), keys);
+      const common = await runProbes(
+        sql,
+        index,
+        probes.filter(({ pull }) => pull === 0),
+        keys,
+      );
       return keys.map((key) => matchesOf(index, [...rare, ...common], key));
     };
     return { keys: keysByPull(index, rare), matchesIn };
@@ -91,7 +105,9 @@ export async function findCandidates(sql: Sql, plan: Plan, scope: SearchScope) {
   const sections = await shortlist(sql, plan, scope, [inPhrases.keys, inText.keys]);
   const phrases = await inPhrases.matchesIn(sections.map(({ entryKey }) => entryKey));
   const passages = await inText.matchesIn(sections.map(({ bodyKey }) => bodyKey));
-  return sections.map(
-    (section, i): Candidate => ({ ...section, phrases: phrases[i] ?? [], passages: passages[i] ?? [] }),
-  );
+  return sections.map((section, i): Candidate => ({
+    ...section,
+    phrases: phrases[i] ?? [],
+    passages: passages[i] ?? [],
+  }));
 }

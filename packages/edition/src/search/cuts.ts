@@ -4,32 +4,30 @@ import type { TextRange } from './ranges';
 export const CUT_MARK = '…';
 
 /** Words that turn a sentence's meaning round, or limit it. */
-const RESERVATION = /\b(?:not|no|nor|never|cannot|unless|except|notwithstanding)\b/gi;
-/** How much of its clause a reservation keeps on either side. */
-const CLAUSE = { before: 30, after: 50 };
+const RESERVATION = /\b(?:not|no(?!\. ?\d)|nor|never|cannot|unless|except)\b/i;
+const CLAUSE_END = /[,;:] |—|[a-z)]{2}\. (?=[A-Z])/g;
 /** A cut that saves less than this is not worth its mark. */
-const LEAST_CUT = 20;
+const LEAST_CUT = 25;
 
-/** Widens a range to whole words. */
+export const hasReservation = (text: string) => RESERVATION.test(text);
+
+export function clausesOf(text: string): TextRange[] {
+  const ends = [...text.matchAll(CLAUSE_END)].map(({ 0: gap, index }) => index + gap.length);
+  return [0, ...ends]
+    .map((start, index) => ({ start, end: ends[index] ?? text.length }))
+    .filter(({ start, end }) => start < end);
+}
+
 function wholeWords(text: string, { start, end }: TextRange): TextRange {
-  const rest = text.slice(end).search(/\s|$/);
-  return {
-    start: start > 0 ? text.lastIndexOf(' ', start) + 1 : 0,
-    end: Math.min(text.length, end + rest),
-  };
+  const last = Math.max(0, Math.min(end, text.length) - 1);
+  return { start: text.lastIndexOf(' ', start) + 1, end: last + text.slice(last).search(/\s|$/) };
 }
 
-function reservationsIn(text: string): TextRange[] {
-  return [...text.matchAll(RESERVATION)].map(({ index }) => {
-    const before = /[^,;:—]*$/.exec(text.slice(Math.max(0, index - CLAUSE.before), index));
-    const after = text.slice(index, index + CLAUSE.after).search(/[,;:] |$/);
-    return { start: index - (before?.[0].trimStart().length ?? 0), end: index + after };
-  });
-}
-
-/** The `wanted` parts of `text` with its cuts marked. What is cut never holds a reservation. */
+/** The `wanted` parts of `text` and every clause that has a reservation, with the cuts marked. */
 export function cutTo(text: string, wanted: TextRange[]): string {
-  const ranges = [...wanted, ...reservationsIn(text)].map((range) => wholeWords(text, range));
+  const clauses = hasReservation(text) ? clausesOf(text) : [];
+  const reserved = clauses.filter(({ start, end }) => hasReservation(text.slice(start, end)));
+  const ranges = [...wanted, ...reserved].map((range) => wholeWords(text, range));
   let [shown, reached] = ['', 0];
   for (const { start, end } of ranges.sort((a, b) => a.start - b.start)) {
     if (end <= reached) continue;
@@ -41,9 +39,9 @@ export function cutTo(text: string, wanted: TextRange[]): string {
   return (shown + (isCut ? ` ${CUT_MARK}` : text.slice(reached))).trim();
 }
 
-/** The sentences that `wanted` touches, and every other that has a reservation, each of them whole. */
+/** The sentences that `wanted` touches and every other that has a reservation, each of them whole. */
 export function cutToSentences(text: string, wanted: TextRange): string {
   const isKept = ({ start, end }: TextRange) =>
-    (start < wanted.end && end > wanted.start) || text.slice(start, end).search(RESERVATION) >= 0;
+    (start < wanted.end && end > wanted.start) || hasReservation(text.slice(start, end));
   return cutTo(text, sentencesOf(text).filter(isKept));
 }

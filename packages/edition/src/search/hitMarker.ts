@@ -2,15 +2,10 @@ import { SENTENCE_WORDS } from './findHits';
 import { foldInPlace, formFinder } from './formFinder';
 import type { Plan } from './plan';
 import type { Hit } from './snippet';
-import { weightOf } from './terms';
-import { TUNING } from './weights';
+import { TUNING } from './tuning';
 import { STOP_WORDS, tokenize, type Form } from './words';
 
-interface Sought {
-  form: Form;
-  term: number;
-  weight: number;
-}
+type Sought = Omit<Hit, 'start' | 'end'>;
 
 /** Finders are made once for all the results. */
 function hitFinder() {
@@ -19,25 +14,25 @@ function hitFinder() {
     sought.flatMap(({ form, term, weight }) => {
       const find = finders.get(form) ?? formFinder(form);
       finders.set(form, find);
-      return find(text).map(({ start, end }): Hit & Sought => ({ start, end, form, term, weight }));
+      return find(text).map(({ start, end }): Hit => ({ start, end, form, term, weight }));
     });
 }
 
 /** Adds the forms found that `findHits` would not think of: equivalents and finished words. */
-export function withForms(query: string, found: Sought[]): string {
+export function withForms(query: string) {
   const squashed = tokenize(query).join('');
   const isTyped = (form: Form) => squashed.includes(form.replaceAll(' ', ''));
-  const others = [...new Set(found.map(({ form }) => form))].filter((form) => !isTyped(form));
-  const added = others.map((form) => (form.includes(' ') ? `"${form}"` : form));
-  return [query.trim(), ...added].join(' ');
+  return (found: Hit[]) => {
+    const others = [...new Set(found.map(({ form }) => form))].filter((form) => !isTyped(form));
+    const added = others.map((form) => (form.includes(' ') ? `"${form}"` : form));
+    return [query.trim(), ...added].join(' ');
+  };
 }
 
 /** Finds what to show in bold in a text of the section with that heading. */
 export function hitMarker(plan: Plan) {
   const find = hitFinder();
-  const terms = plan.terms
-    .filter((term) => term.inText)
-    .map((term) => ({ ...term, weight: weightOf(term) }));
+  const terms = plan.terms.filter((term) => term.inText);
   const exact = terms.flatMap(({ exact: forms, weight }, term) =>
     forms.map((form) => ({ form, term, weight })),
   );

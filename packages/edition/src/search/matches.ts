@@ -7,13 +7,11 @@ export interface Postings extends Probe {
   rowids: number[];
 }
 
-/** A row of an index, with the masks of the probes that match it. */
+/** A row of an index: what its rowid says, and the bits of all the probes that match it. */
 export interface Match {
-  /** What the rowid holds after its key. */
   passage: number;
   code: number;
-  words: number;
-  runs: number;
+  mask: number;
 }
 
 /** Runs the probes, on the rows of `keys` alone if those are given. */
@@ -25,12 +23,15 @@ export async function runProbes(sql: Sql, index: SearchIndex, probes: Probe[], k
      FROM json_each(?) probe`,
     [...(keys ? [keys] : []), probes.map(({ match }) => match)].map((list) => JSON.stringify(list)),
   );
-  return probes.map((probe, i): Postings => ({ ...probe, rowids: JSON.parse(rows[i]?.rowids ?? '[]') }));
+  return probes.map((probe, i): Postings => ({
+    ...probe,
+    rowids: JSON.parse(rows[i]?.rowids ?? '[]'),
+  }));
 }
 
 function firstAtLeast(rising: number[], least: number): number {
   let low = 0;
-  for (let high = rising.length; low < high; ) {
+  for (let high = rising.length; low < high;) {
     const middle = (low + high) >> 1;
     if ((rising[middle] as number) < least) low = middle + 1;
     else high = middle;
@@ -42,17 +43,14 @@ function firstAtLeast(rising: number[], least: number): number {
 export function matchesOf(index: SearchIndex, postings: Postings[], key: number): Match[] {
   const [keySize, passageSize] = [2 ** index.keyShift, 2 ** index.passageShift];
   const matches = new Map<number, Match>();
-  for (const { rowids, words, runs } of postings) {
+  for (const { rowids, mask } of postings) {
     for (let at = firstAtLeast(rowids, key * keySize); at < rowids.length; at++) {
       const row = (rowids[at] as number) - key * keySize;
       if (row >= keySize) break;
       const match = matches.get(row);
-      if (match) {
-        match.words |= words;
-        match.runs |= runs;
-      } else {
-        matches.set(row, { passage: Math.floor(row / passageSize), code: row % passageSize, words, runs });
-      }
+      if (match) match.mask |= mask;
+      else
+        matches.set(row, { passage: Math.floor(row / passageSize), code: row % passageSize, mask });
     }
   }
   return [...matches.values()];

@@ -21,6 +21,7 @@ export interface ParsedQuery {
 const WORD =
   /\d+(?:[.,:/\u2010-\u2015-]\d+)+|[a-z]{3,4}[\u2010-\u2015-][a-z]\b|[\p{L}\p{N}\p{M}]+(?:['’][a-z]{1,2}\b)?/giu;
 const QUOTED = /["“”„«»]([^"“”„«»]*)["“”„«»]/g;
+const SENTENCE_STOP_WORDS = 2;
 const GROUPED_NUMBER = /\b\d{1,3}(?:,\d{3})+\b/g;
 /** After these, `a` and `i` are names and not words. */
 const TAKES_A_LETTER =
@@ -37,14 +38,17 @@ export function spellings(text: string): Form[] {
   return [...new Set([text, ungroup(text), group(text), spaced].map(toForm))].filter(Boolean);
 }
 
-/** What stands between quotes, as it was typed. */
-export const quotedIn = (query: string) =>
-  [...query.matchAll(QUOTED)].map(([, text = '']) => text.trim()).filter(toForm);
+/** Within a sentence, quotes only report what somebody said, and demand no phrase of the text. */
+export function quotesIn(query: string) {
+  const quotes = [...query.matchAll(QUOTED)].filter(([quote]) => toForm(quote) !== '');
+  const around = quotes.length > 0 ? tokenize(query.replace(QUOTED, ' ')) : [];
+  return around.filter((word) => STOP_WORDS.has(word)).length < SENTENCE_STOP_WORDS ? quotes : [];
+}
 
 export const withoutQuotes = (query: string) => query.replace(QUOTED, ' $1 ');
 
 export function parseQuery(query: string): ParsedQuery {
-  const quotes = [...query.matchAll(QUOTED)];
+  const quotes = quotesIn(query);
   const words: QueryWord[] = [];
   for (const { 0: typed, index: start } of query.matchAll(WORD)) {
     const text = toForm(ungroup(foldCase(typed)).replace(/['’].*/, ''));
@@ -61,7 +65,7 @@ export function parseQuery(query: string): ParsedQuery {
   const last = words.at(-1);
   return {
     words,
-    phrases: quotes.map((quote) => spellings(quote[1] ?? '')).filter((forms) => forms.length > 0),
+    phrases: quotes.map((quote) => spellings(quote[1] ?? '')),
     openWord: last?.end === query.length && /^\w*[a-z]$/.test(last.text) ? last : undefined,
   };
 }

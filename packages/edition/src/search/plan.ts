@@ -1,17 +1,16 @@
 import type { Sql } from '../sql';
 import { intentOf, type Intent } from './intent';
-import { parseQuery, quotedIn, spellings, type QueryWord } from './parseQuery';
-import { lookUp, phraseTerm, weightOf, wordTerm, type QueryTerm, type Respellings } from './terms';
+import { parseQuery, quotesIn, spellings, type QueryWord } from './parseQuery';
+import { lookUp, phraseTerm, wordTerm, type QueryTerm, type Respellings } from './terms';
 import type { Form } from './words';
 
 export interface Plan {
   /** The query, less a frame such as "what does … mean". */
   typed: string;
+  /** The phrases that a section must hold, as they were typed. */
   quoted: string[];
   intent: Intent;
   terms: QueryTerm[];
-  /** Terms that are neighbours in the query. */
-  pairs: [QueryTerm, QueryTerm][];
   /** All its words, as typed. */
   sentence: Form[];
   /** Words that no book holds in any form. */
@@ -20,12 +19,13 @@ export interface Plan {
   doubtful: QueryWord[];
 }
 
+/** Each takes two bits of a 32-bit mask. */
 export const MAX_TERMS = 15;
 
 /** The quoted phrases, then the weightiest words, each once. One at least is sought in the text. */
 function chooseTerms(quoted: QueryTerm[], words: QueryTerm[]): QueryTerm[] {
   const distinct = new Map(words.map((term) => [term.exact.join(), term]));
-  const weightiest = [...distinct.values()].sort((a, b) => weightOf(b) - weightOf(a));
+  const weightiest = [...distinct.values()].sort((a, b) => b.weight - a.weight);
   const terms = [...quoted, ...weightiest].slice(0, MAX_TERMS);
   return terms.some((term) => term.inText)
     ? terms
@@ -46,21 +46,14 @@ export async function planQuery(sql: Sql, query: string, respellings?: Respellin
       .map(({ word, term }) => (partNumbers.includes(word) ? { ...term, inText: false } : term)),
   );
 
-  const chosen = (term?: QueryTerm) => terms.find(({ exact }) => exact[0] === term?.exact[0]);
   const between = (first?: QueryWord, last?: QueryWord) => query.slice(first?.start, last?.end);
   const said = wantsDefinition && parsed.phrases.length === 0 ? subject : parsed.words;
   const sentence = between(said[0], said.at(-1));
   return {
     typed: said === subject ? sentence : query,
-    quoted: quotedIn(query),
+    quoted: quotesIn(query).map(([, phrase = '']) => phrase.trim()),
     intent,
     terms,
-    pairs: read
-      .flatMap(({ term }, index): Plan['pairs'] => {
-        const [first, second] = [chosen(read[index - 1]?.term), chosen(term)];
-        return first && second && first !== second ? [[first, second]] : [];
-      })
-      .slice(0, MAX_TERMS),
     sentence: said.length > 1 ? spellings(sentence) : [],
     unknown: read.filter(({ isUnknown }) => isUnknown).map(({ word }) => word),
     doubtful: read.filter(({ isDoubtful }) => isDoubtful).map(({ word }) => word),

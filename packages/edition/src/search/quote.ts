@@ -7,15 +7,15 @@ import {
   sentencesOf,
   type BodyBlock,
 } from '../markup';
-import { CUT_MARK, cutTo, cutToSentences } from './cuts';
+import { clausesOf, CUT_MARK, cutTo, cutToSentences, hasReservation } from './cuts';
 import type { Quotation } from './results';
 
 /** Lead-ins are cut to keep a quotation near this length. */
 const LENGTH = 500;
 /** A paragraph and the list that it opens may run on to this length. */
 const LONGEST = 700;
-/** What the shortest lead-in keeps of its start, and the nearest of its end. */
-const LEAD_IN = { start: 35, end: 30 };
+/** The least that a lead-in keeps of its start and of its end. */
+const LEAD_IN = 40;
 /** With more columns than this, a value is hard to match to a heading some lines above it. */
 const NARROW_TABLE = 3;
 
@@ -60,19 +60,29 @@ function blockLines(block: BodyBlock, offset: number, room: number): string[] {
   return [cutToSentences(block.text, { start, end: start + room })];
 }
 
+/** A lead-in's first words, and the clauses by which it runs on into what follows. */
+function shortLeadIn(text: string, isNearest: boolean, spare: number): string {
+  const clauses = clausesOf(text);
+  const subjectEnd = Math.min(sentencesOf(text)[0]?.end ?? 0, LEAD_IN + spare);
+  const runsOn = (isNearest || hasReservation(text)) && /[^.)]$/.test(text);
+  // Half a clause, joined to a later one, could say what the text does not.
+  const opening =
+    runsOn || hasReservation(text) || (clauses[0]?.end ?? 0) < 2 * LEAD_IN
+      ? clauses.filter(({ end }, index) => index === 0 || end <= subjectEnd + 1)
+      : [{ start: 0, end: subjectEnd }];
+  const ending = clauses.filter(({ end }) => runsOn && end > text.length - LEAD_IN);
+  return cutTo(text, [...opening, ...ending]);
+}
+
 /** The nearest lead-in has first call on the room. */
 function leadInLines(leadIns: BodyBlock[], room: number): string[] {
-  const shortened = ({ text }: BodyBlock, spare: number) => {
-    const sentences = sentencesOf(text);
-    const opening = { start: 0, end: Math.min(sentences[0]?.end ?? 0, LEAD_IN.start + spare) };
-    const ending = { start: text.length - LEAD_IN.end, end: text.length };
-    return cutTo(text, /[^.)]$/.test(text) ? [opening, ending] : [opening]);
-  };
-  const lines = leadIns.map((leadIn) => shortened(leadIn, 0));
-  for (const [index, leadIn] of [...leadIns.entries()].reverse()) {
+  const nearest = leadIns.length - 1;
+  const lines = leadIns.map(({ text }, index) => shortLeadIn(text, index === nearest, 0));
+  for (const [index, { text }] of [...leadIns.entries()].reverse()) {
     const spare = room - lengthOf(lines);
-    const fits = leadIn.text.length - (lines[index]?.length ?? 0) <= spare;
-    lines[index] = fits ? leadIn.text : shortened(leadIn, Math.max(0, spare - 20));
+    if (spare <= 0) break;
+    const fits = text.length - (lines[index]?.length ?? 0) <= spare;
+    lines[index] = fits ? text : shortLeadIn(text, index === nearest, spare);
   }
   return lines;
 }

@@ -15,6 +15,8 @@ export interface SearchScope {
 }
 
 export interface SearchOptions extends SearchScope {
+  /** Looks only for the best passage of this section, or of one of its paragraphs. */
+  within?: { sectionId: string; path?: string };
   /** Gives each ranked result its `shares`. */
   explain?: boolean;
 }

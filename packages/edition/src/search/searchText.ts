@@ -20,6 +20,6 @@ export async function searchText(sql: Sql, asked: Plan, options: SearchOptions) 
     ...(await textResults(sql, ranked, plan, options)),
     notices: missing.map((phrase): Notice => ({ kind: 'phraseNotFound', phrase })),
     /** One of the first section's own phrases holds the whole query. */
-    isExact: (ranked[0]?.signals.phraseCover ?? 0) > 0.99,
+    isExact: ranked[0]?.isExact ?? false,
   };
 }

@@ -3,12 +3,14 @@ import { sentencesOf } from '../markup';
 import { cutTo } from './cuts';
 import type { TextRange } from './ranges';
 import type { Snippet } from './results';
+import type { Form } from './words';
 
 const LENGTH = 180;
 /** How much is shown on either side of the hits, at the least. */
 const LEAD = 45;
 
 export interface Hit extends TextRange {
+  form: Form;
   /** Hits of one term share a number. */
   term: number;
   weight: number;

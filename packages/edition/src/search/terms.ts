@@ -1,8 +1,8 @@
 import type { Sql } from '../sql';
 import { joinedForms, ownForms, type ParsedQuery, type QueryWord } from './parseQuery';
 import { completionsOf, equivalentsOf, lookUpWords, type Vocabulary } from './vocabulary';
-import { TUNING } from './weights';
-import { ASKING_WORDS, rarity, stemsOf, type Form } from './words';
+import { TUNING } from './tuning';
+import { ASKING_WORDS, FILLER_WORDS, rarity, stemsOf, type Form } from './words';
 
 /** One thing that the query asks for, in all the forms that count as it. */
 export interface QueryTerm {
@@ -11,8 +11,7 @@ export interface QueryTerm {
   loose: Form[];
   /** What it weighs within a phrase, and within the query. */
   mass: number;
-  counts: { indexings: number; entries: number; passages: number };
-  asking?: boolean;
+  weight: number;
   /** About how many phrases and passages hold it. */
   phrases: number;
   passages: number;
@@ -54,30 +53,20 @@ function termOf(tokens: string[], exact: Form[], loose: Form[], usageOf: Vocabul
       return sum + Math.min(...counts) * (counts.length > 1 ? PHRASE_SHARE : 1);
     }, 0);
   const uses = (field: Count) => count(exact, field) + TUNING.looseUses * count(loose, field);
+  const rare = rarity(TUNING.leastUses + uses('entries') + TUNING.textUses * uses('passages'));
+  // A word that names a subject comes up again and again in the terms of the sections that have it.
+  const recurrence = (uses('indexings') + 2) / (uses('entries') + 3);
   const all = [...exact, ...loose];
-  const counts = {
-    indexings: uses('indexings'),
-    entries: uses('entries'),
-    passages: uses('passages'),
-  };
   return {
     exact,
     loose,
     mass: tokens.reduce((sum, token) => sum + rarity(usageOf(token)?.indexings ?? 0), 0),
-    counts,
+    weight: rare ** TUNING.rarityPower * recurrence ** TUNING.recurrencePower,
     phrases: Math.max(count(all, 'indexings'), count(all, 'entries')),
     passages: count(all, 'passages'),
     inText: true,
     required: false,
   };
-}
-
-export function weightOf({ counts: { indexings, entries, passages }, asking }: QueryTerm): number {
-  const rare = rarity(TUNING.leastUses + entries + TUNING.textUses * passages);
-  const topical = (indexings + TUNING.topicalFloor) / (entries + TUNING.topicalPrior);
-  return (
-    rare ** TUNING.rarityPower * topical ** TUNING.topicalPower * (asking ? TUNING.askingWord : 1)
-  );
 }
 
 /** Everything that the books say about the query's words, in three statements. */
@@ -122,11 +111,13 @@ export function wordTerm(word: QueryWord, { words, openWord }: ParsedQuery, know
   const loose = unique([...equivalents(word), ...continued]);
 
   const term = termOf((finished[0] ?? word.text).split(' '), exact, loose, usageOf);
-  const asking = { asking: true, inText: false };
+  const isAside = ASKING_WORDS.has(word.text) || FILLER_WORDS.has(word.text);
+  // A lone letter is sought with its neighbour, which already counts by itself.
+  const weight = term.weight * (isAside || word.text.length === 1 ? TUNING.minorWord : 1);
   const standsAlone = /^[^\d ]{2,}$/.test(word.text) && others.length + loose.length === 0;
   return {
     word,
-    term: ASKING_WORDS.has(word.text) ? { ...term, ...asking } : term,
+    term: { ...term, weight, inText: !ASKING_WORDS.has(word.text) },
     isUnknown: standsAlone && !usage,
     isDoubtful: standsAlone && usage?.entries === 0 && usage.passages <= RARE_PASSAGES,
   };

@@ -26,6 +26,18 @@ export const ASKING_WORDS = wordSet(`
   allowed far how legal legally long many much need needed needs often regulation regulations reg
   regs rule rules when where while who why`);
 
+/** The small talk of a forum post and the frame of a test question. */
+export const FILLER_WORDS = wordSet(`
+  according ago already always anybody anymore anyway apparently appreciate assume assuming basically
+  because believe best both buddy but came clarification come concerning confused correct curious deal
+  either else even ever exactly explain folks following gave goes going gonna guess guy guys happen
+  happened happens hasn haven hello here hey hi him idea kind kinda knew know let like likely look
+  looked looking looks lot make makes maybe no nobody normally not now obviously pertaining pretty
+  probably question questions quick quite recently regard regarding respect said saying says scenario
+  seem seems situation somebody sort statement statements stuff supposed sure technically thank thanks
+  thing things think thinking though thought thoughts today told tomorrow tried true try trying versus
+  very vs want wanted wants weekend well went whether wonder wondering wouldn yesterday yet`);
+
 export function foldCase(text: string): string {
   return text
     .toLowerCase()
