@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { BOOKS } from './books';
+import { EDITION_FORMAT } from './tables';
 
 const fileFields = {
   /** Relative to the manifest. */
@@ -27,11 +28,37 @@ export const manifestEntrySchema = z.object({
   deltas: z.array(z.object({ baseId: editionId, ...fileFields })),
 });
 
-/** Lists the newest edition of each book that is in force. */
-export const manifestSchema = z.object({ editions: z.array(manifestEntrySchema) });
-
-export type Manifest = z.infer<typeof manifestSchema>;
 export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
+
+/** Lists the newest edition of each book that is in force. */
+export interface Manifest {
+  editions: ManifestEntry[];
+  /** Our books that are listed in a later format, whose entries may have any shape. */
+  laterFormats?: Pick<ManifestEntry, 'book' | 'format'>[];
+}
+
+const ofOurBooks = z.object({ book: z.enum(BOOKS) });
+
+const anyEntrySchema = z.union([
+  z.extend(ofOurBooks, { format: z.int().check(z.gt(EDITION_FORMAT)) }),
+  manifestEntrySchema,
+]);
+
+/** Passes over the books, formats and fields of a later backend. A damaged entry is still an error. */
+export const manifestSchema = z.pipe(
+  z.object({ editions: z.array(z.unknown()) }),
+  z.transform(({ editions }): Manifest => {
+    const ours = editions
+      .filter((entry) => ofOurBooks.safeParse(entry).success)
+      .map((entry) => anyEntrySchema.parse(entry));
+    const laterFormats = ours.filter((entry) => !('id' in entry));
+    return {
+      editions: ours.filter((entry) => 'id' in entry),
+      ...(laterFormats.length > 0 && { laterFormats }),
+    };
+  }),
+);
+
 export type EditionFile = Pick<ManifestEntry, 'url' | 'size' | 'sha256'>;
 
 type Dated = Pick<ManifestEntry, 'effectiveDate' | 'revision'>;

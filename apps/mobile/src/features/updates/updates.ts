@@ -1,5 +1,5 @@
 import { messageOf } from '@avregs/edition/errors';
-import { EDITION_FORMAT, type Book, type ManifestEntry } from '@avregs/edition/format';
+import type { Book, ManifestEntry } from '@avregs/edition/format';
 import { wantsEdition } from '@avregs/edition/install';
 import { create } from 'zustand';
 
@@ -43,9 +43,6 @@ const hasKind = (error: unknown, kind: UpdateFault['kind']) =>
   error instanceof UpdateFault && error.kind === kind;
 
 async function takeEntry(entry: ManifestEntry): Promise<Problem | undefined> {
-  if (entry.format > EDITION_FORMAT) {
-    return { level: 'notice', text: 'Update the app to get the newest editions.' };
-  }
   try {
     await confirmCurrent(entry);
     if (!wantsEdition(entry, await listEditions())) return undefined;
@@ -66,8 +63,10 @@ export async function checkForUpdates(): Promise<void> {
   if (!hasBackend || useUpdates.getState().activity !== 'idle') return;
   useUpdates.setState({ activity: 'checking', problem: undefined });
   try {
-    const { editions } = await fetchManifest();
-    const problems: Problem[] = [];
+    const { editions, laterFormats } = await fetchManifest();
+    const problems: Problem[] = laterFormats
+      ? [{ level: 'notice', text: 'Update the app to get the newest editions.' }]
+      : [];
     for (const entry of editions) {
       const problem = await takeEntry(entry);
       if (problem) problems.push(problem);
