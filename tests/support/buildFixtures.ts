@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 
 import { build } from 'esbuild';
 
-import { hashFolders, sha256 } from '../../apps/backend/src/publish/hashing';
+import { hashFolders, sha256 } from '../../apps/backend/src/hashing';
 import { withFolderLock } from '../../apps/backend/src/publish/lock';
 import { fixtureStore, hasCorpus, NO_CORPUS, REPO_ROOT, sharedPath } from './shared';
 

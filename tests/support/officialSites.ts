@@ -31,6 +31,11 @@ export const faults = {
     response
       .writeHead(200, { 'content-length': body.length })
       .write(body.subarray(0, body.length / 2)),
+  /** Sends a byte now and then, for ever. */
+  trickle: ({ response }) => {
+    const timer = setInterval(() => response.write(' '), 5);
+    response.on('close', () => clearInterval(timer));
+  },
   /** Sends half of the body and hangs up. */
   cutOff: (exchange) => {
     faults.stall(exchange);

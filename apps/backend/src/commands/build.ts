@@ -1,13 +1,14 @@
 import path from 'node:path';
 
 import { BOOK_TRAITS, OFFICIAL_SOURCE, type Book } from '@avregs/edition/format';
-import writeFileAtomic from 'write-file-atomic';
 
 import { builderVersion } from '../publish/builderVersion';
 import { buildStore, type BookOutcome } from '../publish/buildStore';
 import { withFolderLock } from '../publish/lock';
+import { replaceFile } from '../publish/replaceFile';
 import { describeOutcome, summarise } from '../publish/report';
 import { heldSource, utcToday } from '../publish/store';
+import { releaseDueEditions } from '../publish/storeFiles';
 import { openSource } from '../sources/openSource';
 import { READERS } from '../sources/readers';
 
@@ -51,13 +52,14 @@ async function buildAndReport(storeDir: string, options: BuildOptions): Promise<
   // A check that downloaded nothing leaves the last real build's report in place.
   if (!options.ifNew || outcomes.some(({ status }) => status !== 'unchanged')) {
     const file = path.join(storeDir, REPORT_FILE);
-    await writeFileAtomic(file, `${reportText(outcomes, notes)}\n`);
+    await replaceFile(file, `${reportText(outcomes, notes)}\n`);
     console.error(`Finished in ${seconds()}. The full report is in ${file}`);
   }
   return outcomes;
 }
 
 export async function runBuild(storeDir: string, options: BuildOptions): Promise<void> {
+  await releaseDueEditions(storeDir, utcToday());
   const outcomes = await withFolderLock(
     storeDir,
     () => buildAndReport(storeDir, options),

@@ -5,7 +5,7 @@ import { OFFICIAL_SOURCE } from '@avregs/edition/format';
 
 import { createServer } from '../http/createServer';
 import { heldSource } from '../publish/store';
-import { keepChecking, keepReleasing } from '../publish/upkeep';
+import { keepChecking, keepReleasing, type WriteFaults } from '../publish/upkeep';
 
 export interface ServeOptions {
   source?: string;
@@ -28,7 +28,8 @@ async function buildInChild(storeDir: string, named: string | undefined, signal:
 }
 
 export async function runServe(storeDir: string, { source, port, host }: ServeOptions) {
-  const server = createServer(storeDir);
+  const faults: WriteFaults = {};
+  const server = createServer(storeDir, faults);
   const address = await server.listen({ port, host });
   console.error(`Serving ${storeDir} at ${address}`);
 
@@ -38,7 +39,7 @@ export async function runServe(storeDir: string, { source, port, host }: ServeOp
   signal.addEventListener('abort', () => void server.close());
 
   await Promise.allSettled([
-    keepReleasing(storeDir, signal),
-    keepChecking(storeDir, () => buildInChild(storeDir, source, signal), signal),
+    keepReleasing(storeDir, signal, faults),
+    keepChecking(storeDir, () => buildInChild(storeDir, source, signal), signal, faults),
   ]);
 }

@@ -12,6 +12,8 @@ const MAX_VECTOR_SCALE = 4;
 const SMALL_ENOUGH_BYTES = 40_000;
 const MAX_INPUT_PIXELS = 100_000_000;
 const MAX_RENDER_SECONDS = 30;
+/** A lossy format leaves white a little short of 255. */
+const WHITE = 250;
 const FORMATS = ['png', 'jpeg', 'gif', 'webp', 'tiff', 'svg'];
 
 export interface EncodedFigure {
@@ -38,8 +40,8 @@ async function toPixels(original: Uint8Array) {
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
-  // A few of the FAA's drawings render as nothing, and a placeholder says more than a white box.
-  if (isVector && pixels.data.every((level) => level === 255)) throw new Error('it draws nothing');
+  // A few of the FAA's images are blank, and a placeholder says more than a white box.
+  if (pixels.data.every((level) => level >= WHITE)) throw new Error('it draws nothing');
   return pixels;
 }
 

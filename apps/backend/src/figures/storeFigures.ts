@@ -1,63 +1,51 @@
-import type { EditionRows } from '@avregs/edition/format';
+import { OFFICIAL_SOURCE, type EditionRows } from '@avregs/edition/format';
 import pLimit from 'p-limit';
 
+import { sha256 } from '../hashing';
 import { picturesOf, type Picture } from '../markup/blocks';
-import { sha256 } from '../publish/hashing';
 import { groupsOf, sectionsOf, type BookDraft, type Reporter } from '../sources/draft';
-import { SourceError, type Source } from '../sources/source';
-import { OutageError } from '../sources/transport/webSource';
-import { encodeFigure, FIGURE_MIME, type EncodedFigure } from './encodeFigure';
-import { createLocator, registerNameOf, type Location } from './locations';
+import type { Source } from '../sources/source';
+import { FIGURE_MIME } from './encodeFigure';
+import { createObtainer, type ObtainedFigure } from './obtainFigures';
+import { withholdSharedPictures } from './sharedPictures';
 
 const CONCURRENCY = 4;
 /** Past this the site is down, and the last edition is better than one without its figures. */
 const MAX_OUTAGES = 5;
 
-type Outcome = (EncodedFigure & { origin: string }) | Error;
+/** The figures of the edition that the store has. */
+export interface HeldFigures {
+  copyOf(picture: Picture): ObtainedFigure | undefined;
+  /** Whether it has a placeholder for this picture. */
+  lacks(picture: Picture): boolean;
+  shownIn(sectionId: string): number;
+}
 
-function picturesByUrl({ root }: BookDraft): Map<string, Picture[]> {
+export interface StoredFigures {
+  rows: EditionRows['figure'];
+  /** The addresses that gave no image, to be tried again at the next check. */
+  wanted: string[];
+}
+
+function picturesByUrl({ root }: BookDraft): Map<string, [Picture, ...Picture[]]> {
   const blocks = [
     ...groupsOf(root).flatMap((group) => group.notes),
     ...sectionsOf(root).flatMap((section) => section.blocks),
   ];
-  const byUrl = new Map<string, Picture[]>();
+  const byUrl = new Map<string, [Picture, ...Picture[]]>();
   for (const picture of blocks.flatMap(picturesOf)) {
     if (!byUrl.get(picture.url)?.push(picture)) byUrl.set(picture.url, [picture]);
   }
   return byUrl;
 }
 
-/** The first location that gives a whole image, or else the last one's fault. */
-async function obtain(url: string, source: Source, locations: Location[]): Promise<Outcome> {
-  let fault = new Error();
-  for (const read of locations) {
-    try {
-      const original = await read(url);
-      const encoded = await encodeFigure(original).catch(({ message }: Error) => {
-        throw new SourceError(url, `not a usable image (${message.split('\n')[0]})`);
-      });
-      // The locations serve one image as different bytes, which must not read as an amendment.
-      return { ...encoded, origin: sha256(registerNameOf(url, source) ?? original) };
-    } catch (error) {
-      fault = error as Error;
-    }
+/** The store can have a figure that it cannot name, such as one whose file has been renamed. */
+function refuseLoss({ root }: BookDraft, outages: Map<string, Error>, held: HeldFigures): void {
+  for (const { id, blocks } of sectionsOf(root)) {
+    const pictures = blocks.flatMap(picturesOf);
+    const outage = pictures.map(({ url }) => outages.get(url)).find(Boolean);
+    if (outage && pictures.filter(({ stored }) => stored).length < held.shownIn(id)) throw outage;
   }
-  return fault;
-}
-
-async function obtainAll(urls: string[], source: Source): Promise<Outcome[]> {
-  const locationsOf = createLocator(source, urls);
-  const limit = pLimit(CONCURRENCY);
-  let outages = 0;
-  const obtainOne = async (url: string) => {
-    const outcome = await obtain(url, source, locationsOf(url));
-    if (outcome instanceof OutageError && ++outages > MAX_OUTAGES) {
-      limit.clearQueue();
-      throw outcome;
-    }
-    return outcome;
-  };
-  return Promise.all(urls.map((url) => limit(obtainOne, url)));
 }
 
 /** Sets `stored` on each picture of the draft that can be had, and returns the encoded figures. */
@@ -65,20 +53,49 @@ export async function storeFigures(
   draft: BookDraft,
   source: Source,
   report: Reporter,
-): Promise<EditionRows['figure']> {
-  const pictures = picturesByUrl(draft);
-  const outcomes = await obtainAll([...pictures.keys()], source);
-  const rows = new Map<string, EditionRows['figure'][number]>();
-  const placements = [...pictures.values()];
-  for (const [index, outcome] of outcomes.entries()) {
-    if (outcome instanceof Error) {
-      report(`Figure not available: ${outcome.message}`);
+  held?: HeldFigures,
+): Promise<StoredFigures> {
+  const byUrl = picturesByUrl(draft);
+  const obtain = createObtainer(source, [...byUrl.keys()]);
+  const limit = pLimit(CONCURRENCY);
+  const sought = [...byUrl].map(([url, uses]) => ({ url, uses, asked: limit(obtain, url) }));
+
+  const images = new Map<string, Uint8Array>();
+  function show(uses: Picture[], { bytes, ...details }: ObtainedFigure) {
+    const hash = sha256(bytes);
+    images.set(hash, bytes);
+    for (const picture of uses) picture.stored = { hash, ...details };
+  }
+
+  const wanted: string[] = [];
+  const outages = new Map<string, Error>();
+  for (const { url, uses, asked } of sought) {
+    const outcome = await asked;
+    if ('bytes' in outcome) {
+      show(uses, outcome);
       continue;
     }
-    const { bytes, ...details } = outcome;
-    const hash = sha256(bytes);
-    rows.set(hash, { hash, mime: FIGURE_MIME, bytes });
-    for (const picture of placements[index] ?? []) picture.stored = { hash, ...details };
+    wanted.push(url);
+    const { fault, cause } = outcome;
+    const copy = cause === 'absent' ? undefined : held?.copyOf(uses[0]);
+    if (copy) show(uses, copy);
+    else if (cause === 'outage' && !held?.lacks(uses[0])) outages.set(url, fault);
+    const why = fault.message.startsWith(url) ? fault.message : `${url}: ${fault.message}`;
+    report(`${copy ? 'Figure kept from the last edition' : 'Figure not available'}: ${why}`);
   }
-  return [...rows.values()];
+
+  const [outage] = outages.values();
+  if (outages.size > MAX_OUTAGES) {
+    throw new Error(`${outages.size} figures are out of reach: ${outage?.message}`);
+  }
+  if (held) refuseLoss(draft, outages, held);
+  const lacking = sought.filter(({ uses }) => !uses[0].stored).length;
+  if (source.id === OFFICIAL_SOURCE && lacking > Math.max(MAX_OUTAGES, sought.length / 2)) {
+    throw new Error(`${lacking} of ${sought.length} figures are missing; they may have moved`);
+  }
+
+  withholdSharedPictures(sectionsOf(draft.root), report);
+  const shown = new Set([...byUrl.values()].flat().map(({ stored }) => stored?.hash));
+  const rows = [...images].map(([hash, bytes]) => ({ hash, mime: FIGURE_MIME, bytes }));
+  return { rows: rows.filter(({ hash }) => shown.has(hash)), wanted };
 }

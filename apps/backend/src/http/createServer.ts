@@ -6,8 +6,9 @@ import cors from '@fastify/cors';
 import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 
-import { sha256 } from '../publish/hashing';
+import { sha256 } from '../hashing';
 import { EDITIONS_FOLDER, MANIFEST_FILE } from '../publish/store';
+import type { WriteFaults } from '../publish/upkeep';
 import { healthOf } from './health';
 
 const FIRST_BUILD_RETRY_SECONDS = 30;
@@ -20,7 +21,7 @@ async function readIfPresent(file: string): Promise<Buffer | undefined> {
 }
 
 /** Serves a store's files as they are. It never builds, logs no request and keeps no state. */
-export function createServer(storeDir: string): FastifyInstance {
+export function createServer(storeDir: string, faults: WriteFaults = {}): FastifyInstance {
   const server = Fastify({
     forceCloseConnections: true,
     // An id too long or too badly encoded to route is one more id that we don't have.
@@ -56,7 +57,7 @@ export function createServer(storeDir: string): FastifyInstance {
   });
 
   server.get('/health', (_request, reply) =>
-    reply.header('cache-control', 'no-store').send(healthOf(storeDir)),
+    reply.header('cache-control', 'no-store').send(healthOf(storeDir, faults)),
   );
 
   return server;

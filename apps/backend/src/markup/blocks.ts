@@ -26,7 +26,14 @@ export interface Picture {
   alt: string;
   /** Left unset when the image could not be had. */
   stored?: StoredFigure;
+  /** The publisher gives the same image under another caption, so it is not shown. */
+  isShared?: boolean;
 }
+
+export const fileNameOf = ({ url }: Pick<Picture, 'url'>) => url.slice(url.lastIndexOf('/') + 1);
+
+export const placeholderOf = (picture: Picture) =>
+  `[Figure not available: ${picture.isShared ? 'the source gives one picture for several figures' : fileNameOf(picture)}]`;
 
 export type Run = TextRun | { picture: Picture };
 

@@ -1,6 +1,15 @@
 import { escapeHtml, toHref, type Placement } from '@avregs/edition/markup';
 
-import { isText, type Block, type Cell, type Mark, type Picture, type Run } from './blocks';
+import {
+  fileNameOf,
+  isText,
+  placeholderOf,
+  type Block,
+  type Cell,
+  type Mark,
+  type Picture,
+  type Run,
+} from './blocks';
 
 type Attributes = Record<string, string | number | undefined>;
 
@@ -19,13 +28,11 @@ const TAG_MARKS: readonly Mark[] = ['b', 'i', 'sub', 'sup'];
 const marked = (html: string, mark: Mark) =>
   TAG_MARKS.includes(mark) ? element(mark, {}, html) : element('span', { class: mark }, html);
 
-function pictureHtml({ url, alt, stored }: Picture): string {
-  if (!stored) {
-    const fileName = url.slice(url.lastIndexOf('/') + 1);
-    return runHtml({ text: `[Figure not available: ${fileName}]`, marks: ['aside'] });
-  }
-  const { hash, origin, width, height } = stored;
-  return openTag('img', { 'data-figure': hash, 'data-origin': origin, width, height, alt });
+function pictureHtml(picture: Picture): string {
+  if (!picture.stored) return runHtml({ text: placeholderOf(picture), marks: ['aside'] });
+  const { hash, origin, width, height } = picture.stored;
+  const names = { 'data-figure': hash, 'data-origin': origin, 'data-file': fileNameOf(picture) };
+  return openTag('img', { ...names, width, height, alt: picture.alt });
 }
 
 function runHtml(run: Run): string {

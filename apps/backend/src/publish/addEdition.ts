@@ -18,10 +18,6 @@ export interface Shelf {
   editions: ManifestEntry[];
 }
 
-export function isUsable(storeDir: string, entry: ManifestEntry): boolean {
-  return entry.format === EDITION_FORMAT && isIntact(storeDir, entry);
-}
-
 /**
  * Writes a book's full file and its deltas, and returns the editions to list, newest first. Where
  * no row differs from the newest edition it writes nothing, even under a later date.
@@ -46,11 +42,11 @@ export async function addEdition(
     (await writeEditionFile(storeDir, id, fullFileBytes(header, rows)));
   const full = { url, size, sha256 };
 
-  const bases = editions
-    .filter((entry) => entry.id !== id && isUsable(storeDir, entry))
+  const earlier = editions
+    .filter((entry) => entry.id !== id && isIntact(storeDir, entry))
     .slice(0, EDITIONS_KEPT - 1);
   const deltas: ManifestEntry['deltas'] = [];
-  for (const base of bases) {
+  for (const base of earlier.filter(({ format }) => format === EDITION_FORMAT)) {
     const paths = { base: path.join(storeDir, base.url), target: path.join(storeDir, full.url) };
     const bytes = deltaFileBytes({ ...header, base_id: base.id }, paths);
     const file = await writeEditionFile(storeDir, `${id}_from_${base.id}`, bytes);
@@ -59,5 +55,5 @@ export async function addEdition(
 
   const revision = newest?.effectiveDate === effectiveDate ? newest.revision + 1 : 1;
   const dates = { effectiveDate, revision, currentThrough: effectiveDate };
-  return [{ id, book, format: EDITION_FORMAT, ...dates, sourceId, ...full, deltas }, ...bases];
+  return [{ id, book, format: EDITION_FORMAT, ...dates, sourceId, ...full, deltas }, ...earlier];
 }

@@ -1,16 +1,17 @@
 import {
+  BOOK_TRAITS,
   BOOKS,
   OFFICIAL_SOURCE,
   type Book,
-  type EditionRows,
   type ManifestEntry,
 } from '@avregs/edition/format';
 
-import { storeFigures } from '../figures/storeFigures';
+import { canObtainAny } from '../figures/obtainFigures';
+import { storeFigures, type StoredFigures } from '../figures/storeFigures';
 import type { createLinker } from '../links';
 import type { BookDraft, Issue } from '../sources/draft';
 import type { BookReader, Source } from '../sources/source';
-import { addEdition, isUsable } from './addEdition';
+import { addEdition } from './addEdition';
 import { editionRows } from './editionRows';
 import {
   refuseMassRemoval,
@@ -19,11 +20,14 @@ import {
   refuseTestOverOfficial,
   refuseTooLittle,
 } from './guards';
+import { heldFigures } from './heldFigures';
 import { storedSections } from './readEdition';
 import { editionsAsOf, type Ledger } from './store';
+import { isIntact } from './storeFiles';
 
 /** Sources that show the publisher's site as it is today. */
 const LIVE_SOURCES = [OFFICIAL_SOURCE, 'mirror'];
+const REREAD_AFTER_MS = 7 * 86_400_000;
 
 export interface BuildPlan {
   storeDir: string;
@@ -33,7 +37,7 @@ export interface BuildPlan {
   /** Tells one state of our parsers and data from another. */
   builder: string;
   allowMassRemoval?: boolean;
-  /** Skips the download of a book whose issue and builder are those of its last build. */
+  /** Skips the download of a book that can have nothing new. */
   ifNew?: boolean;
   onProgress(book: Book, step: string): void;
   onReport(book: Book, line: string): void;
@@ -45,7 +49,7 @@ export interface FetchedBook {
   /** What a new edition would follow, newest first. */
   editions: ManifestEntry[];
   /** Absent when there was nothing new to download. */
-  text?: { draft: BookDraft; figure: EditionRows['figure'] };
+  text?: { draft: BookDraft; figures: StoredFigures };
 }
 
 /**
@@ -68,6 +72,16 @@ export const inputsOf = ({ source, builder }: BuildPlan, ledger: Ledger, issue: 
   books: BOOKS.filter((book) => ledger.editions.some((entry) => entry.book === book)),
 });
 
+/** With the same inputs, a book can still have been edited in silence or have gained a figure. */
+async function mayHaveChanged({ source, today }: BuildPlan, ledger: Ledger, book: Book) {
+  const last = ledger.downloads[book];
+  if (!last) return true;
+  const isWeekOld = Math.abs(Date.parse(today) - Date.parse(last.day)) >= REREAD_AFTER_MS;
+  return (
+    (isWeekOld && BOOK_TRAITS[book].changesUndated) || canObtainAny(last.wantedFigures, source)
+  );
+}
+
 /** Downloads a book and puts it through every guard. Writes nothing. */
 export async function fetchBook(
   plan: BuildPlan,
@@ -87,10 +101,9 @@ export async function fetchBook(
 
   const isAsBuilt =
     JSON.stringify(ledger.inputs[book]) === JSON.stringify(inputsOf(plan, ledger, issue));
-  const base = editions.find((entry) => isUsable(storeDir, entry));
-  if (plan.ifNew && base && base === held && isAsBuilt) {
-    return { book, issue, editions };
-  }
+  const base = editions.find((entry) => isIntact(storeDir, entry));
+  const maySkip = plan.ifNew && base && base === held && isAsBuilt;
+  if (maySkip && !(await mayHaveChanged(plan, ledger, book))) return { book, issue, editions };
 
   plan.onProgress(book, `reading the edition of ${issue.effectiveDate}`);
   const draft = await reader.read(source, issue, report);
@@ -100,8 +113,8 @@ export async function fetchBook(
     refuseMassRemoval(storedSections(storeDir, base), draft);
   }
   plan.onProgress(book, 'preparing figures');
-  const figure = await storeFigures(draft, source, report);
-  return { book, issue, editions, text: { draft, figure } };
+  const figures = await storeFigures(draft, source, report, base && heldFigures(storeDir, base));
+  return { book, issue, editions, text: { draft, figures } };
 }
 
 /** Moves `currentThrough` on, for the edition in force and any that wait behind it. */
@@ -129,7 +142,7 @@ export async function writeBook(
 
   plan.onProgress(book, 'linking, indexing and writing');
   const reference = link()(text.draft, report);
-  const rows = editionRows(text.draft, { figure: text.figure, reference }, report);
+  const rows = editionRows(text.draft, { figure: text.figures.rows, reference }, report);
   const listed = await addEdition({ storeDir, editions }, text.draft, rows, source.id);
 
   // eCFR often reissues the same text, but every new AIM at least explains its changes.

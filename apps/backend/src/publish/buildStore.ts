@@ -2,11 +2,10 @@ import { messageOf } from '@avregs/edition/errors';
 import { BOOKS, type Book, type ManifestEntry } from '@avregs/edition/format';
 
 import { createLinker } from '../links';
-import { isUsable } from './addEdition';
 import { fetchBook, inputsOf, writeBook, type BuildPlan, type FetchedBook } from './bookBuild';
 import { joinLinkables, linkableOfDraft, linkableOfEdition } from './linkable';
 import { editionsAsOf, readLedger, type Ledger } from './store';
-import { commitLedger } from './storeFiles';
+import { commitLedger, isIntact } from './storeFiles';
 
 export type BookOutcome = { book: Book } & (
   | { status: 'published' | 'withheld' | 'unchanged'; edition: ManifestEntry }
@@ -18,7 +17,7 @@ function linkerOver({ storeDir, today }: BuildPlan, ledger: Ledger, fetched: Fet
   const linkables = BOOKS.flatMap((book) => {
     const draft = fetched.find((candidate) => candidate.book === book)?.text?.draft;
     if (draft) return linkableOfDraft(draft);
-    const held = editionsAsOf(ledger, book, today).find((entry) => isUsable(storeDir, entry));
+    const held = editionsAsOf(ledger, book, today).find((entry) => isIntact(storeDir, entry));
     return held ? linkableOfEdition(storeDir, held) : [];
   });
   return createLinker(joinLinkables(linkables));
@@ -59,8 +58,9 @@ export async function buildStore(plan: BuildPlan): Promise<BookOutcome[]> {
   }
 
   for (const { book, issue, text } of fetched) {
-    if (text && outcomes[book]?.status !== 'failed')
-      ledger.inputs[book] = inputsOf(plan, ledger, issue);
+    if (!text || outcomes[book]?.status === 'failed') continue;
+    ledger.inputs[book] = inputsOf(plan, ledger, issue);
+    ledger.downloads[book] = { day: plan.today, wantedFigures: text.figures.wanted };
   }
 
   const results = BOOKS.flatMap((book) => outcomes[book] ?? []);

@@ -1,7 +1,7 @@
 import { EDITION_FILE_SCHEMA } from '@avregs/edition/format';
 
 import { CODE_DIR, DATA_DIR } from '../paths';
-import { hashFolders, sha256 } from './hashing';
+import { hashFolders, sha256 } from '../hashing';
 
 /** Changes with the parsers, the format and our own data, any of which can make a new revision. */
 export const builderVersion = () =>

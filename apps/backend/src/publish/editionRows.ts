@@ -5,7 +5,7 @@ import { toBodyHtml } from '../markup/toBodyHtml';
 import { searchBodyColumns, searchListings } from '../search/searchRows';
 import type { BookDraft, Reporter } from '../sources/draft';
 import { trackRows } from '../tracks/trackRows';
-import { sha256 } from './hashing';
+import { sha256 } from '../hashing';
 import { flattenTree } from './flattenTree';
 
 function bodyRow(html: string): EditionRows['body'][number] {

@@ -17,23 +17,31 @@ function tryToLock(lock: Sqlite.Database): boolean {
 }
 
 /**
- * Runs `work` once nobody else holds the folder. SQLite's lock is the operating system's: it ends
- * with a killed process at once, and never goes stale under a busy one as a timed lock file does.
+ * SQLite's lock is the operating system's: it ends with a killed process at once, and never goes
+ * stale under a busy one as a timed lock file does.
  */
-export async function withFolderLock<Result>(
-  folder: string,
-  work: () => Result | Promise<Result>,
-  onWait?: () => void,
-): Promise<Result> {
-  mkdirSync(folder, { recursive: true });
-  const lock = new Sqlite(path.join(folder, '.lock'), { timeout: 0 });
-  try {
-    for (let tries = 0; !tryToLock(lock); tries++) {
-      if (tries === 0) onWait?.();
-      await sleep(RETRY_MS);
+function lockIn(fileName: string) {
+  return async <Result>(
+    folder: string,
+    work: () => Result | Promise<Result>,
+    onWait?: () => void,
+  ): Promise<Result> => {
+    mkdirSync(folder, { recursive: true });
+    const lock = new Sqlite(path.join(folder, fileName), { timeout: 0 });
+    try {
+      for (let tries = 0; !tryToLock(lock); tries++) {
+        if (tries === 0) onWait?.();
+        await sleep(RETRY_MS);
+      }
+      return await work();
+    } finally {
+      lock.close();
     }
-    return await work();
-  } finally {
-    lock.close();
-  }
+  };
 }
+
+/** Runs `work` once nobody else holds the folder. A build holds it throughout. */
+export const withFolderLock = lockIn('.lock');
+
+/** Held only while the ledger and manifest are written, so that no release waits for a download. */
+export const withManifestLock = lockIn('.manifest-lock');

@@ -4,10 +4,15 @@ import type { EditionFile } from '@avregs/edition/format';
 import Sqlite from 'better-sqlite3';
 
 /** Streams the rows of a query on one of the store's files. */
-export function* queryEdition<Row>(storeDir: string, { url }: EditionFile, sql: string) {
+export function* queryEdition<Row>(
+  storeDir: string,
+  { url }: EditionFile,
+  sql: string,
+  ...params: string[]
+) {
   const file = new Sqlite(path.join(storeDir, url), { readonly: true });
   try {
-    yield* file.prepare<[], Row>(sql).iterate();
+    yield* file.prepare<string[], Row>(sql).iterate(...params);
   } finally {
     file.close();
   }

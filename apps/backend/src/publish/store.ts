@@ -27,12 +27,16 @@ const inputsSchema = z.object({
   books: z.array(z.enum(BOOKS)),
 });
 
+const downloadSchema = z.object({ day: z.iso.date(), wantedFigures: z.array(z.string()) });
+
 const ledgerSchema = z.object({
   /** Every edition whose file is kept, withheld ones too; newest first within a book. */
   editions: z.array(manifestEntrySchema),
   checks: z._default(z.partialRecord(z.enum(BOOKS), checkSchema), () => ({})),
   /** What each book was last built from, so that a check need not download it again. */
   inputs: z._default(z.partialRecord(z.enum(BOOKS), inputsSchema), () => ({})),
+  /** Each book's last good download. */
+  downloads: z._default(z.partialRecord(z.enum(BOOKS), downloadSchema), () => ({})),
 });
 
 /** The store's own record. The manifest is derived from it and the date. */

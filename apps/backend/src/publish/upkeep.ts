@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { messageOf } from '@avregs/edition/errors';
 import { BOOKS } from '@avregs/edition/format';
 
 import { withFolderLock } from './lock';
 import { readLedger, utcToday } from './store';
-import { commitLedger, writeManifest } from './storeFiles';
+import { commitLedger, releaseDueEditions } from './storeFiles';
 
 const HOUR_MS = 3_600_000;
 const ONE_DAY_MS = 24 * HOUR_MS;
@@ -28,34 +29,50 @@ function recordUnfinishedCheck(storeDir: string, startedAt: string, error: strin
   });
 }
 
-const logFault = (error: Error) => console.error(`error: ${error.message}`);
+/** Why a loop last failed to write to the store, which is then no place to record it. */
+export type WriteFaults = Partial<Record<'check' | 'release', string>>;
+
+/** Undefined if the write worked. */
+async function faultOf(write: Promise<void>): Promise<string | undefined> {
+  try {
+    await write;
+    return undefined;
+  } catch (error) {
+    console.error(`error: ${messageOf(error)}`);
+    return `the store cannot be written: ${messageOf(error)}`;
+  }
+}
 
 /** Runs `check` now and then for ever, until `signal` aborts. A check fails by throwing. */
 export async function keepChecking(
   storeDir: string,
   check: () => Promise<void>,
   signal: AbortSignal,
+  faults: WriteFaults,
 ): Promise<never> {
   for (let failures = 0; ;) {
     const startedAt = new Date().toISOString();
     try {
       await check();
       failures = 0;
+      faults.check = undefined;
     } catch (error) {
       signal.throwIfAborted();
       failures++;
-      await recordUnfinishedCheck(storeDir, startedAt, (error as Error).message).catch(logFault);
+      faults.check = await faultOf(recordUnfinishedCheck(storeDir, startedAt, messageOf(error)));
     }
     await sleep(delayAfterCheck(failures), undefined, { signal });
   }
 }
 
 /** Lists a withheld edition as its day begins, whether or not the source answers then. */
-export async function keepReleasing(storeDir: string, signal: AbortSignal): Promise<never> {
+export async function keepReleasing(
+  storeDir: string,
+  signal: AbortSignal,
+  faults: WriteFaults,
+): Promise<never> {
   for (;;) {
-    await withFolderLock(storeDir, () =>
-      writeManifest(storeDir, readLedger(storeDir), utcToday()),
-    ).catch(logFault);
+    faults.release = await faultOf(releaseDueEditions(storeDir, utcToday()));
     await sleep(HOUR_MS - (Date.now() % HOUR_MS), undefined, { signal });
   }
 }

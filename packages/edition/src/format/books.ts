@@ -13,6 +13,8 @@ interface BookTraits {
   isAlphabetical: boolean;
   /** Its publisher renumbers sections and gives old numbers to new text. */
   reusesNumbers: boolean;
+  /** Its publisher replaces text and figures without giving a new date. */
+  changesUndated: boolean;
 }
 
 /** What differs between the books. Shared code asks this, and names no book. */
@@ -24,6 +26,7 @@ export const BOOK_TRAITS: Record<Book, BookTraits> = {
     isCode: true,
     isAlphabetical: false,
     reusesNumbers: false,
+    changesUndated: false,
   },
   AIM: {
     name: 'Manual',
@@ -32,6 +35,7 @@ export const BOOK_TRAITS: Record<Book, BookTraits> = {
     isCode: false,
     isAlphabetical: false,
     reusesNumbers: true,
+    changesUndated: true,
   },
   GLOSSARY: {
     name: 'Glossary',
@@ -40,6 +44,7 @@ export const BOOK_TRAITS: Record<Book, BookTraits> = {
     isCode: false,
     isAlphabetical: true,
     reusesNumbers: false,
+    changesUndated: true,
   },
 };
 

@@ -7,12 +7,12 @@ import sharp from 'sharp';
 
 import { toBodyHtml } from '../../markup/toBodyHtml';
 import { SourceError } from '../../sources/source';
-import { OutageError } from '../../sources/transport/webSource';
+import { OutageError, RefusalError } from '../../sources/transport/webSource';
 import { storeFigures } from '../storeFigures';
 
 const FIGURE = 'https://www.faa.gov/images/a.png';
 const GRAPHIC = 'https://www.ecfr.gov/graphics/er01ja25.001.gif';
-const AT_REGISTER = 'https://images.federalregister.gov/ER01JA25.001/original.gif';
+const AT_REGISTER = 'https://img.federalregister.gov/ER01JA25.001/ER01JA25.001_original_size.png';
 const ZIP = 'https://www.govinfo.gov/bulkdata/ECFR/title-14/ECFR-title14-graphics.zip';
 const ERROR_PAGE = Buffer.from('<html><svg width="9" height="9"><path/></svg>Not found</html>');
 
@@ -41,14 +41,15 @@ async function store(files, urls = [FIGURE], id = 'folder') {
     return file;
   };
   const report = [];
-  const rows = await storeFigures({ root }, { id, read }, (line) => report.push(line));
+  const { rows } = await storeFigures({ root }, { id, read }, (line) => report.push(line));
   return { rows, report, asked, html: toBodyHtml(blocks), stored: blocks[0].picture.stored };
 }
 
 const lastPixel = async ({ bytes }) => [...(await sharp(bytes).raw().toBuffer()).subarray(-3)];
 
 it('scales a large image down to WebP on white, the same way every time', async () => {
-  const files = { [FIGURE]: await png(3200, 800, 'transparent') };
+  const halfClear = sharp(await png(3200, 400)).extend({ bottom: 400, background: 'transparent' });
+  const files = { [FIGURE]: await halfClear.toBuffer() };
   const { rows, stored } = await store(files);
   expect(stored).toMatchObject({ hash: rows[0].hash, width: 1600, height: 400 });
   expect(await sharp(rows[0].bytes).metadata()).toMatchObject({ format: 'webp', hasAlpha: false });
@@ -81,6 +82,15 @@ it.each([
   ['is empty', async () => Buffer.alloc(0), /not a usable image/],
   ['is cut off', async () => (await png(900, 900)).subarray(0, 2000), /not a usable image/],
   ['draws nothing', async () => svg(''), /draws nothing/],
+  ['is a white PNG', () => png(9, 9, 'white'), /draws nothing/],
+  [
+    'is a white JPEG',
+    async () =>
+      sharp(await png(9, 9, '#fefefe'))
+        .jpeg()
+        .toBuffer(),
+    /draws nothing/,
+  ],
   ['is too large', async () => svg('', 'width="20000" height="20000"'), /pixel limit/],
 ])('shows a labelled placeholder and reports an image that %s', async (_name, file, cause) => {
   const { rows, report, html } = await store({ [FIGURE]: await file() });
@@ -122,6 +132,16 @@ describe('a graphic of the regulations', () => {
     );
     expect(results.map(({ stored }) => stored.width)).toEqual([10, 20, 30]);
     expect(new Set(results.map(({ stored }) => stored.origin)).size).toBe(1);
+  });
+
+  it.each([
+    ['are down', OutageError, /20 figures are out of reach/],
+    ['turn us away', RefusalError, /20 figures are out of reach/],
+    ['have moved them', SourceError, /20 of 20 figures are missing/],
+  ])('fails the book when eCFR blocks it and the other hosts %s', async (_, Fault, cause) => {
+    const urls = Array.from({ length: 20 }, (_, index) => GRAPHIC.replace('001', `1${index}`));
+    const get = (_, url) => new (urls.includes(url) ? RefusalError : Fault)(url, 'no');
+    await expect(store(new Proxy({}, { get }), urls, 'official')).rejects.toThrow(cause);
   });
 
   it('is sought only at its own address in a copy of the sites', async () => {

@@ -9,7 +9,7 @@ import {
   scratchFolders,
   tryDrafts,
 } from '../../../../../tests/support/drafts';
-import { sha256 } from '../../publish/hashing';
+import { sha256 } from '../../hashing';
 import { createServer } from '../createServer';
 
 const newFolder = scratchFolders();

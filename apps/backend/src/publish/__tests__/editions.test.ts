@@ -14,7 +14,7 @@ import {
   scratchFolders,
   tryDrafts,
 } from '../../../../../tests/support/drafts';
-import { sha256 } from '../hashing';
+import { sha256 } from '../../hashing';
 import { queryEdition } from '../readEdition';
 import { publishedEditions, readManifest } from '../store';
 

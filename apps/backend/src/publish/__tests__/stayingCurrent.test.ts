@@ -38,12 +38,30 @@ describe('an edition dated after today', () => {
 
     await untilTrue(
       () => listed(store).id !== current.id,
-      (signal) => keepReleasing(store, signal),
+      (signal) => keepReleasing(store, signal, {}),
     );
     expect(listed(store)).toMatchObject({
       effectiveDate: '2024-06-01',
       deltas: [{ baseId: current.id }],
     });
+  });
+
+  test('is released while a build waits for its source, and stays when that build ends', async () => {
+    const store = newFolder();
+    const eve = { today: '2024-05-31' };
+    await publishDrafts(store, kite('2024-01-01'), eve);
+    const [next] = await publishDrafts(store, kite('2024-06-01', 'A toy.'), eve);
+    let giveUp;
+    const findIssue = () => new Promise((_, reject) => (giveUp = reject));
+    const building = tryDrafts(store, [], { ...eve, readers: { GLOSSARY: { findIssue } } });
+
+    await untilTrue(
+      () => listed(store).id === next.id,
+      (signal) => keepReleasing(store, signal, {}),
+    );
+    giveUp(new Error('too slow'));
+    await building;
+    expect(listed(store).id).toBe(next.id);
   });
 
   test('is dropped when the source takes it back', async () => {
@@ -89,6 +107,21 @@ test('a check downloads only for a new issue, a new builder or a new book to lin
   expect(await downloads('2024-02-01', { builder: 'new tracks' })).toBe(0);
 });
 
+test('the FAA’s books are read again weekly, and published only on a difference', async () => {
+  const store = newFolder();
+  async function check(today, text) {
+    const drafts = [
+      regulations('2024-01-01', [rule('901.1', 'Kites.', text)]),
+      ...kite('2024-01-01', text),
+    ];
+    return (await tryDrafts(store, drafts, { today, ifNew: true })).map(({ status }) => status);
+  }
+  await check('2024-03-01', 'A sail.');
+  expect(await check('2024-03-08', 'A sail.')).toEqual(['unchanged', 'unchanged']);
+  expect(await check('2024-03-14', 'A toy.')).toEqual(['unchanged', 'unchanged']);
+  expect(await check('2024-03-15', 'A toy.')).toEqual(['unchanged', 'published']);
+});
+
 test('a check that crashes is recorded as failed, and the editions stay', async () => {
   const store = newFolder();
   const [entry] = await publishDrafts(store, kite('2024-01-01'));
@@ -96,7 +129,7 @@ test('a check that crashes is recorded as failed, and the editions stay', async 
 
   await untilTrue(
     () => readLedger(store).checks.REG,
-    (signal) => keepChecking(store, crash, signal),
+    (signal) => keepChecking(store, crash, signal, {}),
   );
   expect(readLedger(store).checks.REG.error).toBe('out of memory');
   expect(listed(store)).toEqual(entry);

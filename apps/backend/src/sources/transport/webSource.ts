@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import ky, { HTTPError } from 'ky';
 
 import { FAA_SITE, MissingFileError, SourceError, type Source } from '../source';
-import { BrokenReply, fetchWhole, RefusedReply } from './fetchWhole';
+import { BrokenReply, fetchWhole, OverdueReply, RefusedReply } from './fetchWhole';
 
 const HEADERS = {
   'user-agent': 'AviationRegulationsReference/1.0 (builds offline copies of 14 CFR and the AIM)',
@@ -32,8 +32,11 @@ export interface WebSite {
   mannersFor(url: string): Manners;
 }
 
-/** The site is down or turning us away, which says nothing of whether the file exists. */
+/** The site is down or busy, which says nothing of whether the file exists. */
 export class OutageError extends SourceError {}
+
+/** A block page, or a refusal other than 404. The file may well exist. */
+export class RefusalError extends SourceError {}
 
 function isBlockPage(url: string, response: Response, body: Buffer): boolean {
   if (!response.headers.get('content-type')?.includes('text/html')) return false;
@@ -42,7 +45,7 @@ function isBlockPage(url: string, response: Response, body: Buffer): boolean {
 }
 
 function explain(url: string, address: URL, error: unknown, busyStatuses: number[]): SourceError {
-  if (error instanceof RefusedReply) return new SourceError(url, error.message);
+  if (error instanceof RefusedReply) return new RefusalError(url, error.message);
   if (error instanceof BrokenReply) return new OutageError(url, error.message);
   if (error instanceof HTTPError) {
     const { status, statusText } = error.response;
@@ -51,7 +54,7 @@ function explain(url: string, address: URL, error: unknown, busyStatuses: number
       return new OutageError(url, `still ${answer} after ${RETRIES + 1} tries`);
     }
     if (status === 404) return new MissingFileError(url, `missing (${answer})`);
-    return new SourceError(url, answer);
+    return new RefusalError(url, answer);
   }
   const { cause, message } = error as Error & { cause?: NodeJS.ErrnoException };
   const reason = cause?.code ?? cause?.message ?? message;
@@ -97,7 +100,7 @@ export function webSource({ id, locate, mannersFor }: WebSite): Source {
         delay: (attempt) => backoffMs * 2 ** (attempt - 1),
         shouldRetry({ error }) {
           if (error instanceof HTTPError) return undefined;
-          if (error instanceof RefusedReply) return false;
+          if (error instanceof RefusedReply || error instanceof OverdueReply) return false;
           // With no network, the first request fails at once instead of after every wait.
           return error instanceof BrokenReply || hostsThatAnswered.has(address.host);
         },
@@ -108,7 +111,7 @@ export function webSource({ id, locate, mannersFor }: WebSite): Source {
 
     const body = Buffer.from(await response.arrayBuffer());
     if (isBlockPage(url, response, body)) {
-      throw new SourceError(url, 'a block or error page came in place of the file');
+      throw new RefusalError(url, 'a block or error page came in place of the file');
     }
     return body;
   }

@@ -5,7 +5,7 @@ import { pathInCopy } from './layout';
 import { webSource, type Manners } from './webSource';
 
 export const GOVINFO_SITE = 'https://www.govinfo.gov/';
-export const REGISTER_IMAGES_SITE = 'https://images.federalregister.gov/';
+export const REGISTER_IMAGES_SITE = 'https://img.federalregister.gov/';
 
 const OFFICIAL_SITES = [ECFR_SITE, FAA_SITE, GOVINFO_SITE, REGISTER_IMAGES_SITE];
 

@@ -105,6 +105,11 @@ describe('a site', () => {
     await expect(impatient({ stallMs: 50 }).read(TITLE_14)).rejects.toThrow(/stalled/);
   });
 
+  it('is given up when it trickles', async () => {
+    sites.inject('', faults.trickle);
+    await expect(impatient({ stallMs: 300 }).read(TITLE_14)).rejects.toThrow(/too slow/);
+  });
+
   it('is followed within itself', async () => {
     sites.inject('moved', faults.redirect(`/${pathInCopy(AIM_INDEX)}`));
     expect(await textOf(impatient(), `${LISTING}moved.html`)).toBe(onDisk(AIM_INDEX));
