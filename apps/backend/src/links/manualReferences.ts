@@ -1,6 +1,7 @@
 import { bookOf, sectionIds, tocIds } from '@avregs/edition/format';
-import type { LinkTarget } from '@avregs/edition/markup';
+import { exhibitPath, type LinkTarget } from '@avregs/edition/markup';
 
+import { mentionsIn } from '../sources/aim/captions';
 import { LIST_JOINT, matchAt, OTHER_DOCUMENT, sentenceBefore, textAfter } from './context';
 import type { Place, Span } from './spans';
 import type { Targets } from './targets';
@@ -127,10 +128,27 @@ function divisions(text: string, place: Place, targets: Targets): Span[] {
   });
 }
 
+const LEADS_INTO_ITS_EXHIBIT = /[,\d] $/;
+
+/** `FIG 4-3-2` and `Appendix 4, TBL 4-2`, but not `FAA Order JO 7110.65, TBL 5-5-1`. */
+function exhibits(text: string, place: Place, targets: Targets): Span[] {
+  return mentionsIn(text).flatMap(({ kind, number, start, end }) => {
+    const before = sentenceBefore(text, start);
+    const isAboutTheManual = bookOf(place.id) === 'AIM' || THIS_MANUAL.test(before);
+    const isAnothers = LEADS_INTO_ITS_EXHIBIT.test(before)
+      ? namesAnother(NOT_THE_MANUAL, text, start, end)
+      : OF_SOMETHING_ELSE.test(textAfter(text, end));
+    const path = exhibitPath(kind, number);
+    const link = isAboutTheManual && !isAnothers && path !== place.path && targets.exhibit(path);
+    return link ? { start, end, link } : [];
+  });
+}
+
 /** References to the manual, in a text of the manual or the glossary. */
 export function findManualReferences(text: string, place: Place, targets: Targets): Span[] {
   const numbered = numberedParagraphs(text, targets);
   return [
+    ...exhibits(text, place, targets),
     ...numbered.flatMap(({ link, ...stretch }) => (link ? { ...stretch, link } : [])),
     ...subparagraphs(text, place, numbered, targets),
     ...divisions(text, place, targets),

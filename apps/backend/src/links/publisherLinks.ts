@@ -1,7 +1,7 @@
 import { coverOf, type Place, type Span } from './spans';
 import type { Targets } from './targets';
 
-/** The FAA's links to these lead only to the top of some paragraph, seldom near the figure. */
+/** The FAA's links to these lead only to the top of a paragraph, so their words decide. */
 const FIGURE_OR_TABLE = /^\s*(?:FIG|TBL)\b/;
 
 /**

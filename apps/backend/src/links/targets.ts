@@ -1,5 +1,5 @@
 import { sectionIds, type CfrTitle } from '@avregs/edition/format';
-import { readAttributes, stepsOf, type LinkTarget } from '@avregs/edition/markup';
+import { exhibitName, readAttributes, stepsOf, type LinkTarget } from '@avregs/edition/markup';
 
 /** Everything that can be linked to, in all three books. */
 export interface Linkable {
@@ -24,6 +24,7 @@ function pathsIn(bodyHtml: string): Set<string> {
 /** Answers what exists. Every method gives `undefined` for a reference to nothing. */
 export class Targets {
   private readonly paths = new Map<string, Set<string>>();
+  private readonly exhibits = new Map<string, LinkTarget>();
   private readonly tocIds: Set<string>;
   private readonly reserved = new Map<string, { id: string; from: number; to: number }[]>();
   /** An SFAR is printed in one part, and other parts hold a stub that points there. */
@@ -33,6 +34,9 @@ export class Targets {
     this.tocIds = new Set(tocIds);
     for (const { id, bodyHtml } of sections) {
       this.paths.set(id, pathsIn(bodyHtml));
+      for (const path of this.pathsOf(id)) {
+        if (exhibitName(path)) this.exhibits.set(path, { kind: 'section', id, path });
+      }
       const [, part, , from, to] = RESERVED_RANGE.exec(id) ?? [];
       if (part) {
         const range = { id, from: Number(from), to: Number(to) };
@@ -61,6 +65,10 @@ export class Targets {
     const candidates = [...lineageOf(from), ''].map((ancestor) => ancestor + path);
     const found = candidates.find((candidate) => this.pathsOf(id).has(candidate));
     return found ? this.section(id, found) : undefined;
+  }
+
+  exhibit(path: string): LinkTarget | undefined {
+    return this.exhibits.get(path);
   }
 
   toc(id: string): LinkTarget | undefined {

@@ -1,11 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { TRACK_IDS, type TrackId } from '@avregs/edition/format';
-import { parse } from 'yaml';
 import { z } from 'zod';
 
 import { DATA_DIR } from '../paths';
+import { readYaml } from '../readYaml';
 
 /** Each topic owns this many order keys, so a new row moves only the rows after it in its topic. */
 export const KEYS_PER_TOPIC = 1000;
@@ -28,15 +28,6 @@ const topicSchema = z.strictObject({
 
 export type Topic = z.infer<typeof topicSchema>;
 export type Tracks = Record<TrackId, Topic[]>;
-
-function readYaml<Data>(file: string, schema: z.ZodType<Data>): Data {
-  try {
-    return schema.parse(parse(readFileSync(file, 'utf8')));
-  } catch (cause) {
-    const reason = cause instanceof z.ZodError ? z.prettifyError(cause) : String(cause);
-    throw new Error(`${file}: ${reason}`, { cause });
-  }
-}
 
 function readTopics(folder: string): Map<string, Topic> {
   const topics = new Map<string, Topic>();

@@ -10,7 +10,10 @@ import { lineOf } from '../parsing/dom';
 import { textOf } from '../parsing/runs';
 import { uniqueIds } from '../parsing/uniqueIds';
 import { SourceError, type BookReader, type Source } from '../source';
+import { readKnownTables } from './knownHeadings';
+import { numberExhibits } from './numberExhibits';
 import { readPage, type Page } from './readPage';
+import { restoreHeadings } from './restoreHeadings';
 
 const AIM_URL = `${PUBLICATIONS_URL}atpubs/aim_html/`;
 const INDEX_URL = `${AIM_URL}index.html`;
@@ -145,7 +148,10 @@ export const aimReader: BookReader = {
       children,
     );
     const claimId = uniqueIds(report);
-    for (const section of sectionsOf(root)) section.id = claimId(section.id);
+    const [sections, knownTables] = [sectionsOf(root), readKnownTables()];
+    for (const section of sections) section.id = claimId(section.id);
+    numberExhibits(sections, report);
+    for (const section of sections) restoreHeadings(section, knownTables, report);
     return { ...issue, book: 'AIM', root };
   },
 };

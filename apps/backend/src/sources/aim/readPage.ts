@@ -9,6 +9,8 @@ import type { Dialect } from '../parsing/dialect';
 import { hasClass, isNamed, lineOf } from '../parsing/dom';
 import { withUniquePaths } from '../parsing/placement';
 import { SourceError } from '../source';
+import { continueRestartedLists } from './restartedLists';
+import { returnSpilledItems } from './spilledItems';
 
 export interface Page {
   /** Its `h1` and, on a section's page, the section's title. */
@@ -39,7 +41,10 @@ function flatten(node: AnyNode): AnyNode[] {
 
 /** A paragraph has no element of its own: it is everything up to the next heading. */
 export function readPage(main: Element, dialect: Dialect): Page {
-  const nodes = main.children.flatMap(flatten);
+  // The word check reads the page as it was served.
+  const repaired = main.cloneNode(true);
+  returnSpilledItems(repaired);
+  const nodes = repaired.children.flatMap(flatten);
   const titles: string[] = [];
   const opening: AnyNode[] = [];
   const numbered: { number: string; lead: string; nodes: AnyNode[] }[] = [];
@@ -52,7 +57,8 @@ export function readPage(main: Element, dialect: Dialect): Page {
     hasText ||= !isTitle(node) && lineOf(node) !== '';
   }
 
-  const read = (own: AnyNode[]) => withUniquePaths(outdented(readBlocks(own, dialect)));
+  const read = (own: AnyNode[]) =>
+    continueRestartedLists(withUniquePaths(outdented(readBlocks(own, dialect))));
   const start = { name: 'the opening text', lead: titles.join(' '), blocks: read(opening) };
   const passages = numbered.map(({ number, lead, nodes: own }) => ({
     number,

@@ -51,10 +51,11 @@ function needsSpace(before: Run, after: Run): boolean {
   if (!isText(before) || !isText(after)) return false;
   const joint = before.text.slice(-1) + after.text.charAt(0);
   if (hasMark(before, 'fraction') || hasMark(after, 'fraction')) return /^\d\d$/.test(joint);
+  if (before.link && !after.link && /^\d\p{L}{2}/u.test(joint + after.text.charAt(1))) return true;
   return hasMark(before, 'b') && !hasMark(after, 'b') && /^[.:]\p{L}$/u.test(joint);
 }
 
-/** Keeps 7 and 1/2 from reading as 71/2, and a bold run-in heading from joining its sentence. */
+/** Keeps 7 and 1/2 from reading as 71/2, and a run-in heading or linked number from joining a word. */
 function restoreSpaces(runs: Run[]): Run[] {
   return runs.flatMap((run, index) => {
     const before = runs[index - 1];

@@ -1,0 +1,83 @@
+import { isTag, isText, type AnyNode, type ChildNode, type Element } from 'domhandler';
+import { append, appendChild, filter } from 'domutils';
+
+import { itemsOf, levelOf } from '../faa/listLabels';
+import { findAll } from '../faa/loadPage';
+import { isNamed } from '../parsing/dom';
+
+/** Innermost first. */
+function ancestorsOf({ parent }: AnyNode): Element[] {
+  return parent && isTag(parent) ? [parent, ...ancestorsOf(parent)] : [];
+}
+
+const within = (node: AnyNode, ...names: string[]) =>
+  ancestorsOf(node).find((ancestor) => isNamed(ancestor, ...names));
+
+/** The words and images under the nodes, in order. */
+const inkOf = (nodes: AnyNode | AnyNode[]) =>
+  filter((node) => (isText(node) ? node.data.trim() !== '' : isNamed(node, 'img')), nodes);
+
+function inkBefore(node: AnyNode): AnyNode | undefined {
+  for (let before = node.prev; before; before = before.prev) {
+    const ink = inkOf(before).at(-1);
+    if (ink) return ink;
+  }
+  return node.parent ? inkBefore(node.parent) : undefined;
+}
+
+/** As a note is set. Links and marks of punctuation fall out of the italics; a heading is bold. */
+function isSetAsNote(nodes: AnyNode[]): boolean {
+  const words = inkOf(nodes).filter(
+    (node) => isText(node) && /[\p{L}\p{N}]/u.test(node.data) && !within(node, 'a'),
+  );
+  return (
+    words.every((node) => within(node, 'em', 'i')) &&
+    words.some((node) => !within(node, 'strong', 'b'))
+  );
+}
+
+/** What the item took in of the text after the note: boxes, exhibits and upright blocks. */
+function takenIn({ children }: Element): ChildNode[] {
+  const opening = children.findIndex((child) => inkOf(child).length > 0);
+  const first = children.findIndex(
+    (child, at) =>
+      isNamed(child, 'aside', 'figure', 'table') ||
+      (at > opening && isNamed(child, 'ol', 'ul', 'p', 'div') && !isSetAsNote([child])),
+  );
+  return first < 0 ? [] : children.slice(first);
+}
+
+/** Sets the nodes after the box. A list among them carries on the open list of its level. */
+function resumeAfter(box: Element, nodes: ChildNode[]): void {
+  let last: ChildNode = box;
+  for (const node of nodes) {
+    const list = isTag(node) && node.name === 'ol' ? node : undefined;
+    const open: Element | undefined = ancestorsOf(last).find(
+      (outer) => list && outer.name === 'ol' && levelOf(outer) === levelOf(list),
+    );
+    if (list && open) {
+      const openItem = [last, ...ancestorsOf(last)].find(({ parent }) => parent === open) ?? last;
+      for (const item of itemsOf(list).reverse()) append(openItem, item);
+    } else {
+      append(last, node);
+    }
+    last = open ?? node;
+  }
+}
+
+/**
+ * The FAA's pages can close a note before its list ends. The later items, still in the note's
+ * italics, then stand in the list around it and shift its labels. Moves them back, in the same order.
+ */
+export function returnSpilledItems(main: Element): void {
+  for (const item of findAll('ol > li:not(aside li, table li)', main)) {
+    const after = takenIn(item);
+    if (!isSetAsNote(item.children.slice(0, item.children.length - after.length))) continue;
+    const before = inkBefore(item);
+    const noteList = before && within(before, 'ol', 'aside');
+    const box = noteList?.name === 'ol' && within(noteList, 'aside');
+    if (!box) continue;
+    appendChild(noteList, item);
+    resumeAfter(box, after);
+  }
+}
