@@ -45,6 +45,7 @@ test('a first launch leads through the tree and search to a bookmark that a rela
   expect(styleOf(await app.see('§ 9000.3'))).toMatchObject({ textDecorationLine: 'underline' });
   await app.press('Bookmark');
   await app.perform(() => link.props.onPress({}));
+  await app.press('Go there');
   await app.see(/means the screen that shows one section/);
 
   app = openApp();

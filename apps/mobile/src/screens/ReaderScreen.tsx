@@ -14,7 +14,7 @@ export function ReaderScreen({ route: { params }, navigation }: RouteProps<'Read
       key={JSON.stringify(params)}
       section={section}
       params={params}
-      onTurn={(id) => navigation.replaceParams({ id })}
+      onTurn={(to) => navigation.replaceParams(to)}
     />
   );
 }

@@ -6,3 +6,6 @@ export const readingType = (scale: number) => ({
 
 /** About 70 characters a line at 100%. Larger text may use more of a tablet. */
 export const readingWidth = (scale: number) => 680 * Math.max(1, scale);
+
+/** Table text is this much smaller than usual where that keeps a table a grid. */
+export const DENSE_SCALE = 0.88;

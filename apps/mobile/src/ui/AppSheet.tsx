@@ -4,8 +4,9 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,9 +35,17 @@ function Background({ style }: BottomSheetBackgroundProps) {
 
 const Handle = () => <View className="my-2 h-1 w-9 self-center rounded-full bg-line" />;
 
+const LONG_TITLE = 30;
+
 interface Props {
   title: string;
   onClose(): void;
+  /** Returns to what the sheet showed before. */
+  onBack?(): void;
+  /** Stays under the title while `children` scroll. */
+  pinned?: ReactNode;
+  /** How far down `children` to scroll, once open and whenever this is another object. */
+  spot?: { y: number };
   children: ReactNode;
 }
 
@@ -44,16 +53,25 @@ interface Props {
  * A bottom sheet, open for as long as it is mounted. Its content is drawn at the app's root, so it
  * sees the theme, the query cache and navigation, but not the screen's own contexts.
  */
-export function AppSheet({ title, onClose, children }: Props) {
+export function AppSheet({ title, onClose, onBack, pinned, spot, children }: Props) {
   const sheet = useRef<BottomSheetModal>(null);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const [headHeight, setHeadHeight] = useState(0);
   const { margin, bottomPadding } = usePageColumn();
   const { height } = useWindowDimensions();
 
   useEffect(() => sheet.current?.present(), []);
+  // The library holds the content at its top until the sheet is up.
+  useEffect(() => {
+    if (isOpen && spot) scroller.current?.scrollTo({ y: spot.y, animated: false });
+  }, [isOpen, spot]);
+
+  const goBack = useEffectEvent(() => (onBack ? onBack() : sheet.current?.dismiss()));
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.dismiss();
+      goBack();
       return true;
     });
     return () => listener.remove();
@@ -62,6 +80,7 @@ export function AppSheet({ title, onClose, children }: Props) {
   return (
     <BottomSheetModal
       ref={sheet}
+      onChange={(index) => setIsOpen(index >= 0)}
       onDismiss={onClose}
       accessible={false}
       accessibilityRole="none"
@@ -74,23 +93,42 @@ export function AppSheet({ title, onClose, children }: Props) {
       backgroundComponent={Background}
       handleComponent={Handle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View role="dialog" aria-modal aria-label={title} className="flex-1">
+        {/* Over the list and not above it, since the sheet takes its height from the list alone. */}
         <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-3"
-          style={{ paddingHorizontal: margin, paddingBottom: bottomPadding }}
+          className="absolute inset-x-0 -top-0.5 z-10 bg-surface pb-2"
+          style={{ paddingHorizontal: margin }}
+          onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}
         >
-          <View className="-mr-2 flex-row items-center">
-            <AppText role="heading" kind="heading" className="flex-1">
+          <View className={`-mr-2 flex-row items-center ${onBack ? '-ml-3' : 'ml-0'}`}>
+            {onBack && (
+              <ToolButton icon="chevron-back" label="Back to the one before" onPress={onBack} />
+            )}
+            <AppText
+              role="heading"
+              kind={title.length > LONG_TITLE ? 'strong' : 'heading'}
+              numberOfLines={3}
+              className="flex-1"
+            >
               {title}
             </AppText>
             <ToolButton icon="close" label="Close" onPress={() => sheet.current?.dismiss()} />
           </View>
-          {children}
+          {pinned}
         </View>
-      </BottomSheetScrollView>
+        <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" tabIndex={0}>
+          <View
+            className="gap-3"
+            style={{
+              paddingTop: headHeight,
+              paddingHorizontal: margin,
+              paddingBottom: bottomPadding,
+            }}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </View>
     </BottomSheetModal>
   );
 }

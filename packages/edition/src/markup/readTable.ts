@@ -90,7 +90,9 @@ function placedCell(passage: HtmlSpan, element: string, row: number, column: num
 
 /** The cells of a row that hold anything, each once. */
 export const filledCells = ({ columns }: Pick<GridRow, 'columns'>): GridCell[] =>
-  columns.filter((cell, column): cell is GridCell => !!cell?.html && cell !== columns[column - 1]);
+  columns.filter(
+    (cell, column): cell is GridCell => !!cell?.html && columns.indexOf(cell) === column,
+  );
 
 export const isBold = ({ html }: HtmlSpan) =>
   html.includes('<b>') && !/\w/.test(toPlainText(html.replace(/<(b|sup)>.*?<\/\1>/g, '')));

@@ -1,20 +1,21 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { ReaderParams } from '../../navigation/routes';
 import { BottomDock } from '../../ui/BottomDock';
-import { ToolButton } from '../../ui/ToolButton';
 import { Page } from '../../ui/Page';
 import { TopBar } from '../../ui/TopBar';
 import { useProGate } from '../pro/useProGate';
 import { BookmarkButton } from '../saved/BookmarkButton';
 import { ReadAloudBar } from '../speech/ReadAloudBar';
 import { StudiedButton } from '../study/StudiedButton';
+import { OutdatedStrip } from '../updates/ReaderCurrency';
 import { FindBar } from './find/FindBar';
 import { TextInteractionContext } from './html/textInteraction';
 import { openingGoal } from './place/openingGoal';
 import { createReaderPlace } from './place/readerPlace';
 import { ResumeButton } from './place/ResumeButton';
-import { outlineOf } from './sheets/outline';
+import { useRecordPlace } from './recent/recentPlaces';
+import { FindButton } from './bars/FindButton';
 import { ReaderControls } from './bars/ReaderControls';
 import { ReaderOverlay } from './sheets/ReaderOverlay';
 import { ReaderTitle } from './bars/ReaderTitle';
@@ -30,12 +31,11 @@ import { useTextInteraction } from './useTextInteraction';
 interface Props {
   section: OpenSection;
   params: ReaderParams;
-  onTurn(sectionId: string): void;
+  onTurn(to: ReaderParams): void;
 }
 
 export function Reader({ section, params, onTurn }: Props) {
   const { id, blocks, plainText } = section;
-  const outline = useMemo(() => outlineOf(blocks), [blocks]);
   const isBuried = useIsBuried();
   const passesGate = useProGate();
 
@@ -50,6 +50,7 @@ export function Reader({ section, params, onTurn }: Props) {
 
   const [place] = useState(() => createReaderPlace(blocks, openingGoal(asked, find.current)));
   const leftOffAt = useReadingPlace(id, place);
+  useRecordPlace(section, place);
 
   const hitOffset = find.current?.start;
   const shownHit = useRef(hitOffset);
@@ -70,15 +71,22 @@ export function Reader({ section, params, onTurn }: Props) {
   if (isBuried) return null;
   return (
     <Page>
-      <TopBar title={<ReaderTitle section={section} place={place} />}>
-        <ToolButton
-          icon="search"
-          label="Find in section"
+      <TopBar
+        title={
+          <ReaderTitle
+            section={section}
+            place={place}
+            onOutline={() => setOverlay({ kind: 'outline' })}
+          />
+        }
+      >
+        <FindButton
           active={find.isOpen}
           onPress={find.isOpen ? find.close : () => findFromHere('')}
         />
         <BookmarkButton sectionId={id} />
       </TopBar>
+      <OutdatedStrip book={section.book} />
       {find.isOpen && <FindBar find={find} onType={findFromHere} />}
       <TextInteractionContext value={interaction}>
         <SectionText
@@ -104,16 +112,16 @@ export function Reader({ section, params, onTurn }: Props) {
           <ReaderControls
             section={section}
             onTurn={onTurn}
-            onOutline={outline.length > 0 ? () => setOverlay({ kind: 'outline' }) : undefined}
-            onDisplay={() => setOverlay({ kind: 'display' })}
+            onSheet={(kind) => setOverlay({ kind })}
           />
         )}
       </BottomDock>
       {overlay && (
         <ReaderOverlay
           overlay={overlay}
-          outline={outline}
-          onJump={place.goTo}
+          section={section}
+          place={place}
+          onTurn={onTurn}
           onClose={() => setOverlay(undefined)}
         />
       )}

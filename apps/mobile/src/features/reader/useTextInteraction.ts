@@ -1,9 +1,10 @@
+import type { LinkTarget } from '@avregs/edition/markup';
 import type { TextRange } from '@avregs/edition/search';
 import { useMemo, useState } from 'react';
 
 import type { HighlightSubject } from '../saved/HighlightSheet';
 import { useSectionHighlights } from '../saved/useSectionHighlights';
-import type { TermLink } from './sheets/definitions';
+import { opensInSheet } from './sheets/citedTexts';
 import type { Mark } from './html/paint';
 import type { TextInteraction } from './html/textInteraction';
 import { afterWordPress, type Selection } from './selection/selection';
@@ -11,9 +12,9 @@ import { useFollowLink } from './useFollowLink';
 import type { OpenSection } from './useSection';
 
 export type Overlay =
-  | { kind: 'definition'; term: TermLink }
+  | { kind: 'cited'; target: LinkTarget }
   | { kind: 'highlight'; subject: HighlightSubject }
-  | { kind: 'outline' | 'display' };
+  | { kind: 'outline' | 'display' | 'places' };
 
 /** What is painted on a section, what is selected in it, and which sheet a touch has opened. */
 export function useTextInteraction(section: OpenSection, hits: TextRange[], current?: TextRange) {
@@ -21,7 +22,7 @@ export function useTextInteraction(section: OpenSection, hits: TextRange[], curr
   const [overlay, setOverlay] = useState<Overlay>();
   const highlights = useSectionHighlights(section.id);
   const follow = useFollowLink();
-  const { plainText } = section;
+  const { id, plainText } = section;
 
   const interaction = useMemo<TextInteraction>(() => {
     const marks: Mark[] = [
@@ -37,13 +38,13 @@ export function useTextInteraction(section: OpenSection, hits: TextRange[], curr
     return {
       marks,
       onLink: (target) =>
-        target.kind === 'term' ? setOverlay({ kind: 'definition', term: target }) : follow(target),
+        opensInSheet(target, id) ? setOverlay({ kind: 'cited', target }) : follow(target),
       onHighlight: (highlightId) => setOverlay({ kind: 'highlight', subject: { highlightId } }),
       onSelect: ({ start, end }) =>
         plainText.slice(start, end).trim() && setSelection({ start, end }),
       onWord: selection && ((offset) => setSelection(afterWordPress(plainText, selection, offset))),
     };
-  }, [highlights, hits, current, selection, plainText, follow]);
+  }, [highlights, hits, current, selection, id, plainText, follow]);
 
   return {
     interaction,

@@ -9,6 +9,7 @@ const NOUNS: Record<KeptTable, [one: string, many: string]> = {
   highlight: ['highlight', 'highlights'],
   study_progress: ['studied mark', 'studied marks'],
   reading_place: ['reading place', 'reading places'],
+  recent_place: ['recent place', 'recent places'],
   recent_search: ['recent search', 'recent searches'],
   edition_pair: ['update in What changed', 'updates in What changed'],
   change_record: ['entry of What changed', 'entries of What changed'],

@@ -1,35 +1,30 @@
 import { View } from 'react-native';
 
+import type { ReaderParams } from '../../../navigation/routes';
 import { ToolButton } from '../../../ui/ToolButton';
 import { ReadAloudButton } from '../../speech/ReadAloudButton';
 import type { OpenSection } from '../useSection';
+import { TurnButton } from './TurnButton';
+import { useOpenLookup } from './useOpenLookup';
 
 interface Props {
   section: OpenSection;
-  onTurn(sectionId: string): void;
-  onOutline?(): void;
-  onDisplay(): void;
+  onTurn(to: ReaderParams): void;
+  onSheet(kind: 'places' | 'display'): void;
 }
 
-export function ReaderControls({ section, onTurn, onOutline, onDisplay }: Props) {
-  const { previous, next } = section;
+/** One line of 44 pt that fits any width from 288 pt. */
+export function ReaderControls({ section, onTurn, onSheet }: Props) {
+  const openLookup = useOpenLookup();
+  const turn = ({ id }: { id: string }) => onTurn({ id });
   return (
-    <View className="flex-row items-center justify-between py-1">
-      <ToolButton
-        icon="arrow-back"
-        label="Previous section"
-        disabled={!previous}
-        onPress={() => previous && onTurn(previous.id)}
-      />
-      <ToolButton icon="list" label="Outline" disabled={!onOutline} onPress={() => onOutline?.()} />
+    <View className="flex-row items-center">
+      <TurnButton side="Previous" to={section.previous} onPress={turn} />
+      <ToolButton icon="search" label="Search the books" onPress={openLookup} />
+      <ToolButton icon="time-outline" label="Recent places" onPress={() => onSheet('places')} />
       <ReadAloudButton sectionId={section.id} />
-      <ToolButton icon="text" label="Text size and theme" onPress={onDisplay} />
-      <ToolButton
-        icon="arrow-forward"
-        label="Next section"
-        disabled={!next}
-        onPress={() => next && onTurn(next.id)}
-      />
+      <ToolButton icon="text" label="Text size and theme" onPress={() => onSheet('display')} />
+      <TurnButton side="Next" to={section.next} onPress={turn} />
     </View>
   );
 }

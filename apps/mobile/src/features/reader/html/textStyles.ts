@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { usePalette } from '../../../theme/palette';
-import { readingType } from '../../../theme/readingType';
+import { DENSE_SCALE, readingType } from '../../../theme/readingType';
 import { useTextScale } from '../../settings/preferences';
 
 /** Table text is this much smaller than reading text. */
@@ -13,6 +13,7 @@ export function useTextStyles() {
   return useMemo(() => {
     const body = { ...readingType(scale), color: ink };
     const cell = { ...readingType(scale * CELL_SCALE), lineHeight: 20 * scale, color: ink };
+    const denseCell = { ...cell, fontSize: cell.fontSize * DENSE_SCALE, lineHeight: 18 * scale };
     const bold = { fontWeight: '700' } as const;
     return {
       body,
@@ -20,6 +21,8 @@ export function useTextStyles() {
       boxed: { ...readingType(scale * 0.94), color: ink },
       cell,
       headerCell: { ...cell, ...bold },
+      denseCell,
+      denseHeaderCell: { ...denseCell, ...bold },
       quiet: { ...readingType(scale * 0.78), color: muted },
     };
   }, [scale, ink, muted]);

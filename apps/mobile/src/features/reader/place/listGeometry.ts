@@ -1,13 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
 
 import type { DrawnLine, LineBox } from '../html/drawnLines';
+import type { TableSlice } from '../table/sliceTable';
+import { topCellOf } from '../table/topCell';
 import { edgeFor, isClear, LEAD_IN_BAR_HEIGHT, lineBelow, lineOf } from './landing';
 import { indexAt } from './offsets';
 import type { Goal, ReaderPlace } from './readerPlace';
 
 /** A row of the list that holds text. The section's heading is the one row above them. */
 export interface TextRow {
-  type: string;
+  slice?: TableSlice;
   start: number;
   end: number;
 }
@@ -45,16 +47,41 @@ export function listGeometry(list: List, rows: TextRow[], drawn: DrawnRows, plac
   const scrolled = list.getAbsoluteLastScrollOffset();
   const listHeight = list.getWindowSize().height;
   const boxOf = (index: number) => list.getLayout(index + 1) ?? { y: 0, height: 0 };
-  const { pinnedHeight } = place.getState();
-  const covered = Math.max(LEAD_IN_BAR_HEIGHT, pinnedHeight);
-  const viewport = { height: listHeight, covered };
+  const bottomOf = (index: number) => boxOf(index).y + boxOf(index).height;
+  const { pinnedHeights } = place.getState();
+  const coverOf = ({ slice }: TextRow) =>
+    Math.max(LEAD_IN_BAR_HEIGHT, (slice && pinnedHeights.get(slice.layout)) ?? 0);
+  const viewportAt = (row: TextRow) => ({ height: listHeight, covered: coverOf(row) });
   const barOver = (row?: TextRow) =>
-    row && place.leadInsAt(row.start).length > 0 ? covered : pinnedHeight;
+    row && (row.slice || place.leadInsAt(row.start).length > 0) ? coverOf(row) : 0;
 
-  function indexBelow(y: number) {
+  function indexBelow(y: number, sliver = SLIVER) {
     let index = list.computeVisibleIndices().startIndex - 1;
-    while (index < rows.length - 1 && boxOf(index).y + boxOf(index).height < y + SLIVER) index += 1;
+    while (index < rows.length - 1 && bottomOf(index) < y + sliver) index += 1;
     return Math.min(index, rows.length - 1);
+  }
+
+  function passingTable() {
+    const first = [scrolled + LEAD_IN_BAR_HEIGHT - ROW_GAP, scrolled]
+      .map((y) => indexBelow(y, 1))
+      .find((index) => rows[index]?.slice && bottomOf(index) > scrolled);
+    const row = rows[first ?? -1];
+    if (first === undefined || !row) return undefined;
+
+    const edge = scrolled + coverOf(row);
+    let index = first;
+    while (bottomOf(index) < edge + ROW_GAP && !rows[index]?.slice?.isLast) index += 1;
+    const under = rows[index] ?? row;
+    const lines = (drawn.get(under)?.() ?? [])
+      .filter(({ top, bottom }) => boxOf(index).y + (top + bottom) / 2 > edge)
+      .sort((a, b) => a.top - b.top);
+    const top =
+      under.slice &&
+      topCellOf(
+        under.slice,
+        lines.map(({ start }) => start),
+      );
+    return top && { top, bottom: under.slice?.isLast ? bottomOf(index) - scrolled : Infinity };
   }
 
   return {
@@ -73,15 +100,14 @@ export function listGeometry(list: List, rows: TextRow[], drawn: DrawnRows, plac
       if (!row || !lines) return undefined;
       const { y, height } = boxOf(index);
       const opensRow = goal.offset <= row.start;
-      const isTable = row.type === 'table';
       // A paragraph may open with a picture, and a table's slice with repeated headings.
-      const wantsRowTop = opensRow && (goal.y !== undefined || !(goal.gently || isTable));
+      const wantsRowTop = opensRow && (goal.y !== undefined || !(goal.gently || row.slice));
       const line = wantsRowTop ? ROW_TOP : (lineOf(lines, goal.offset) ?? lines.at(-1));
       if (!line) return undefined;
-      const rowEdges = isTable && !opensRow && !goal.gently ? [] : [-barOver(row)];
+      const rowEdges = [-barOver(row)];
       // The heading stays in view above the first paragraph.
-      if (index === 0 && rowEdges.length > 0) rowEdges.unshift(-y);
-      return { index, edge: Math.min(edgeFor(goal, line, rowEdges, viewport), height) };
+      if (index === 0) rowEdges.unshift(-y);
+      return { index, edge: Math.min(edgeFor(goal, line, rowEdges, viewportAt(row)), height) };
     },
 
     /** The goal as it stands on screen, if it is in plain view. */
@@ -90,7 +116,7 @@ export function listGeometry(list: List, rows: TextRow[], drawn: DrawnRows, plac
       const row = rows[index];
       const line = row && lineOf(drawn.get(row)?.() ?? [], offset);
       const edge = scrolled - boxOf(index).y;
-      if (!line || !isClear(line, edge, viewport)) return undefined;
+      if (!line || !isClear(line, edge, viewportAt(row))) return undefined;
       return { offset, y: (offset <= row.start ? 0 : line.top) - edge };
     },
 
@@ -98,7 +124,9 @@ export function listGeometry(list: List, rows: TextRow[], drawn: DrawnRows, plac
     view() {
       const first = indexBelow(scrolled);
       const isBare = boxOf(first).y >= scrolled - ROW_GAP && !barOver(rows[first]);
-      const readingY = isBare ? scrolled : scrolled + covered;
+      const table = passingTable();
+      const pinned = table ? Math.min(pinnedHeights.get(table.top.layout) ?? 0, table.bottom) : 0;
+      const readingY = scrolled + Math.max(pinned, isBare ? 0 : LEAD_IN_BAR_HEIGHT);
       const reached = indexBelow(readingY);
       const index = Math.max(0, reached);
       const row = rows[index];
@@ -111,7 +139,7 @@ export function listGeometry(list: List, rows: TextRow[], drawn: DrawnRows, plac
           ? { offset: line.start, y: y + line.top - scrolled }
           : { offset: row?.start ?? 0, y: y - scrolled };
       const end = rows[indexBelow(scrolled + listHeight)]?.end ?? 0;
-      return { top, end, isAtHeading: reached < 0 };
+      return { top, end, isAtHeading: reached < 0, passingTable: table };
     },
   };
 }

@@ -2,6 +2,8 @@ import { leadInsOf, owningPaths, type BodyBlock } from '@avregs/edition/markup';
 import type { TextRange } from '@avregs/edition/search';
 import { createStore } from 'zustand';
 
+import type { TableLayout } from '../table/sliceTable';
+import type { TopCell } from '../table/topCell';
 import { indexAt } from './offsets';
 
 /** A place in `plainText` to bring on screen. */
@@ -24,8 +26,10 @@ interface PlaceState {
   wayBack?: Goal;
   /** The text on screen, from its top line. Unset until it is drawn. */
   shown?: TextRange;
-  /** How much of the list's top edge a table's pinned headings cover. */
-  pinnedHeight: number;
+  /** The table under the list's top edge. `bottom` is how far down it ends, once that is near. */
+  passingTable?: { top: TopCell; bottom: number };
+  /** How much of the list each table's pinned headings cover, once they have been drawn. */
+  pinnedHeights: Map<TableLayout, number>;
   /** Whether the user has gone on from where the section opened. */
   hasReadOn: boolean;
 }
@@ -46,7 +50,7 @@ export function createReaderPlace(blocks: BodyBlock[], opening?: Goal) {
   });
   const store = createStore<PlaceState>(() => ({
     ...(opening ? aimedAt(opening) : { offset: 0, path: '' }),
-    pinnedHeight: 0,
+    pinnedHeights: new Map(),
     hasReadOn: false,
   }));
 

@@ -45,12 +45,13 @@ export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: S
   function report() {
     const geometry = measure();
     if (!geometry) return;
-    const { top, end, isAtHeading } = geometry.view();
+    const { top, end, isAtHeading, passingTable } = geometry.view();
     const shown = { start: top.offset, end };
     lastScrolled = geometry.scrolled;
-    if (held) return place.setState({ shown });
+    if (held) return place.setState({ shown, passingTable });
     place.setState({
       shown,
+      passingTable,
       offset: top.offset,
       path: isAtHeading ? '' : place.pathAt(top.offset),
       goal: undefined,
@@ -92,9 +93,9 @@ export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: S
     letGo,
 
     start() {
-      const unsubscribe = place.subscribe(({ goal, pinnedHeight }, before) => {
+      const unsubscribe = place.subscribe(({ goal, pinnedHeights }, before) => {
         if (goal && goal !== before.goal) follow(goal);
-        else if (pinnedHeight !== before.pinnedHeight) settle();
+        else if (pinnedHeights !== before.pinnedHeights) (held ? settle : report)();
       });
       return () => {
         unsubscribe();

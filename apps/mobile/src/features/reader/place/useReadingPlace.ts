@@ -6,8 +6,7 @@ import { queryCache } from '../../../db/queryCache';
 import { findReadingOffset, saveReadingPlace } from '../../../db/readingPlaceRepository';
 import { RECENTLY_READ_KEY } from '../../library/RecentlyRead';
 import type { ReaderPlace } from './readerPlace';
-
-const SAVE_AFTER_MS = 600;
+import { whenSettled } from './whenSettled';
 
 /**
  * Stores where the user is in a section, and returns where they had left off, which stands until
@@ -23,24 +22,14 @@ export function useReadingPlace(sectionId: string, place: ReaderPlace): number {
   useFocusEffect(
     useCallback(() => {
       if (leftOffAt === undefined) return;
-      const save = () => {
+      return whenSettled(place, () => {
         const { offset, hasReadOn } = place.getState();
         saveReadingPlace(sectionId, hasReadOn ? offset : leftOffAt || offset).then(
           () => queryCache.invalidateQueries({ queryKey: RECENTLY_READ_KEY }),
           // On a full disk reading goes on; only the Library's shortcut is out of date.
           () => undefined,
         );
-      };
-      let timer = setTimeout(save, SAVE_AFTER_MS);
-      const unsubscribe = place.subscribe(() => {
-        clearTimeout(timer);
-        timer = setTimeout(save, SAVE_AFTER_MS);
       });
-      return () => {
-        unsubscribe();
-        clearTimeout(timer);
-        save();
-      };
     }, [sectionId, place, leftOffAt]),
   );
 

@@ -3,6 +3,7 @@ import { useActiveEdition, useIsTestContent } from '../../library/editions';
 import { commonPath, fullCitation } from '../citation';
 import { pathAt } from '../place/offsets';
 import type { OpenSection } from '../useSection';
+import { quotedText } from './quotedText';
 import type { Selection } from './selection';
 
 /** The selected text as it is copied or shared: with its citation and the edition's date. */
@@ -14,5 +15,5 @@ export function useQuotation(section: OpenSection, { start, end }: Selection): s
     edition && `edition of ${formatDay(edition.effectiveDate)}`,
     useIsTestContent(section.book) && 'test content, not for flight',
   ];
-  return `${section.plainText.slice(start, end).trim()}\n\n— ${credit.filter(Boolean).join(', ')}`;
+  return `${quotedText(blocks, { start, end })}\n\n— ${credit.filter(Boolean).join(', ')}`;
 }

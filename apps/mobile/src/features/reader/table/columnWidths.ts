@@ -1,8 +1,16 @@
-import type { Grid, GridCell } from '@avregs/edition/markup';
+import type { Grid, GridCell, LabelledTable } from '@avregs/edition/markup';
 
-import { breaksAfterSlash } from '../html/lineBreaks';
+import { DENSE_SCALE } from '../../../theme/readingType';
+import { widestWordAndLine } from './textWidth';
 
-export const CELL_PADDING = 5;
+export interface Columns {
+  /** In points. They fill the table's width, and a column with nothing in it has none. */
+  widths: number[];
+  /** Smaller text and less padding, which keep a table of short values a grid on a phone. */
+  isDense: boolean;
+}
+
+export const cellPadding = (isDense: boolean) => (isDense ? 3 : 5);
 
 // In ems.
 const NARROWEST_PROSE = 4.5;
@@ -14,82 +22,64 @@ const WORTH_SQUEEZING = 1.45;
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-const AVERAGE_EMS = 0.57;
-
-/** By character code. A little over the system fonts' widths, so that no word or number is broken. */
-const ASCII_EMS = Array.from({ length: 128 }, (_, code) => {
-  const character = String.fromCharCode(code);
-  if (/[A-Zmw%&@]/.test(character)) return 0.76;
-  if (/\d/.test(character)) return 0.62;
-  return /[iltfjr.,:;()' /-]/.test(character) ? 0.31 : AVERAGE_EMS;
-});
-
-const SPACE = 32;
-const NEWLINE = 10;
-const SLASH = 47;
-
-/** One pass with no allocation: the largest appendices have 200,000 characters in tables. */
-function widestWordAndLine(text: string) {
-  const widest = { word: 0, line: 0 };
-  let word = 0;
-  let line = 0;
-  for (let index = 0; index < text.length; index += 1) {
-    const code = text.charCodeAt(index);
-    const ems = ASCII_EMS[code] ?? AVERAGE_EMS;
-    word = code === SPACE || code === NEWLINE ? 0 : word + ems;
-    line = code === NEWLINE ? 0 : line + ems;
-    if (word > widest.word) widest.word = word;
-    if (line > widest.line) widest.line = line;
-    if (code === SLASH && breaksAfterSlash(text, index)) word = 0;
-  }
-  return widest;
-}
+export const widthOf = ({ column, colSpan }: GridCell, widths: number[]) =>
+  sum(widths.slice(column, column + colSpan));
 
 /** The width at which a cell is just legible, at which it reads well, and at which it stops wrapping. */
-function needsOf({ text, html, isHeader, indent }: GridCell) {
+function needsOf({ text, html, indent }: GridCell, isHeading: boolean) {
   if (html.includes('<img')) return { tight: 6, easy: 8, most: 12 };
-  const weight = isHeader || html.includes('<b>') ? 1.06 : 1;
+  const weight = isHeading || html.includes('<b>') ? 1.06 : 1;
   const widest = widestWordAndLine(text);
   const word = Math.min(widest.word * weight, LONGEST_UNBROKEN);
   const line = Math.min(widest.line * weight, WIDEST_PROSE);
   const within = (prose: number) => Math.max(word, Math.min(line, prose)) + indent;
   return {
-    tight: within(isHeader ? 0 : NARROWEST_PROSE),
+    tight: within(isHeading ? 0 : NARROWEST_PROSE),
     // Long prose gets a wider column, or its rows would grow taller than the screen.
-    easy: within(Math.min(Math.sqrt(text.length) * 0.8 + (isHeader ? 0 : 1), 15)),
+    easy: within(Math.min(Math.sqrt(text.length) * 0.8 + (isHeading ? 0 : 1), 15)),
     most: within(WIDEST_PROSE),
   };
 }
 
-/** In points. They fill `available`, or exceed it when the table cannot be legible within it. */
-export function columnWidths({ cells, columnCount }: Grid, available: number, em: number) {
-  const needs = [...cells]
+/** Nothing when the columns cannot stand side by side within `available` and be legible. */
+export function fitColumns(
+  grid: Grid,
+  table: LabelledTable,
+  available: number,
+  em: number,
+): Columns | undefined {
+  const needs = grid.cells
+    .filter((cell) => cell.html)
     .sort((a, b) => a.colSpan - b.colSpan)
-    .map((cell) => ({ cell, need: needsOf(cell) }));
+    .map((cell) => ({ cell, need: needsOf(cell, cell.row < table.headRowCount) }));
 
-  const widthsFor = (level: 'tight' | 'easy' | 'most') => {
-    const ems = Array<number>(columnCount).fill(0);
+  const emsFor = (level: 'tight' | 'easy' | 'most') => {
+    const ems = Array<number>(grid.columnCount).fill(0);
     for (const { cell, need } of needs) {
+      const lack = need[level] - widthOf(cell, ems);
+      if (lack <= 0) continue;
       const { column, colSpan } = cell;
-      const spanned = ems.slice(column, column + colSpan);
-      const lack = (need[level] - sum(spanned)) / colSpan;
-      if (lack > 0) ems.splice(column, colSpan, ...spanned.map((width) => width + lack));
+      const spanned = table.usedColumns.filter((at) => at >= column && at < column + colSpan);
+      for (const at of spanned) ems[at] = (ems[at] ?? 0) + lack / spanned.length;
     }
-    return ems.map((width) => Math.ceil(width * em) + 2 * CELL_PADDING + 1);
+    return ems;
   };
+  const ems = { tight: emsFor('tight'), easy: emsFor('easy'), most: emsFor('most') };
 
   const stretched = (floors: number[], wished: number[]) => {
-    const wishes = floors.map((floor, index) => Math.max((wished[index] ?? 0) - floor, 1));
-    const share = (available - sum(floors)) / sum(wishes);
+    const wishes = floors.map((floor, index) => floor && Math.max((wished[index] ?? 0) - floor, 1));
+    const share = (available - sum(floors)) / (sum(wishes) || 1);
     return floors.map((floor, index) => floor + share * (wishes[index] ?? 0));
   };
 
-  const easy = widthsFor('easy');
-  if (sum(easy) <= available) return stretched(easy, widthsFor('most'));
-  const tight = widthsFor('tight');
-  if (sum(easy) <= available * WORTH_SQUEEZING && sum(tight) <= available) {
-    return stretched(tight, easy);
-  }
-  // With large text, one column must still leave its neighbour some of the screen.
-  return easy.map((width, index) => Math.max(tight[index] ?? 0, Math.min(width, available * 0.6)));
+  const fit = (isDense: boolean) => {
+    const size = isDense ? em * DENSE_SCALE : em;
+    const points = (level: keyof typeof ems) =>
+      ems[level].map((width) => width && Math.ceil(width * size) + 2 * cellPadding(isDense) + 1);
+    const [tight, easy] = [points('tight'), points('easy')];
+    if (sum(easy) <= available) return { widths: stretched(easy, points('most')), isDense };
+    if (sum(easy) > available * WORTH_SQUEEZING || sum(tight) > available) return undefined;
+    return { widths: stretched(tight, easy), isDense };
+  };
+  return fit(false) ?? fit(true);
 }

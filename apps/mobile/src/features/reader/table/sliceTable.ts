@@ -1,50 +1,91 @@
-import type { Grid, GridRow } from '@avregs/edition/markup';
+import {
+  filledCells,
+  labelTable,
+  type Grid,
+  type GridRow,
+  type LabelledTable,
+} from '@avregs/edition/markup';
 
-import { columnWidths, sum } from './columnWidths';
+import { fitColumns, sum, widthOf, type Columns } from './columnWidths';
+import { pinnedType } from './pinnedText';
+import { rangeOf, recordsOf, type TableRecord } from './records';
+import { lineCount } from './textWidth';
 
-/** Some rows of a table, few enough to draw within a frame or two. */
-export interface TableSlice {
-  rows: GridRow[];
-  /** Drawn above `rows`: each slice that scrolls sideways on its own repeats the headings. */
-  repeatedHead: GridRow[];
-  widths: number[];
-  scrolls: boolean;
-  isFirst: boolean;
+/** In points. */
+export interface TableRoom {
+  width: number;
+  /** How far its box is set in. */
+  indent: number;
+  /** The size of its font. */
+  em: number;
+  onlyCards?: boolean;
 }
 
-const CELLS_IN_A_SLICE = { fitting: 12, scrolling: 60 };
-const TEXT_IN_A_SLICE = { fitting: 600, scrolling: 3000 };
+/** What the slices of one table share. */
+export interface TableLayout extends TableRoom {
+  table: LabelledTable;
+  /** The rows of titles and headings. */
+  head: GridRow[];
+  /** Unset where the table cannot be a grid, and each record is a card. */
+  columns?: Columns;
+}
 
-/** Not under a merged cell, nor under a blank first cell, which means "as above". */
-const standsAlone = ({ columns, start }: GridRow) =>
-  !!columns[0]?.text && columns.every((cell) => !cell || cell.start >= start);
+/** One record of a table. The first slice also has the headings, and any rows above its record. */
+export interface TableSlice {
+  layout: TableLayout;
+  records: TableRecord[];
+  isFirst: boolean;
+  isLast: boolean;
+  start: number;
+  end: number;
+}
 
-export function sliceTable(grid: Grid, available: number, em: number): TableSlice[] {
-  const widths = columnWidths(grid, available, em);
-  const scrolls = sum(widths) > available + 1;
-  const mode = scrolls ? 'scrolling' : 'fitting';
-  const head = grid.rows.filter((row) => row.group === 'thead');
+/** Taller headings would, once pinned, leave too little of a small screen for the rows. */
+const TALLEST_PINNED_HEADINGS = 104;
+const MOST_IN_FIRST_SLICE = 6;
+const GROUP_INDENT = 0.7;
 
-  const groups: GridRow[][] = [];
-  let load = Infinity;
-  for (const row of grid.rows) {
-    const mayBreak = !scrolls || standsAlone(row) || load >= 2;
-    if (load >= 1 && mayBreak) {
-      groups.push([]);
-      load = 0;
-    }
-    groups.at(-1)?.push(row);
-    if (row.group === 'thead') continue;
-    load += Math.max(
-      grid.columnCount / CELLS_IN_A_SLICE[mode],
-      (row.end - row.start) / TEXT_IN_A_SLICE[mode],
-    );
+export const headingRowsOf = ({ head, table }: Pick<TableLayout, 'head' | 'table'>) =>
+  head.filter((row) => filledCells(row).some((cell) => !table.titles.includes(cell)));
+
+/** Where groups nest, the publisher's own indents are missing or point to the wrong group. */
+function indentByGroups({ rows }: LabelledTable) {
+  if (!rows.some(({ groups }) => groups.length > 1)) return;
+  for (const { labels, groups } of rows) {
+    if (labels[0] && labels.length === 1) labels[0].cell.indent = groups.length * GROUP_INDENT;
   }
-  return groups.map((rows, index) => ({
-    rows,
-    repeatedHead: scrolls && index > 0 ? head : [],
-    widths,
-    scrolls,
-    isFirst: index === 0,
-  }));
+}
+
+function layoutOf(grid: Grid, room: TableRoom): TableLayout {
+  const { width, em, onlyCards } = room;
+  const table = labelTable(grid);
+  indentByGroups(table);
+  const layout = { table, head: grid.rows.slice(0, table.headRowCount), ...room };
+  const columns = !onlyCards && fitColumns(grid, table, width, em);
+  if (!columns) return layout;
+
+  const { fontSize, lineHeight } = pinnedType(em);
+  const lines = headingRowsOf(layout).map((row) => {
+    const own = filledCells(row).filter((cell) => cell.start >= row.start);
+    return Math.max(
+      0,
+      ...own.map((cell) => lineCount(cell.text, widthOf(cell, columns.widths) / fontSize)),
+    );
+  });
+  return sum(lines) * lineHeight > TALLEST_PINNED_HEADINGS ? layout : { ...layout, columns };
+}
+
+export function sliceTable(grid: Grid, room: TableRoom): TableSlice[] {
+  const layout = layoutOf(grid, room);
+  const all = recordsOf(layout.table);
+  // The first card is the one place where cards show every heading.
+  const firstCard = all.slice(0, MOST_IN_FIRST_SLICE).findIndex(([row]) => row.values.length > 0);
+  const opening = all.splice(0, Math.max(1, firstCard + 1));
+
+  return [opening, ...all.map((record) => [record])].map((records, index) => {
+    const ranges = [...(index === 0 ? layout.head : []), ...records.map(rangeOf)];
+    const start = (ranges[0] ?? grid.rows[0])?.start ?? 0;
+    const end = ranges.at(-1)?.end ?? start;
+    return { layout, records, isFirst: index === 0, isLast: index === all.length, start, end };
+  });
 }

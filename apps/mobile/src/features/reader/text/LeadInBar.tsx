@@ -11,17 +11,20 @@ import { TextInteractionContext } from '../html/textInteraction';
 import { LEAD_IN_BAR_HEIGHT } from '../place/landing';
 import { indexAt } from '../place/offsets';
 import type { ReaderPlace } from '../place/readerPlace';
+import { TableCard } from '../table/TableCard';
+import type { TopCell } from '../table/topCell';
 import type { OpenSection } from '../useSection';
 import { Excerpt } from './Excerpt';
+import { PinnedBar } from './PinnedBar';
 
 interface Props {
   section: OpenSection;
   place: ReaderPlace;
 }
 
-/** The paragraph at `offset`, under every sentence that leads to it. */
-function LeadInSheet(props: Props & { offset: number; onClose(): void }) {
-  const { section, place, offset, onClose } = props;
+/** The paragraph at `offset`, or a table's `top` row, under every sentence that leads to it. */
+function LeadInSheet(props: Props & { offset: number; top?: TopCell; onClose(): void }) {
+  const { section, place, offset, top, onClose } = props;
   const { onLink } = useContext(TextInteractionContext);
   const own = section.blocks[indexAt(section.blocks, offset)];
   const blocks = [...place.leadInsAt(offset), ...(own?.tag === 'p' ? [own] : [])];
@@ -32,21 +35,29 @@ function LeadInSheet(props: Props & { offset: number; onClose(): void }) {
   return (
     <AppSheet title={shortCitation(section, place.pathAt(offset))} onClose={onClose}>
       <Excerpt bodyHtml={blocks.map(({ html }) => html).join('\n')} onLink={leaveFor} />
+      {top && <TableCard record={top.record} layout={top.layout} />}
     </AppSheet>
   );
 }
 
 /** Over the top of the text: the start of the sentence that the top paragraph continues. */
 export function LeadInBar({ section, place }: Props) {
-  const nearest = useStore(place, ({ shown }) => shown && place.leadInsAt(shown.start).at(-1));
-  const [openAt, setOpenAt] = useState<number>();
+  const nearest = useStore(place, ({ shown, passingTable }) => {
+    const isCovered = !!passingTable && passingTable.bottom > LEAD_IN_BAR_HEIGHT + 1;
+    return shown && !isCovered ? place.leadInsAt(shown.start).at(-1) : undefined;
+  });
+  const [opened, setOpened] = useState<{ offset: number; top?: TopCell }>();
   return (
     <>
+      <PinnedBar
+        place={place}
+        onPress={(top) => setOpened({ offset: top.record[0].row.start, top })}
+      />
       {nearest && (
         <Pressable
           role="button"
           aria-label="Show what leads to this paragraph"
-          onPress={() => setOpenAt(place.getState().shown?.start)}
+          onPress={() => setOpened({ offset: place.getState().shown?.start ?? 0 })}
           className="absolute inset-x-0 top-0 h-11 active:opacity-80"
         >
           <View
@@ -61,12 +72,12 @@ export function LeadInBar({ section, place }: Props) {
           </View>
         </Pressable>
       )}
-      {openAt !== undefined && (
+      {opened && (
         <LeadInSheet
           section={section}
           place={place}
-          offset={openAt}
-          onClose={() => setOpenAt(undefined)}
+          {...opened}
+          onClose={() => setOpened(undefined)}
         />
       )}
     </>

@@ -21,7 +21,7 @@ export const PieceView = memo(function PieceView({ piece, measure, isTarget }: P
   const gap = piece.spaced ? Math.round(measure.em * 0.6) : 0;
   const content =
     piece.type === 'table' ? (
-      <TableSliceView slice={piece.slice} isLast={piece.isLast} />
+      <TableSliceView slice={piece.slice} />
     ) : (
       <Paragraph passage={piece.passage} kind={piece.kind} measure={measure} />
     );

@@ -3,15 +3,14 @@ import { View } from 'react-native';
 
 import { readingType } from '../../../theme/readingType';
 import { AppText } from '../../../ui/AppText';
-import { formatDay } from '../../../ui/formatDay';
 import { ChangedChip } from '../../changes/ChangedChip';
 import { Breadcrumb } from '../../library/Breadcrumb';
-import { useActiveEdition } from '../../library/editions';
 import { useTextScale } from '../../settings/preferences';
+import { EditionLine } from '../../updates/ReaderCurrency';
 import type { OpenSection } from '../useSection';
+import { OtherBookLinks } from './OtherBookLinks';
 
 export function SectionHead({ section }: { section: OpenSection }) {
-  const edition = useActiveEdition(section.book);
   // The heading grows more slowly than the text, so that its longest words still fit a line.
   const { fontSize } = readingType(0.55 + 0.75 * useTextScale());
   return (
@@ -26,11 +25,10 @@ export function SectionHead({ section }: { section: OpenSection }) {
         {section.heading}
       </AppText>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText kind="small" tone="muted">
-          {edition ? `Edition of ${formatDay(edition.effectiveDate)}` : ' '}
-        </AppText>
+        <EditionLine book={section.book} />
         <ChangedChip sectionId={section.id} />
       </View>
+      <OtherBookLinks section={section} />
     </View>
   );
 }

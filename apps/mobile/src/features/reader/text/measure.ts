@@ -13,6 +13,8 @@ export interface Measure {
   step: number;
   /** Whether labels hang in a margin. On a narrow line they run into the text instead. */
   hangs: boolean;
+  /** Whether tables are set as cards even where a grid would fit. */
+  onlyCards?: boolean;
 }
 
 export const DEEPEST_INDENT = 6;

@@ -7,8 +7,7 @@ import { sliceTable, type TableSlice } from '../table/sliceTable';
 export type Frame = NonNullable<BodyBlock['box']> | 'pending';
 
 type Content =
-  | { type: 'text'; passage: HtmlSpan; kind: TextKind }
-  | { type: 'table'; slice: TableSlice; isLast: boolean };
+  { type: 'text'; passage: HtmlSpan; kind: TextKind } | { type: 'table'; slice: TableSlice };
 
 /** One row of the reader's list: a paragraph, a figure, a caption or some rows of a table. */
 export type Piece = Content & {
@@ -17,7 +16,7 @@ export type Piece = Content & {
   /** Indent outside and inside the frame. */
   depth: number;
   innerDepth: number;
-  /** Whether space goes above it. Slices of one table touch. */
+  /** Whether space goes above it. The rows of a grid touch. */
   spaced: boolean;
   frame?: { kind: Frame; opens: boolean; closes: boolean };
 };
@@ -45,16 +44,16 @@ const textPart = (passage: HtmlSpan, kind: TextKind) =>
     end: passage.start + passage.text.length,
   }) as const;
 
-function partsOf(block: BodyBlock, { width, em }: Measure) {
+function partsOf(block: BodyBlock, { width, em, onlyCards }: Measure, indent: number) {
   if (block.tag !== 'table') return [textPart(innerPassage(block), textKindOf(block))];
   const grid = readTable(block);
   const available = frameOf(block) ? width - 2 * BOX_PADDING - 3 : width;
-  const slices = sliceTable(grid, available, em * CELL_SCALE).map((slice, index, all) => ({
+  const room = { width: available, indent, em: em * CELL_SCALE, onlyCards };
+  const slices = sliceTable(grid, room).map((slice) => ({
     type: 'table' as const,
     slice,
-    isLast: index === all.length - 1,
-    start: slice.rows[0]?.start ?? block.start,
-    end: slice.rows.at(-1)?.end ?? block.start,
+    start: slice.start,
+    end: slice.end,
   }));
   return grid.caption ? [textPart(grid.caption, 'headerCell'), ...slices] : slices;
 }
@@ -73,13 +72,14 @@ export function toPieces(blocks: BodyBlock[], measure: Measure): Piece[] {
     const isWide = block.tag === 'table' || block.tag === 'figure';
     const ownDepth = isWide ? 0 : Math.min(block.depth, DEEPEST_INDENT);
     if (opens || !kind) frameDepth = ownDepth;
-    const width = measure.width - frameDepth * measure.step;
+    const indent = frameDepth * measure.step;
+    const room = { ...measure, width: measure.width - indent };
 
-    return partsOf(block, { ...measure, width }).map((part, place, parts) => ({
+    return partsOf(block, room, indent).map((part, place, parts) => ({
       ...part,
       depth: frameDepth,
       innerDepth: Math.max(0, ownDepth - frameDepth),
-      spaced: part.type === 'text' || part.slice.isFirst || part.slice.scrolls,
+      spaced: part.type === 'text' || part.slice.isFirst || !part.slice.layout.columns,
       frame: kind && {
         kind,
         opens: opens && place === 0,
