@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import sharp from 'sharp';
@@ -12,12 +13,14 @@ const ICONS = [
   { name: 'icon.png', size: 1024, margin: 160, isOpaque: true },
   { name: 'favicon.png', size: 48, margin: 208, isOpaque: true },
   { name: 'mark.png', size: 1024, margin: 0, isOpaque: false },
+  { name: 'splash.png', size: 1024, margin: 0, isOpaque: false, theme: palettes.night },
 ];
 
 runScript(async () => {
-  for (const { name, size, margin, isOpaque } of ICONS) {
+  const mark = readFileSync(asset('mark.svg'), 'utf8');
+  for (const { name, size, margin, isOpaque, theme = palettes.dark } of ICONS) {
     const side = 1024 - 2 * margin;
-    await sharp(asset('mark.svg'))
+    await sharp(Buffer.from(mark.replace(palettes.dark.accentFill, theme.accentFill)))
       .extract({ left: margin, top: margin, width: side, height: side })
       .resize(size)
       .flatten(isOpaque && { background: palettes.dark.surface })

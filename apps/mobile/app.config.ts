@@ -4,7 +4,8 @@ import { version } from './package.json';
 import palettes from './src/theme/palettes.json';
 
 const MARK = './assets/mark.png';
-const { ground, surface, raised } = palettes.dark;
+const { surface } = palettes.dark;
+const { ground } = palettes.night;
 
 /** Expo's template and its file and image libraries ask for these. The app uses none. */
 const UNUSED_PERMISSIONS = [
@@ -49,13 +50,8 @@ const config: ExpoConfig = {
     ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',
-      // The system can't know that Dark was chosen inside the app, so neither splash is bright.
-      {
-        image: MARK,
-        imageWidth: 280,
-        backgroundColor: raised,
-        dark: { image: MARK, backgroundColor: ground },
-      },
+      // The system can't know that Night was chosen inside the app, so every launch starts in it.
+      { image: './assets/splash.png', imageWidth: 280, backgroundColor: ground },
     ],
   ],
 };

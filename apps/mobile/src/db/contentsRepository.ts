@@ -16,23 +16,17 @@ export interface TocEntry extends TocNode {
   last: string | null;
 }
 
-export function findTocNode(id: string) {
-  return database.get<TocNode & { notesHtml: string }>(
-    'SELECT id, parent_id AS parentId, label, title, notes_html AS notesHtml FROM toc WHERE id = ?',
-    [id],
-  );
-}
-
-/** The node itself and those above it, the book's root first. */
-export function listAncestors(id: string): Promise<TocNode[]> {
-  return database.all<TocNode>(
+/** The node itself and those above it, the book's root first. Only the node has its notes. */
+export function listAncestors(id: string) {
+  return database.all<TocNode & { notesHtml: string }>(
     `WITH RECURSIVE chain AS (
-       SELECT id, parent_id, label, title, 0 AS height FROM toc WHERE id = ?
+       SELECT id, parent_id, label, title, notes_html, 0 AS height FROM toc WHERE id = ?
        UNION ALL
-       SELECT toc.id, toc.parent_id, toc.label, toc.title, height + 1
+       SELECT toc.id, toc.parent_id, toc.label, toc.title, '', height + 1
        FROM chain JOIN toc ON toc.id = chain.parent_id
      )
-     SELECT id, parent_id AS parentId, label, title FROM chain ORDER BY height DESC`,
+     SELECT id, parent_id AS parentId, label, title, notes_html AS notesHtml
+     FROM chain ORDER BY height DESC`,
     [id],
   );
 }

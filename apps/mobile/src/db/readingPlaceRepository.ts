@@ -30,11 +30,10 @@ export async function findReadingOffset(sectionId: string): Promise<number> {
   return place?.offset ?? 0;
 }
 
-export function listRecentlyRead(count: number): Promise<ReadingPlace[]> {
+export function listRecentlyRead(): Promise<ReadingPlace[]> {
   return database.all<ReadingPlace>(
     `SELECT s.id, s.citation, s.heading, p.text_offset AS offset
      FROM reading_place p CROSS JOIN section s ON s.id = p.section_id
-     ORDER BY p.read_at DESC LIMIT ?`,
-    [count],
+     ORDER BY p.read_at DESC`,
   );
 }

@@ -1,8 +1,8 @@
 import { ChangesEntry } from '../features/changes/ChangesEntry';
 import { BookShelf } from '../features/library/BookShelf';
 import { CommonParts } from '../features/library/CommonParts';
-import { RecentlyRead } from '../features/library/RecentlyRead';
-import { TestContentNotice } from '../features/library/TestContentNotice';
+import { RecentlyRead, WhereToContinue } from '../features/library/RecentlyRead';
+import { LibraryNotice } from '../features/updates/LibraryNotice';
 import { UpdateBanner } from '../features/updates/UpdateBanner';
 import { Page } from '../ui/Page';
 import { PageScroll } from '../ui/PageScroll';
@@ -13,7 +13,8 @@ export function LibraryScreen() {
     <Page>
       <TabTitle title="Library" />
       <PageScroll>
-        <TestContentNotice />
+        <LibraryNotice />
+        <WhereToContinue />
         <UpdateBanner />
         <BookShelf />
         <ChangesEntry />

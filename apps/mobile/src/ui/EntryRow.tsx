@@ -11,6 +11,8 @@ interface Props {
   onPress(): void;
   /** A citation or number above the title. */
   lead?: string;
+  /** Cuts a longer title short. */
+  titleLines?: number;
   subtitle?: string;
   icon?: AppIconName;
   /** Takes the chevron's place. Not for controls: a button must not hold another. */
@@ -26,6 +28,7 @@ export function EntryRow({
   title,
   onPress,
   lead,
+  titleLines,
   subtitle,
   icon,
   trailing,
@@ -47,7 +50,11 @@ export function EntryRow({
             {lead}
           </AppText>
         )}
-        <AppText kind={dimmed ? 'body' : 'strong'} tone={dimmed ? 'muted' : 'ink'}>
+        <AppText
+          kind={dimmed ? 'body' : 'strong'}
+          tone={dimmed ? 'muted' : 'ink'}
+          numberOfLines={titleLines}
+        >
           {title}
         </AppText>
         {!!subtitle && (

@@ -14,6 +14,8 @@ export function PageList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
+      // The phones' default. The browser's is twice that.
+      drawDistance={250}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: bottomPadding }}
       {...props}

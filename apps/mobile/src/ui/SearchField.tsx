@@ -22,7 +22,7 @@ export function SearchField({ label, compact, ...input }: Props) {
     input.selectTextOnFocus &&
     field.current?.setSelection(0, input.value.length);
   return (
-    <View className="min-h-12 grow flex-row items-center gap-2 rounded-xl border border-line bg-surface pl-3">
+    <View className="min-h-11 grow flex-row items-center gap-2 rounded-xl border border-line bg-surface pl-3">
       {!compact && <AppIcon name="search" size={18} />}
       <TextInput
         ref={field}

@@ -13,7 +13,7 @@ export function TabTitle({ title, children }: { title: string; children?: ReactN
   const isShort = useIsShort();
   return (
     <View
-      className={isShort ? 'min-h-12 flex-row items-center gap-3' : 'gap-2 pb-3 pt-4'}
+      className={isShort ? 'min-h-12 flex-row items-center gap-3 py-0.5' : 'gap-2 pb-3 pt-4'}
       style={{ paddingHorizontal: usePageColumn().margin }}
     >
       <AppText role="heading" kind={isShort ? 'heading' : 'title'} maxFontSizeMultiplier={1.3}>

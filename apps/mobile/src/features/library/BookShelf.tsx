@@ -1,25 +1,31 @@
-import { BOOK_TRAITS, BOOKS } from '@avregs/edition/format';
+import { BOOK_TRAITS, BOOKS, type Book } from '@avregs/edition/format';
 
 import { useOpen } from '../../navigation/routes';
+import { AppText } from '../../ui/AppText';
 import { EntryRow } from '../../ui/EntryRow';
-import { EditionCurrency } from '../updates/EditionCurrency';
+import { formatDay } from '../../ui/formatDay';
+import { useActiveEdition } from './editions';
 
 const COVERS = {
   REG: { icon: 'document-text', subtitle: '14 CFR and parts of 49 CFR' },
-  AIM: { icon: 'book', subtitle: 'Aeronautical Information Manual' },
+  AIM: { icon: 'book', title: 'Manual (AIM)', subtitle: 'Aeronautical Information Manual' },
   GLOSSARY: { icon: 'chatbubbles', subtitle: 'Pilot/Controller Glossary' },
 } as const;
 
-export function BookShelf() {
+function BookEntry({ book }: { book: Book }) {
   const open = useOpen();
-  return BOOKS.map((book) => (
+  const edition = useActiveEdition(book);
+  return (
     <EntryRow
-      key={book}
       title={BOOK_TRAITS[book].name}
       {...COVERS[book]}
       onPress={() => open('Contents', { id: BOOK_TRAITS[book].rootTocId })}
     >
-      <EditionCurrency book={book} />
+      <AppText kind="small" tone="muted">
+        {edition ? `Effective ${formatDay(edition.effectiveDate)}` : ' '}
+      </AppText>
     </EntryRow>
-  ));
+  );
 }
+
+export const BookShelf = () => BOOKS.map((book) => <BookEntry key={book} book={book} />);

@@ -1,30 +1,52 @@
+import { traitsOf } from '@avregs/edition/format';
 import { useQuery } from '@tanstack/react-query';
 
-import { listRecentlyRead } from '../../db/readingPlaceRepository';
+import { listRecentlyRead, type ReadingPlace } from '../../db/readingPlaceRepository';
+import { useTextBeside } from '../../navigation/panes';
 import { useOpen } from '../../navigation/routes';
 import { EntryRow } from '../../ui/EntryRow';
 import { GroupTitle } from '../../ui/GroupTitle';
 
 export const RECENTLY_READ_KEY = ['recentlyRead'];
 
-export function RecentlyRead() {
-  const open = useOpen();
+/** A term that was looked up along the way is no place to continue from. */
+function useRecentlyRead() {
   const { data: places = [] } = useQuery({
     queryKey: RECENTLY_READ_KEY,
-    queryFn: () => listRecentlyRead(5),
+    queryFn: listRecentlyRead,
   });
-  if (places.length === 0) return null;
+  const latest = places.find(({ id }) => !traitsOf(id).isAlphabetical);
+  return { latest, earlier: places.filter((place) => place !== latest).slice(0, 5) };
+}
 
+function PlaceRow({ place, isLatest }: { place: ReadingPlace; isLatest?: boolean }) {
+  const { id, citation, heading, offset } = place;
+  const open = useOpen();
+  return (
+    <EntryRow
+      icon={isLatest ? 'time' : undefined}
+      lead={isLatest ? `Continue · ${citation}` : citation}
+      title={heading}
+      titleLines={2}
+      selected={useTextBeside()?.id === id}
+      onPress={() => open('Reader', { id, offset })}
+    />
+  );
+}
+
+export function WhereToContinue() {
+  const { latest } = useRecentlyRead();
+  return latest && <PlaceRow place={latest} isLatest />;
+}
+
+export function RecentlyRead() {
+  const { earlier } = useRecentlyRead();
+  if (earlier.length === 0) return null;
   return (
     <>
       <GroupTitle title="Recently read" />
-      {places.map(({ id, citation, heading, offset }) => (
-        <EntryRow
-          key={id}
-          lead={citation}
-          title={heading}
-          onPress={() => open('Reader', { id, offset })}
-        />
+      {earlier.map((place) => (
+        <PlaceRow key={place.id} place={place} />
       ))}
     </>
   );

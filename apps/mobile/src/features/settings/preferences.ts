@@ -15,6 +15,7 @@ const schema = z.object({
   nightBrightness: z.catch(within(NIGHT_BRIGHTNESS), 1),
   keepsAwake: z.catch(z.boolean(), false),
   textScale: z.catch(within(TEXT_SCALE), 1),
+  listsAllSections: z.catch(z.boolean(), false),
   activeTrackId: z.catch(z.nullable(z.enum(TRACK_IDS)), null),
   voiceId: z.catch(z.nullable(z.string()), null),
   speechRate: z.catch(z.literal(SPEECH_RATES), 1),

@@ -1,21 +1,26 @@
 import { TRACK_NAMES } from '@avregs/edition/format';
 import { View } from 'react-native';
 
+import { AppText } from '../../ui/AppText';
 import { Tag } from '../../ui/Tag';
 import { useTrackStanding } from './tracks';
 
-export function TrackMark({ sectionId }: { sectionId: string }) {
+/** `isBare` leaves out the tag's fill, for a compact row. */
+export function TrackMark({ sectionId, isBare }: { sectionId: string; isBare?: boolean }) {
   const standing = useTrackStanding(sectionId);
   if (!standing) return null;
 
   const name = TRACK_NAMES[standing.trackId];
-  return (
+  const [text, tone] = standing.isStudied
+    ? ([`${name} · Studied`, 'success'] as const)
+    : ([`${name} track`, 'accent'] as const);
+  return isBare ? (
+    <AppText kind="tab" tone={tone}>
+      {text}
+    </AppText>
+  ) : (
     <View className="pt-1">
-      {standing.isStudied ? (
-        <Tag text={`${name} · Studied`} tone="success" />
-      ) : (
-        <Tag text={`${name} track`} tone="accent" />
-      )}
+      <Tag text={text} tone={tone} />
     </View>
   );
 }
