@@ -2,7 +2,7 @@ const path = require('node:path');
 
 const MOBILE = path.join(__dirname, 'apps/mobile');
 
-const ES_MODULES_ONLY = ['ky', 'p-limit', 'stemmer', 'yocto-queue'];
+const ES_MODULES_ONLY = ['ky', 'p-limit', 'stemmer', 'double-metaphone', 'yocto-queue'];
 const SHIPPED_AS_SOURCE = [
   '@?react-native[^/]*',
   '@?expo[^/]*',

@@ -1,21 +1,6 @@
 import { seriousFaults } from './support/look';
+import { openSearch } from './support/search';
 import { expect, test } from './support/test';
-
-async function openSearch(app) {
-  await app.tab('Search').click();
-  const field = app.page.getByRole('searchbox', { name: 'Search the books' });
-  const answer = (query) => app.page.getByTestId(`answer:${query}`);
-  return {
-    field,
-    filter: (name) => app.page.getByRole('radio', { name }).click(),
-    /** The rows on screen once `query` has been answered. */
-    async rowsFor(query) {
-      await field.fill(query);
-      await answer(query).waitFor();
-      return answer(query).getByRole('button');
-    },
-  };
-}
 
 const boldIn = (row) =>
   row
@@ -68,7 +53,7 @@ test('typing, repairs, suggestions and recent searches', async ({ app, page }) =
   const { field, rowsFor } = await openSearch(app);
   await expectAccessible(page);
   await field.pressSequentially('supplemental oxigen');
-  await expect(app.text(/results for “supplemental oxygen”/)).toBeVisible();
+  await expect(app.text(/Searched “oxygen” for “oxigen”/)).toBeVisible();
   await field.press('Enter');
 
   await rowsFor('x'.repeat(1001));

@@ -1,4 +1,4 @@
-import { search, type SearchAnswer, type SearchFilter } from '@avregs/edition/search';
+import { search, type SearchAnswer, type SearchScope } from '@avregs/edition/search';
 
 import { database } from './database';
 
@@ -7,7 +7,7 @@ const KEPT = 10;
 /** Once `signal` is aborted the search stops at its next step, so that it delays no newer one. */
 export function searchBooks(
   query: string,
-  filter: SearchFilter,
+  scope: SearchScope,
   signal: AbortSignal,
 ): Promise<SearchAnswer> {
   const stopped = () => Promise.reject(new Error('A newer search took its place.'));
@@ -15,7 +15,7 @@ export function searchBooks(
     all: (sql, params) => (signal.aborted ? stopped() : database.all(sql, params)),
     get: (sql, params) => (signal.aborted ? stopped() : database.get(sql, params)),
   } satisfies Partial<typeof database>;
-  return search({ ...database, ...reads }, query, { filter });
+  return search({ ...database, ...reads }, query, scope);
 }
 
 export async function listRecentSearches(): Promise<string[]> {

@@ -1,5 +1,5 @@
-import { closestPath, type Citation } from '../citations';
-import { sectionIds, type Book } from '../format';
+import { closestPath, type Citation, type Reading } from '../citations';
+import type { Book } from '../format';
 import { readBlocks } from '../markup';
 import type { Sql, SqlValue } from '../sql';
 import { quoteAt } from './quote';
@@ -35,27 +35,29 @@ function toResult({ opening, ...section }: SectionRow): SearchResult {
   };
 }
 
-async function atParagraph(sql: Sql, row: SectionRow, labels: string[]): Promise<SearchResult> {
+/** The section quoted at the cited paragraph, figure or table, or as near to it as there is one. */
+async function quoted(sql: Sql, row: SectionRow, { labels = [], exhibit }: Reading) {
   const body = await sql.get<{ html: string }>(
     'SELECT html FROM section JOIN body ON hash = body_hash WHERE id = ?',
     [row.id],
   );
   const blocks = readBlocks(body?.html ?? '');
-  const path = closestPath(
-    blocks.flatMap((block) => block.path ?? []),
-    labels,
-  );
+  const paths = blocks.flatMap((block) => block.path ?? []);
+  const { path = exhibit, isExact } = closestPath(paths, labels);
   const block = path && blocks.find((one) => one.path === path);
-  const { snippet, ...place } = quoteAt(blocks, block ? block.start : 0);
-  return { ...toResult(row), snippet, ...(block && place) };
+  const { snippet } = quoteAt(blocks, block ? block.start : 0);
+  return {
+    named: { ...toResult(row), snippet, ...(block && { path, offset: block.start }) },
+    isExact,
+  };
 }
 
 /** The range such as `91.27-91.99` that holds the section `id`. */
 async function rangeHolding(sql: Sql, scope: SearchScope, id: string) {
-  const [, part, number] = /^14CFR-(\d+)\.(\d+)$/.exec(id) ?? [];
+  const [, part, number] = /^(.*\.)(\d+)$/.exec(id) ?? [];
   if (!part) return undefined;
   const ranges = await sectionsWhere(sql, scope, `id BETWEEN ? AND ? AND id GLOB '*.*-*'`, [
-    ...startingWith(sectionIds.rule(`${part}.`)),
+    ...startingWith(part),
   ]);
   return ranges.find((range) => {
     const [, first, last] = /\.(\d+)-(?:\d+\.)?(\d+)$/.exec(range.id) ?? [];
@@ -77,33 +79,50 @@ async function tocResult(sql: Sql, scope: SearchScope, id: string): Promise<Sear
   }));
 }
 
-async function namedBy(sql: Sql, scope: SearchScope, { sections, tocId }: Citation) {
-  for (const { id, labels } of sections) {
-    const [row] = await sectionsWhere(sql, scope, 'id = ?', [id]);
-    if (row) return [await atParagraph(sql, row, labels)];
+const startsLike = (pattern: string) => [...startingWith(pattern.replace(/\*.*/, '')), pattern];
+const STARTS_LIKE = 'id BETWEEN ? AND ? AND id GLOB ?';
+
+async function sectionOf(sql: Sql, scope: SearchScope, { sectionId, exhibit, idPrefix }: Reading) {
+  if (exhibit) {
+    const holdsIt = `${STARTS_LIKE} AND instr((SELECT html FROM body WHERE hash = s.body_hash), ?)`;
+    const params = [...startsLike(`${idPrefix}*`), `data-path="${exhibit}"`];
+    return (await sectionsWhere(sql, scope, holdsIt, params))[0];
   }
-  return tocId ? tocResult(sql, scope, tocId) : [];
+  if (!sectionId) return undefined;
+  // An SFAR is printed in one part, and other parts hold a stub that points there.
+  const fullest = `id = (SELECT id FROM section JOIN body ON hash = body_hash WHERE ${STARTS_LIKE}
+    ORDER BY octet_length(plain) DESC LIMIT 1)`;
+  return (await sectionsWhere(sql, scope, fullest, startsLike(sectionId)))[0];
 }
 
-async function nearTo(sql: Sql, scope: SearchScope, { sections, idPrefix }: Citation) {
-  const range = await rangeHolding(sql, scope, sections.at(-1)?.id ?? '');
-  const [start = ''] = idPrefix?.split('*') ?? [];
-  const completions = idPrefix
-    ? await sectionsWhere(sql, scope, 'id BETWEEN ? AND ? AND id GLOB ?', [
-        ...startingWith(start),
-        `${idPrefix}*`,
-      ])
-    : [];
-  return [...(range ? [range] : []), ...completions].map(toResult);
+export interface Resolved extends Citation {
+  /** What the likeliest of its readings that exists names. */
+  named?: SearchResult;
+  /** False when it names nothing, or a paragraph that its section lacks. */
+  isExact: boolean;
 }
 
-/** What the likeliest reading of a citation names, and what it may be the start or a part of. */
-export async function citationResults(sql: Sql, readings: Citation[], scope: SearchScope) {
-  let near: SearchResult[] = [];
-  for (const citation of readings) {
-    const named = await namedBy(sql, scope, citation);
-    if (named.length > 0) return { named, near: await nearTo(sql, scope, citation) };
-    if (near.length === 0) near = await nearTo(sql, scope, citation);
+export async function resolve(sql: Sql, citation: Citation, scope: SearchScope): Promise<Resolved> {
+  for (const reading of citation.readings) {
+    const read = { ...citation, readings: [reading] };
+    const row = await sectionOf(sql, scope, reading);
+    if (row) return { ...read, ...(await quoted(sql, row, reading)) };
+    const [named] = reading.tocId ? await tocResult(sql, scope, reading.tocId) : [];
+    if (named) return { ...read, named, isExact: true };
   }
-  return { named: [], near };
+  return { ...citation, isExact: false };
+}
+
+/** The sections that a citation may be the start of, or the reserved range that it is part of. */
+export async function sectionsNear(sql: Sql, { readings }: Citation, scope: SearchScope) {
+  for (const { sectionId = '', idPrefix, exhibit } of readings) {
+    const range = await rangeHolding(sql, scope, sectionId);
+    const completions =
+      idPrefix && !exhibit
+        ? await sectionsWhere(sql, scope, STARTS_LIKE, startsLike(`${idPrefix}*`))
+        : [];
+    if (range || completions.length > 0)
+      return [...(range ? [range] : []), ...completions].map(toResult);
+  }
+  return [];
 }

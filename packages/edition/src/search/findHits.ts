@@ -1,13 +1,15 @@
 import { findPrefix, findSplit, foldInPlace, formFinder } from './formFinder';
 import { joinedForms, keyWords, ownForms, parseQuery } from './parseQuery';
+import { plainLetters } from './plainLetters';
 import { mergeRanges, type TextRange } from './ranges';
 import { ASKING_WORDS, type Form } from './words';
 
 /** From this length, words that stand together in the text are marked as one, stop words and all. */
 export const SENTENCE_WORDS = 4;
 
-/** The places in `plainText` that a search for `query` shows in bold, in order. */
-export function findHits(plainText: string, query: string): TextRange[] {
+/** The places in `plainText` that a search for `typed` shows in bold, in order. */
+export function findHits(plainText: string, typed: string): TextRange[] {
+  const query = plainLetters(typed);
   const parsed = parseQuery(query);
   const folded = foldInPlace(plainText);
   const find = (forms: Form[]) => [...new Set(forms)].flatMap((form) => formFinder(form)(folded));

@@ -1,3 +1,4 @@
+import { plainLetters } from './plainLetters';
 import type { TextRange } from './ranges';
 
 const LOOKALIKES = ['\\-\u2010\u2011\u2012\u2013\u2014\u2015\u2212', "'‘’′`", '"“”„″'];
@@ -11,7 +12,7 @@ function patternFor(character: string): string {
 
 /** Every place where `typed` stands in the text, whatever its case, dashes, quotes and spaces. */
 export function findText(plainText: string, typed: string): TextRange[] {
-  const wanted = typed.trim().replace(/\s+/g, ' ');
+  const wanted = plainLetters(typed).trim();
   if (wanted === '') return [];
   const pattern = new RegExp([...wanted].map(patternFor).join(''), 'gi');
   return [...plainText.matchAll(pattern)].map(({ 0: found, index }) => ({

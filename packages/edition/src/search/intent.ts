@@ -1,4 +1,4 @@
-import { parseCitation } from '../citations';
+import { findCitations } from '../citations';
 import { tocIds, type Book } from '../format';
 import { keyWords, type ParsedQuery, type QueryWord } from './parseQuery';
 
@@ -22,7 +22,6 @@ const BEFORE_A_NUMBER = /^(?:part|far|cfr|section|sec|aim)$/;
 const DEFINING = /^(?:define|defined|definition|meaning|means?|stands?)$/;
 const ASKS_FOR_DEFINITION =
   /^\s*(?:what(?:['’]?s| is| are)|define|definition of|meaning of)\b|\b(?:means?|meaning|defined|definition|stands? for)\W*$/i;
-const CITED = /\b\d{1,4}\.\d{1,4}|\baim \d{1,2}\W\d{1,2}\W\d{1,2}/gi;
 
 /** A number that happens to be a part's, but that nobody would take for one. */
 export const isBareNumber = (query: string) =>
@@ -45,15 +44,17 @@ export function intentOf(query: string, parsed: ParsedQuery): Intent {
     (word.text === '14' && beside(word, 1) === 'cfr') ||
     namesManual(word);
 
+  const cited = findCitations(query).flatMap(({ readings }) => readings);
   const all = keyWords(parsed);
   const subject = all.filter((word) => !isFraming(word));
   return {
     wantsDefinition,
     book: subject.length > 0 && all.some(namesManual) ? 'AIM' : undefined,
-    divisionIds: partNumbers.map((word) => tocIds.part(word.text)),
-    sectionIds: (query.match(CITED) ?? []).flatMap(
-      (cited) => parseCitation(cited)[0]?.sections.map(({ id }) => id) ?? [],
-    ),
+    divisionIds: [
+      ...partNumbers.map((word) => tocIds.part(word.text)),
+      ...cited.flatMap(({ tocId }) => tocId ?? []),
+    ],
+    sectionIds: cited.flatMap(({ sectionId }) => sectionId ?? []),
     subject: subject.length > 0 ? subject : all,
     partNumbers,
   };

@@ -1,47 +1,67 @@
-import { parseCitation } from '../citations';
-import { foldDashes } from '../format';
+import { findCitations, findOtherDocuments, writeOutDictation } from '../citations';
 import type { Sql } from '../sql';
-import { citationResults } from './citationResults';
-import { isBareNumber } from './intent';
-import { planWithRepairs } from './repair';
+import { parseQuery } from './parseQuery';
+import { plainLetters } from './plainLetters';
+import type { TextRange } from './ranges';
 import {
   MAX_QUERY_LENGTH,
   MAX_RESULTS,
   MIN_QUERY_LENGTH,
+  type Notice,
   type SearchAnswer,
   type SearchOptions,
   type SearchResult,
-  type SearchScope,
 } from './results';
-import { searchText } from './searchText';
+import { searchCited } from './searchCited';
+import { searchMentions } from './searchMentions';
+import { FEW_WORDS, searchWords, wordsBeside, type Found } from './searchWords';
 import { suggestTerms } from './suggestions';
 
-const refusal = (message: string): SearchAnswer => ({
-  results: [],
-  divisions: [],
-  notices: [],
-  suggestions: [],
-  message,
-});
+const NOTHING: Found = { results: [], divisions: [], notices: [] };
 
-async function searchWords(sql: Sql, query: string, options: SearchOptions) {
-  const { plan, notices } = await planWithRepairs(sql, query);
-  const found = await searchText(sql, plan, options);
-  return { ...found, notices: [...notices, ...found.notices] };
+const refusal = (message: string): SearchAnswer => ({ ...NOTHING, suggestions: [], message });
+
+/** A citation inside a longer quoted phrase is only some of that phrase's words. */
+function isInPhrase(query: string, { start, end }: TextRange): boolean {
+  const { words } = parseQuery(query);
+  const quoted = words.filter((word) => word.quoted);
+  const isOwn = (word: TextRange) => start < word.end && word.start < end;
+  return quoted.some(isOwn) && !quoted.every(isOwn);
 }
 
-/** The sections whose text cites this one by its number. */
-async function mentionsOf(sql: Sql, { citation }: SearchResult, scope: SearchScope) {
-  const number = /\d+\.\d+[a-z]?$|\d+-\d+-\d+$/.exec(citation)?.[0];
-  if (!number) return [];
-  const { results } = await searchWords(sql, number, scope);
-  return results.filter(({ snippet }) => foldDashes(snippet.text).includes(number));
+function searchBooks(sql: Sql, query: string, options: SearchOptions): Promise<Found> {
+  const citations = findCitations(query).filter((citation) => !isInPhrase(query, citation));
+  return citations.length > 0
+    ? searchCited(sql, query, citations, options)
+    : searchWords(sql, query, options);
 }
 
-function firstOfEach(results: SearchResult[]): SearchResult[] {
-  const isFirst = ({ id }: SearchResult, index: number) =>
-    results.findIndex((result) => result.id === id) === index;
-  return results.filter(isFirst).slice(0, MAX_RESULTS);
+/** Says which of the documents named are not held, and finds where the books mention the first. */
+async function searchAll(sql: Sql, query: string, options: SearchOptions): Promise<Found> {
+  const others = findOtherDocuments(query).filter((other) => !isInPhrase(query, other));
+  if (!others[0]) return searchBooks(sql, query, options);
+  const words = wordsBeside(query, others);
+  const mentions = await searchMentions(sql, others[0], options);
+  const rest = words.count > 0 ? await searchBooks(sql, words.text, options) : NOTHING;
+  const isMention = ({ id }: SearchResult) => mentions.results.some((one) => one.id === id);
+  const ahead = words.count > FEW_WORDS ? rest.results : rest.results.filter(isMention);
+  const notHeld = others.map(({ start, end, kind }): Notice => ({
+    kind: 'notHeld',
+    typed: query.slice(start, end),
+    kindOfDocument: kind,
+  }));
+  return {
+    results: [...ahead, ...mentions.results, ...rest.results],
+    divisions: (words.count > 0 ? rest : mentions).divisions,
+    notices: [...notHeld, ...rest.notices],
+  };
+}
+
+function listed(results: SearchResult[]): SearchResult[] {
+  return results
+    .filter(({ id }, index) => results.findIndex((result) => result.id === id) === index)
+    .slice(0, MAX_RESULTS)
+    .map((result, index) => (index > 0 ? { ...result, runnerUp: undefined } : result));
 }
 
 /** Searches the active editions. A space at the end of `query` says that its last word is whole. */
@@ -50,33 +70,15 @@ export async function search(
   query: string,
   options: SearchOptions = {},
 ): Promise<SearchAnswer> {
-  const { length } = query.trim();
+  const plain = plainLetters(query);
+  const { length } = plain.trim();
   if (length < MIN_QUERY_LENGTH) return refusal(`Type at least ${MIN_QUERY_LENGTH} characters.`);
   if (length > MAX_QUERY_LENGTH) {
     return refusal(`That is too long to search. Use ${MAX_QUERY_LENGTH} characters or fewer.`);
   }
 
-  const typed = query.replace(/\s+/g, ' ');
-  const { named, near } = await citationResults(sql, parseCitation(typed), options);
-  const [first] = named;
-  if (first && !isBareNumber(typed)) {
-    const mentions = await mentionsOf(sql, first, options);
-    return {
-      results: firstOfEach([first, ...near, ...mentions]),
-      divisions: [],
-      notices: [],
-      suggestions: [],
-    };
-  }
-
-  const text = await searchWords(sql, typed, options);
-  // 121.5 starts a citation and 1200 is a part, but to a pilot they are a frequency and a code.
-  const slang = text.isExact ? text.results.slice(0, 3) : [];
-  const results = firstOfEach([...slang.slice(0, 1), ...named, ...slang, ...near, ...text.results]);
-  return {
-    results,
-    divisions: text.divisions,
-    notices: named.length + near.length > 0 ? [] : text.notices,
-    suggestions: results.length > 0 ? [] : await suggestTerms(sql, typed),
-  };
+  const { results, divisions, notices } = await searchAll(sql, writeOutDictation(plain), options);
+  const isExplained = results.length > 0 || notices.some(({ kind }) => kind === 'notHeld');
+  const suggestions = isExplained ? [] : await suggestTerms(sql, plain);
+  return { results: listed(results), divisions, notices, suggestions };
 }

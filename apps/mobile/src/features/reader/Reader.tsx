@@ -41,7 +41,7 @@ export function Reader({ section, params, onTurn }: Props) {
 
   const target = params.path ? blocks.find((block) => block.path === params.path) : undefined;
   const asked = params.offset || (target?.start ?? params.offset);
-  const find = useFind(plainText, params.query, asked ?? 0);
+  const find = useFind(plainText, params.query, asked ?? 0, params.typed);
   const { interaction, selection, endSelection, overlay, setOverlay } = useTextInteraction(
     section,
     find.hits,

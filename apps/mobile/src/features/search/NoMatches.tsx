@@ -2,6 +2,7 @@ import { BOOK_TRAITS } from '@avregs/edition/format';
 
 import { PageScroll } from '../../ui/PageScroll';
 import { LabelButton } from '../../ui/LabelButton';
+import { Absences } from './Absences';
 import { QueryChoices } from './QueryChoices';
 import { SearchMessage } from './SearchMessage';
 import type { AnsweredSearch } from './useSearch';
@@ -12,7 +13,8 @@ interface Props {
   onSearchAll(query: string): void;
 }
 
-export function NoMatches({ answer: { query, filter, suggestions, message }, onSearchAll }: Props) {
+export function NoMatches({ answer, onSearchAll }: Props) {
+  const { query, filter, notices, suggestions, message } = answer;
   const isFiltered = filter !== 'ALL';
   const advice =
     suggestions.length > 0
@@ -20,6 +22,7 @@ export function NoMatches({ answer: { query, filter, suggestions, message }, onS
       : 'Try other words, or a citation such as 91.103.';
   return (
     <PageScroll>
+      <Absences notices={notices} />
       {message ? (
         <SearchMessage icon="alert-circle-outline" title={message} />
       ) : (

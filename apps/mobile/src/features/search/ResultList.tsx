@@ -1,53 +1,64 @@
-import { MAX_RESULTS, type SearchResult } from '@avregs/edition/search';
+import type { Quotation, SearchResult } from '@avregs/edition/search';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
 import { PageList } from '../../ui/PageList';
+import { Absences } from './Absences';
+import { DivisionChoices, type Narrowing } from './DivisionChoices';
 import { rememberSearch } from './recentSearches';
 import { ResultRow } from './ResultRow';
 import type { AnsweredSearch } from './useSearch';
+import { countOf, departures } from './wording';
 
-function countOf({ length }: SearchResult[]): string {
-  if (length === 1) return '1 result';
-  return length === MAX_RESULTS ? `Top ${length} results` : `${length} results`;
+interface Props {
+  answer: AnsweredSearch;
+  narrowing?: Narrowing;
+  onNarrow(narrowing: Narrowing): void;
 }
 
 /** Memoised, so that a keystroke redraws the field at once and the list only with its answer. */
-export const ResultList = memo(function ResultList({ answer }: { answer: AnsweredSearch }) {
-  const { query, filter, notices, results } = answer;
-  const repairedQuery = notices
-    .filter((notice) => notice.kind === 'repaired')
-    .reduce<string | undefined>(
-      (text, { typed, word }) => (text ?? query.trim().toLowerCase()).replace(typed, word),
-      undefined,
-    );
+export const ResultList = memo(function ResultList({ answer, narrowing, onNarrow }: Props) {
+  const { query, filter, notices, results, divisions, divisionId } = answer;
   const open = useOpen();
   const ref = useRef<FlashListRef<SearchResult>>(null);
   useEffect(() => {
     ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filter]);
 
-  function openResult({ kind, id, path, offset, hitQuery }: SearchResult) {
+  function openResult({ kind, id }: SearchResult, { path, offset, hitQuery }: Quotation) {
     Keyboard.dismiss();
-    rememberSearch(repairedQuery ?? query);
+    rememberSearch(query);
     if (kind === 'toc') open('Contents', { id });
-    else open('Reader', { id, path, offset, query: hitQuery });
+    else open('Reader', { id, path, offset, query: hitQuery, typed: hitQuery && query.trim() });
   }
 
-  const count = countOf(results);
+  const within = divisions.find(({ id }) => id === divisionId);
+  const count = countOf(results.length) + (within ? ` in ${within.title}` : '');
   return (
     <PageList
       ref={ref}
       data={results}
       ListHeaderComponent={
-        <AppText role="status" kind="small" tone="muted" className="px-1 pb-2">
-          {repairedQuery ? `${count} for “${repairedQuery}”` : count}
-        </AppText>
+        <View className="gap-2 pb-2">
+          <Absences notices={notices} />
+          <DivisionChoices
+            key={query + filter}
+            divisions={divisions}
+            {...narrowing}
+            onNarrow={onNarrow}
+          />
+          <AppText role="status" kind="small" tone="muted" className="px-1">
+            {[`${count}.`, ...departures(notices)].join(' ')}
+          </AppText>
+        </View>
       }
-      renderItem={({ item }) => <ResultRow result={item} onPress={() => openResult(item)} />}
+      getItemType={(_, index) => (index === 0 ? 'quoted' : 'listed')}
+      renderItem={({ item, index }) => (
+        <ResultRow result={item} isFirst={index === 0} onOpen={(at) => openResult(item, at)} />
+      )}
     />
   );
 });

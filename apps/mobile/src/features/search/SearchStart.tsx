@@ -8,6 +8,8 @@ import { forgetSearches, useRecentSearches } from './recentSearches';
 
 const EXAMPLES = ['61.57(c)', 'AIM 4-3-13', 'night currency', 'How low can I fly?'];
 
+const shortened = (query: string) => query.replace(/^(.{90}\S{0,20}).{10,}/s, '$1…');
+
 /** What the Search tab shows before there is a query. */
 export function SearchStart({ onPick }: { onPick(query: string): void }) {
   const recent = useRecentSearches();
@@ -30,7 +32,12 @@ export function SearchStart({ onPick }: { onPick(query: string): void }) {
         />
       )}
       {recent.map((query) => (
-        <EntryRow key={query} icon="time-outline" title={query} onPress={() => onPick(query)} />
+        <EntryRow
+          key={query}
+          icon="time-outline"
+          title={shortened(query)}
+          onPress={() => onPick(query)}
+        />
       ))}
     </PageScroll>
   );

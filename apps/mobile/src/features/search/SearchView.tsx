@@ -3,6 +3,7 @@ import type { SearchFilter } from '@avregs/edition/search';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Narrowing } from './DivisionChoices';
 import { NoMatches } from './NoMatches';
 import { rememberSearch } from './recentSearches';
 import { ResultList } from './ResultList';
@@ -26,11 +27,14 @@ interface Props {
 export function SearchView({ lastQuery, renderHead }: Props) {
   const [query, setQuery] = useState(lastQuery ?? '');
   const [filter, setFilter] = useState<SearchFilter>('ALL');
-  const answer = useSearch(query, filter);
+  const [narrowing, setNarrowing] = useState<Narrowing>();
+  const answer = useSearch(query, filter, narrowing?.chosen?.id);
 
-  function searchAll(text: string) {
+  /** A new search is never narrowed, lest a forgotten choice hide its answer. */
+  function ask(text: string, book = filter) {
     setQuery(text);
-    setFilter('ALL');
+    setFilter(book);
+    setNarrowing(undefined);
   }
 
   const field = (
@@ -40,12 +44,17 @@ export function SearchView({ lastQuery, renderHead }: Props) {
       value={query}
       autoFocus={lastQuery !== undefined}
       selectTextOnFocus={query === lastQuery}
-      onChangeText={setQuery}
+      onChangeText={ask}
       onSubmitEditing={() => rememberSearch(query)}
     />
   );
   const filters = (
-    <SegmentPicker label="Search in" options={FILTERS} value={filter} onChange={setFilter} />
+    <SegmentPicker
+      label="Search in"
+      options={FILTERS}
+      value={filter}
+      onChange={(book) => ask(query, book)}
+    />
   );
 
   return (
@@ -54,13 +63,13 @@ export function SearchView({ lastQuery, renderHead }: Props) {
       {answer ? (
         <View testID={`answer:${answer.query}`} className="flex-1">
           {answer.results.length > 0 ? (
-            <ResultList answer={answer} />
+            <ResultList answer={answer} narrowing={narrowing} onNarrow={setNarrowing} />
           ) : (
-            <NoMatches answer={answer} onSearchAll={searchAll} />
+            <NoMatches answer={answer} onSearchAll={(text) => ask(text, 'ALL')} />
           )}
         </View>
       ) : (
-        <SearchStart onPick={setQuery} />
+        <SearchStart onPick={ask} />
       )}
     </Page>
   );

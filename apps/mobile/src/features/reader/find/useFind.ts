@@ -1,7 +1,7 @@
 import { findHits, findText } from '@avregs/edition/search';
 import { useMemo, useState } from 'react';
 
-/** `fromSearch` marks what the search matched. Once edited, the text is looked for as typed. */
+/** `fromSearch` holds until the text is edited. */
 interface Finding {
   text: string;
   fromSearch: boolean;
@@ -9,15 +9,24 @@ interface Finding {
   near: number;
 }
 
-export function useFind(plainText: string, query: string | undefined, openedAt: number) {
+/** A search's `query` is what is marked, and `typed` is what the user wrote for it. */
+export function useFind(
+  plainText: string,
+  query: string | undefined,
+  openedAt: number,
+  typed = query,
+) {
   const [finding, setFinding] = useState<Finding | undefined>(
-    query ? { text: query, fromSearch: true, near: openedAt } : undefined,
+    typed ? { text: typed, fromSearch: true, near: openedAt } : undefined,
   );
   const { text = '', fromSearch = false, near = 0 } = finding ?? {};
-  const hits = useMemo(
-    () => (text ? (fromSearch ? findHits : findText)(plainText, text) : []),
-    [plainText, text, fromSearch],
-  );
+  const searched = text.trim() === typed?.trim() ? query : undefined;
+  const hits = useMemo(() => {
+    if (searched) return findHits(plainText, searched);
+    const asTyped = findText(plainText, text);
+    // Words that never stand together are marked one by one, as a search marks them.
+    return asTyped.length === 0 && /\S\s+\S/.test(text) ? findHits(plainText, text) : asTyped;
+  }, [plainText, text, searched]);
   const index = Math.max(
     0,
     hits.findIndex((hit) => hit.end > near),
@@ -31,8 +40,8 @@ export function useFind(plainText: string, query: string | undefined, openedAt: 
     hits,
     index,
     current: hits[index],
-    type: (typed: string, from: number) =>
-      setFinding({ text: typed, fromSearch: false, near: from }),
+    type: (edited: string, from: number) =>
+      setFinding({ text: edited, fromSearch: false, near: from }),
     step(by: 1 | -1) {
       const hit = hits.at((index + by) % hits.length);
       if (hit) setFinding({ text, fromSearch, near: hit.start });
