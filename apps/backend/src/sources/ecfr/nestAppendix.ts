@@ -54,9 +54,11 @@ function namingSubheads(blocks: Block[], isUnique: (subhead: Block) => boolean):
  * paragraphs afresh and is a step of their paths: `(Section 3)(a)`.
  */
 export function nestAppendix(blocks: Block[], options: Options): Block[] {
-  const subheads = blocks.filter(({ kind }) => kind === 'heading').map(wordsIn);
-  const isUnique = (subhead: Block) =>
-    subheads.indexOf(wordsIn(subhead)) === subheads.lastIndexOf(wordsIn(subhead));
+  const uses = new Map<string, number>();
+  for (const words of blocks.filter(({ kind }) => kind === 'heading').map(wordsIn)) {
+    uses.set(words, (uses.get(words) ?? 0) + 1);
+  }
+  const isUnique = (subhead: Block) => uses.get(wordsIn(subhead)) === 1;
 
   function nestBody(body: Block[], heading: string): Block[] {
     const nest = (piece: Block[]) =>

@@ -41,9 +41,7 @@ function markEntries(blocks: Block[], options: NestingOptions): Entry[] {
       const marker = options.isFreeForm && isNested(block) ? openingMarker(block) : undefined;
       return [{ block, marker, isFlush }];
     }
-    const expectsTerms = isFlush
-      ? isAllTerms && /^[^.,]{1,60} means /.test(wordsIn(block))
-      : isAllTerms || isAnnounced;
+    const expectsTerms = !isFlush && (isAllTerms || isAnnounced);
     const parts = splitLabels(block, { allowsDotted: options.isFreeForm, expectsTerms });
     const isTerm = parts[0]?.marker?.form === 'term';
     const isListItem = isAnnounced && parts[0]?.marker?.label.match(/^(?:\d+|[ivx]+|[A-Z])$/);

@@ -26,6 +26,16 @@ export function shortCitation({ book, citation, heading }: Cited, path = ''): st
   return path && !joins ? `${citation} ${path}` : citation + path;
 }
 
+/** For one line of a small phone, where `Part 91, Appendix G, Section 2(a)` would lose its end. */
+export function abridgedCitation(section: Cited, path: string): string {
+  const short = shortCitation(section, path);
+  if (!path || !section.citation.startsWith('Part ')) return short;
+  return short
+    .replace(/^Part |,/g, '')
+    .replace(/\b(App|Att)(?:endix|achment)\b/g, '$1.')
+    .replace(/\bSection\b/, '§');
+}
+
 export function fullCitation(section: Cited, path = ''): string {
   const short = shortCitation(section, path);
   const { isAlphabetical, isCode } = BOOK_TRAITS[section.book];

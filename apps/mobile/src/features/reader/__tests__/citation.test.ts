@@ -1,4 +1,4 @@
-import { commonPath, fullCitation } from '../citation';
+import { abridgedCitation, commonPath, fullCitation } from '../citation';
 
 test.each([
   ['§ 91.303', '', '14 CFR § 91.303'],
@@ -15,6 +15,12 @@ test.each([
   ],
 ])('%s at "%s" is cited as %s', (citation, path, expected) => {
   expect(fullCitation({ book: 'REG', citation, heading: '' }, path)).toBe(expected);
+});
+
+test("the title bar abridges an appendix's name to keep its paragraph", () => {
+  const appendix = { book: 'REG', citation: 'Part 91, Appendix G', heading: '' };
+  expect(abridgedCitation(appendix, '')).toBe('Part 91, Appendix G');
+  expect(abridgedCitation(appendix, '(Section 2)(a)')).toBe('91 App. G § 2(a)');
 });
 
 test('a selection is cited by the deepest paragraph that holds it all', () => {

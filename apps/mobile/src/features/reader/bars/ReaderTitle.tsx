@@ -6,7 +6,7 @@ import { AppIcon } from '../../../ui/AppIcon';
 import { AppText } from '../../../ui/AppText';
 import { useIsTestContent } from '../../library/editions';
 import { TEST_CONTENT } from '../../library/TestContentNotice';
-import { shortCitation } from '../citation';
+import { abridgedCitation } from '../citation';
 import type { ReaderPlace } from '../place/readerPlace';
 import { hasOutline } from '../sheets/outline';
 import type { OpenSection } from '../useSection';
@@ -24,7 +24,7 @@ interface Props {
 
 /** Says where the reader stands. In a long section it opens the outline. */
 export function ReaderTitle({ section, place, onOutline }: Props) {
-  const title = useStore(place, ({ path }) => shortCitation(section, path));
+  const title = useStore(place, ({ path }) => abridgedCitation(section, path));
   const isTest = useIsTestContent(section.book);
   const opens = useMemo(() => hasOutline(section.blocks), [section]);
   const isNarrow = useWindowDimensions().width < NARROW;
