@@ -1,3 +1,4 @@
+import { isEditorial, type ChangeExtent } from '@avregs/edition/changes';
 import { BOOKS } from '@avregs/edition/format';
 
 import { installEntries, openDevice } from '../device';
@@ -6,6 +7,7 @@ import { publishedEditions } from '../publish/store';
 interface ChangeLine {
   sectionId: string;
   kind: string;
+  extent: ChangeExtent;
   movedFrom: string | null;
 }
 
@@ -15,13 +17,20 @@ export async function runChanges(storeDir: string): Promise<void> {
   const pairs = books.filter((editions) => editions.length === 2);
   if (books.flat().length === 0) throw new Error(`${storeDir} holds no editions. Run build first.`);
   const db = await openDevice(':memory:');
-  for (const entry of pairs.flat()) await installEntries(db, storeDir, [entry]);
+  for (const side of [0, 1]) {
+    await installEntries(
+      db,
+      storeDir,
+      pairs.flatMap((pair) => pair[side] ?? []),
+    );
+  }
   const changes = await db.all<ChangeLine>(
-    `SELECT section_id AS sectionId, kind, moved_from AS movedFrom FROM change_record
+    `SELECT section_id AS sectionId, kind, extent, moved_from AS movedFrom FROM change_record
      ORDER BY pair_id, order_key`,
   );
   await db.close();
-  for (const { movedFrom, ...change } of changes) {
-    console.log(JSON.stringify({ ...change, movedFrom: movedFrom ?? undefined }));
+  for (const { movedFrom, extent, ...change } of changes) {
+    const editorial = isEditorial(extent) || undefined;
+    console.log(JSON.stringify({ ...change, movedFrom: movedFrom ?? undefined, editorial }));
   }
 }

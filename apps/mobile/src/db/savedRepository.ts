@@ -1,6 +1,7 @@
 import type { Anchor } from '@avregs/edition/anchors';
 import { randomUUID } from 'expo-crypto';
 
+import { CHANGES_IN_FORCE } from './changesRepository';
 import { database } from './database';
 
 export const HIGHLIGHT_COLORS = ['yellow', 'green', 'blue', 'pink'] as const;
@@ -29,6 +30,10 @@ export interface Highlight extends SavedItem, HighlightStyle {
   start: number;
   quote: string;
   orphaned: number;
+  /** Its words still stand, but an update rewrote their sentence. */
+  reworded: number;
+  /** The record of the amendment that orphaned or reworded it. */
+  amendmentId: number | null;
 }
 
 export interface SectionHighlight {
@@ -54,7 +59,13 @@ const selectItems = (table: 'bookmark' | 'highlight', columns = '') =>
    LEFT JOIN absent_section a ON a.id = item.section_id`;
 
 const selectHighlights = (quote: string) =>
-  selectItems('highlight', `, start_offset AS start, ${quote} AS quote, color, note, orphaned`);
+  selectItems(
+    'highlight',
+    `, start_offset AS start, ${quote} AS quote, color, note, orphaned,
+     changed_in IS NOT NULL AND NOT orphaned AS reworded,
+     (SELECT c.id FROM ${CHANGES_IN_FORCE}
+       WHERE c.current_id = s.id AND p.to_id = changed_in AND c.kind = 'amended') AS amendmentId`,
+  );
 
 const NEWEST_FIRST = 'ORDER BY item.created_at DESC, item.rowid DESC';
 

@@ -1,11 +1,14 @@
 import type { TrackId } from '@avregs/edition/format';
 
+import { CHANGES_IN_FORCE } from './changesRepository';
 import { database } from './database';
 import type { SectionName } from './sectionRepository';
 
 export interface TrackSection extends SectionName {
   topic: string;
   studied: 0 | 1;
+  /** It has changed in substance since it was studied. */
+  changedSince: 0 | 1;
 }
 
 export interface Tally {
@@ -19,7 +22,9 @@ const ROWS_WITH_MARKS = `track_section t
 
 export function listTrackSections(trackId: TrackId): Promise<TrackSection[]> {
   return database.all<TrackSection>(
-    `SELECT s.id, s.citation, s.heading, t.topic, p.studied_at IS NOT NULL AS studied
+    `SELECT s.id, s.citation, s.heading, t.topic, p.studied_at IS NOT NULL AS studied,
+       EXISTS (SELECT 1 FROM ${CHANGES_IN_FORCE}
+         WHERE c.current_id = s.id AND c.extent = 'text' AND applied_at > studied_at) AS changedSince
      FROM ${ROWS_WITH_MARKS} CROSS JOIN section s ON s.id = t.section_id
      WHERE t.track_id = ? ORDER BY t.order_key, s.id`,
     [trackId],

@@ -2,6 +2,13 @@ import { foldPunctuation, SILENT } from '../changes/normalise';
 
 export const fold = (text: string) => foldPunctuation(text).replace(SILENT, '');
 
+/** What opens a line and only numbers it: `(a)(1)`, `3.`, `[a]`, `FIG 4-3-2`. */
+export const LABELS = String.raw`^(?:(?:\((?:\d{1,3}|[A-Za-z]{1,2}|[ivxl]+)\))+(?!\S) ?|(?:\d\d?|[a-z])\. |\[\w\w?\] |(?:FIG|TBL) \d[\d-]*(?![\d-]| ?[a-z]) ?)+`;
+
+/** Punctuation that is no part of a value, unlike that of `.5`, `-5` or `5'`. */
+const PUNCTUATION = String.raw`[.,:/-](?!\d)|(?<!\d)["']|[;()]`;
+const NOT_WORDS = new RegExp(`${LABELS}|${PUNCTUATION}|(?<=[Pp]ara)graph|${SILENT.source}`, 'gm');
+
 export interface Span {
   start: number;
   end: number;
@@ -20,20 +27,38 @@ export interface FoldedText {
   offsets: Int32Array;
 }
 
-export function foldText(text: string): FoldedText {
-  const folded = fold(text);
+export function foldText(text: string, skipped = SILENT): FoldedText {
+  const plain = foldPunctuation(text);
+  const folded = plain.replace(skipped, '');
   const offsets = new Int32Array(folded.length);
   let kept = 0;
   let offset = 0;
   const keepUpTo = (end: number) => {
     while (offset < end) offsets[kept++] = offset++;
   };
-  for (const gap of text.matchAll(SILENT)) {
+  for (const gap of plain.matchAll(skipped)) {
     keepUpTo(gap.index);
     offset += gap[0].length;
   }
   keepUpTo(text.length);
   return { text, folded, offsets };
+}
+
+/** The text as it is searched for its words alone, whatever their labels and style. */
+export function foldToWords(text: string): FoldedText {
+  const words = foldText(text, NOT_WORDS);
+  return { ...words, folded: words.folded.replace(/[A-Z]+/g, (run) => run.toLowerCase()) };
+}
+
+/** How many of the rising `offsets` lie before `offset`. */
+export function countBefore(offsets: ArrayLike<number>, offset: number): number {
+  let [low, high] = [0, offsets.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((offsets[middle] ?? 0) < offset) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 export function occurrencesOf(quote: string, { folded, offsets }: FoldedText): Occurrence[] {

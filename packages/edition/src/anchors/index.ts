@@ -1,1 +1,2 @@
 export { anchorAt, type Anchor } from './anchorAt';
+export { recogniser } from './relocate';

@@ -5,12 +5,14 @@ import { inBatches, type Sql } from '../sql';
 
 const BATCH_BYTES = 300_000;
 
+export const RECORD_BYTES = 'ifnull(octet_length(old_html), 0) + ifnull(octet_length(new_html), 0)';
+
 interface RecordTexts {
   oldHtml: string | null;
   newHtml: string | null;
 }
 
-const checksumOf = ({ oldHtml, newHtml }: RecordTexts) =>
+export const checksumOf = ({ oldHtml, newHtml }: RecordTexts) =>
   CRC32.bstr(newHtml ?? '', CRC32.bstr(oldHtml ?? ''));
 
 /** SQLite doesn't notice when the last page of a long text is overwritten. This does. */
@@ -23,8 +25,7 @@ export function isIntactRecord(record: RecordTexts & { checksum?: number | null 
 /** Gives a checksum to each change record that has none yet. */
 export async function sealRecords(sql: Sql): Promise<void> {
   const unsealed = await sql.all<{ id: number; size: number }>(
-    `SELECT id, ifnull(octet_length(old_html), 0) + ifnull(octet_length(new_html), 0) AS size
-     FROM change_record WHERE checksum IS NULL`,
+    `SELECT id, ${RECORD_BYTES} AS size FROM change_record WHERE checksum IS NULL`,
   );
   for (const batch of inBatches(unsealed, BATCH_BYTES)) {
     const records = await sql.all<RecordTexts & { id: number }>(

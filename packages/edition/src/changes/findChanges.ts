@@ -1,43 +1,46 @@
-import { BOOK_TRAITS, type Book } from '../format';
+import { BOOK_TRAITS, CFR_TITLES, cfrTitleOf, type Book } from '../format';
 import { inBatches, type Sql } from '../sql';
-import { compareText } from './compareText';
+import { compareText, type SectionText } from './compareText';
+import type { Versions } from './lineUp';
 import { normalise, wordingOf } from './normalise';
 import { describeSection, pairSections, type Likeness } from './pairSections';
+import { recut } from './recut';
 
 const BATCH_BYTES = 200_000;
 
 export type ChangeKind = 'added' | 'amended' | 'removed';
 
 /**
- * How far a change goes: the rule's `text`, only its `notes`, only its `number`, or only a
- * `reserved` placeholder that never held text.
+ * How far a change goes: the rule's `text`, only its `style`, only its `notes`, only its `number`,
+ * or only a `reserved` placeholder that never held text.
  */
-export type ChangeExtent = 'text' | 'notes' | 'number' | 'reserved';
+export type ChangeExtent = 'text' | 'style' | 'notes' | 'number' | 'reserved';
+
+/** The section is still there and still says the same. */
+export const isEditorial = (extent: ChangeExtent) => extent !== 'text' && extent !== 'reserved';
 
 /** One side of a change: a row of `section_row`. */
 interface Version {
   rowKey: number;
   id: string;
+  divisionId: string;
   heading: string;
   reserved: number;
   hash: string;
   size: number;
 }
 
-interface Versions {
-  before?: Version;
-  after?: Version;
-}
-
-export interface Change extends Versions {
+export interface Change extends Versions<Version> {
   kind: ChangeKind;
   extent: ChangeExtent;
+  /** The old text as the record is to hold it, if not as it was stored. */
+  oldText?: SectionText;
 }
 
 function readVersions(sql: Sql, book: Book, edge: 'since' | 'until', generation: number) {
   return sql.all<Version>(
-    `SELECT s.row_key AS rowKey, s.id, s.heading, s.reserved, s.body_hash AS hash,
-       octet_length(b.html) AS size
+    `SELECT s.row_key AS rowKey, s.id, s.division_id AS divisionId, s.heading, s.reserved,
+       s.body_hash AS hash, octet_length(b.html) AS size
      FROM section_row s JOIN main.body b ON b.hash = s.body_hash
      WHERE +s.book = ? AND s.${edge} = ? ORDER BY +s.order_key`,
     [book, generation],
@@ -45,7 +48,7 @@ function readVersions(sql: Sql, book: Book, edge: 'since' | 'until', generation:
 }
 
 /** Reads a little text at a time, which bounds memory and lets other work run in between. */
-async function withHtml<Item extends Versions, Result>(
+async function withHtml<Item extends Versions<Version>, Result>(
   sql: Sql,
   items: Item[],
   visit: (item: Item, html: (version: Version) => string) => Result,
@@ -66,15 +69,17 @@ async function withHtml<Item extends Versions, Result>(
   return results;
 }
 
-type Pair = Required<Versions>;
+type Pair = Required<Versions<Version>>;
 
 /** One amendment for each pair that reads differently or has a new number. */
-async function amendments(sql: Sql, pairs: Pair[]): Promise<(Change & Pair)[]> {
+async function amendments(sql: Sql, book: Book, pairs: Pair[]): Promise<(Change & Pair)[]> {
   const found = await withHtml(sql, pairs, ({ before, after }, html) => {
-    const extent =
-      compareText({ ...before, html: html(before) }, { ...after, html: html(after) }) ??
-      (before.id === after.id ? undefined : ('number' as const));
-    return extent ? [{ kind: 'amended' as const, extent, before, after }] : [];
+    const old = { heading: before.heading, html: html(before) };
+    const now = { heading: after.heading, html: html(after) };
+    const oldText = BOOK_TRAITS[book].isAlphabetical ? recut(old, now.heading) : undefined;
+    const extent: ChangeExtent | undefined =
+      compareText(oldText ?? old, now, book) ?? (before.id === after.id ? undefined : 'number');
+    return extent ? [{ kind: 'amended' as const, extent, before, after, oldText }] : [];
   });
   return found.flat();
 }
@@ -96,11 +101,27 @@ function repeatedTitles(versions: Version[]): string[] {
 function isSameSection({ before, after, extent }: Change & Pair, doubtful: Set<string>): boolean {
   if (before.reserved || after.reserved) return before.reserved === after.reserved;
   const title = normalise(before.heading);
-  return extent === 'notes' || (title === normalise(after.heading) && !doubtful.has(title));
+  return extent !== 'text' || (title === normalise(after.heading) && !doubtful.has(title));
 }
 
-function unpaired(kind: ChangeKind, side: keyof Versions, version: Version): Change {
+function unpaired(kind: ChangeKind, side: 'before' | 'after', version: Version): Change {
   return { kind, extent: version.reserved ? 'reserved' : 'text', [side]: version };
+}
+
+/** Leaves out the parts that are new only to our selection from a title that we don't carry whole. */
+async function withoutNewlyCarried(sql: Sql, added: Version[], generation: number) {
+  const [wholeTitle] = CFR_TITLES;
+  const isSelected = ({ id }: Version) => (cfrTitleOf(id) ?? wholeTitle) !== wholeTitle;
+  const newParts = await sql.all<{ id: string }>(
+    `SELECT DISTINCT value AS id FROM json_each(?) part WHERE NOT EXISTS (
+       SELECT 1 FROM toc_row t WHERE t.id = part.value AND t.since < ? AND t.until >= ?)`,
+    [
+      JSON.stringify(added.filter(isSelected).map((each) => each.divisionId)),
+      generation,
+      generation,
+    ],
+  );
+  return added.filter(({ divisionId }) => !newParts.some(({ id }) => id === divisionId));
 }
 
 /** Compares a book's staged generation with the active one before it. */
@@ -117,6 +138,7 @@ export async function findChanges(sql: Sql, book: Book, generation: number): Pro
   const sameIds = pairWith(({ id }) => id, olds);
   const differing = await amendments(
     sql,
+    book,
     sameIds.filter(
       ({ before, after }) => before.hash !== after.hash || before.heading !== after.heading,
     ),
@@ -141,6 +163,7 @@ export async function findChanges(sql: Sql, book: Book, generation: number): Pro
   );
   const paired = await amendments(
     sql,
+    book,
     pairWith(({ id }) => pairs.get(id), leaving),
   );
 
@@ -154,8 +177,10 @@ export async function findChanges(sql: Sql, book: Book, generation: number): Pro
   const removed = leaving.filter(
     ({ id, reserved }) => !pairs.has(id) && !(reserved && arrivedIds.has(id)),
   );
-  const added = arriving.filter(
-    ({ id, reserved }) => !pairedIds.has(id) && !(reserved && leftIds.has(id)),
+  const added = await withoutNewlyCarried(
+    sql,
+    arriving.filter(({ id, reserved }) => !pairedIds.has(id) && !(reserved && leftIds.has(id))),
+    generation,
   );
   return [
     ...inPlace,

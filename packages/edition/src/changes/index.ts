@@ -1,5 +1,7 @@
 export { isIntactRecord } from './checksums';
-export * from './diffLines';
+export type { DiffCell, DiffEntry } from './diffEntry';
+export * from './diffSection';
 export * from './diffWords';
-export type { ChangeExtent, ChangeKind } from './findChanges';
-export type { Line } from './lines';
+export { isEditorial, type ChangeExtent, type ChangeKind } from './findChanges';
+export { unsealGist } from './gist';
+export { samePictures, type StoredPicture } from './pictures';

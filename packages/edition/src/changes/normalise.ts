@@ -5,7 +5,6 @@ import { toPlainText } from '../markup';
 export const SILENT = /[\s^\u00ad\u200b-\u200d]+/g;
 
 const ASIDE = /<span class="aside">[^<]*<\/span>/g;
-const PICTURE = /<img [^>]*?data-origin="([^"]*)"|<span class="aside">\[Figure/g;
 
 /** Gives typographic variants one form each, and keeps every offset. */
 export function foldPunctuation(text: string): string {
@@ -19,18 +18,13 @@ export function foldPunctuation(text: string): string {
 /** Equal for texts that read the same. A gap between digits stays, since 1 1/2 is not 11/2. */
 export function normalise(text: string): string {
   return foldPunctuation(text)
-    .replace(/(\d)\s+(?=\d)/g, '$1\0')
+    .replace(/(\d)(?:\s+(?=\d)|\s*\^(?=\d+\/))/g, '$1\0')
     .replace(SILENT, '');
 }
 
 /** The government's words alone. */
 export function wordingOf(html: string): string {
   return toPlainText(html.replace(ASIDE, ''));
-}
-
-/** What each picture was made from, in order; undefined for one that could not be had. */
-export function pictureOrigins(html: string): (string | undefined)[] {
-  return [...html.matchAll(PICTURE)].map(([, origin]) => origin);
 }
 
 export function wordsOf(text: string): string[] {

@@ -1,5 +1,5 @@
-import type { Book } from '../format';
-import { likeness } from './likeness';
+import { BOOK_TRAITS, type Book } from '../format';
+import { bestPairs, likeness } from './likeness';
 import { wordsOf } from './normalise';
 
 /** Enough of a section to tell it from every other. */
@@ -36,19 +36,20 @@ interface Evidence {
 }
 
 /** Whether two sections can be one. The best-supported pairs are then taken first. */
-const CAN_PAIR: Record<Book, (evidence: Evidence, oldId: string) => boolean> = {
-  // The FAA renumbers and retitles freely, and gives a freed number to something else.
-  AIM: ({ sameId, sameTitle, ownTitle, title, text }) =>
+function canPair(book: Book, { sameId, sameTitle, ownTitle, title, text }: Evidence, id: string) {
+  const { isCode, reusesNumbers } = BOOK_TRAITS[book];
+  if (sameId && !reusesNumbers) return true;
+  // Many rules are nearly alike, so a redesignation takes strong evidence. An SFAR under a new
+  // number is a new regulation, however alike.
+  if (isCode) return sameTitle && text >= 0.8 && !id.includes('-SFAR');
+  // The FAA renumbers and renames freely, and gives a freed number to something else.
+  return (
     text >= 0.5 ||
     (text >= 0.15 && (sameId || title >= 0.5)) ||
     (sameId && (sameTitle || title >= 0.6)) ||
-    (ownTitle && text >= 0.05),
-  // A rule is its number unless it was redesignated. Many rules are nearly alike, so that takes
-  // strong evidence. An SFAR under a new number is a new regulation, however alike.
-  REG: ({ sameId, sameTitle, text }, oldId) =>
-    sameId || (sameTitle && text >= 0.8 && !oldId.includes('-SFAR')),
-  GLOSSARY: ({ sameId }) => sameId,
-};
+    (ownTitle && text >= 0.05)
+  );
+}
 
 const cluesOf = (section: Likeness) => [`#${section.id}`, `=${section.title}`, ...section.phrases];
 
@@ -95,16 +96,9 @@ export function pairSections(book: Book, before: Likeness[], after: Likeness[]) 
         text: likeness(old.phrases, now.phrases),
       };
       const score = 2 * evidence.text + evidence.title + (evidence.sameId ? 0.1 : 0);
-      return CAN_PAIR[book](evidence, old.id) ? { from: old.id, to: now.id, score } : [];
+      return canPair(book, evidence, old.id) ? { from: old.id, to: now.id, score } : [];
     }),
   );
 
-  const pairs = new Map<string, string>();
-  const taken = new Set<string>();
-  for (const { from, to } of options.sort((a, b) => b.score - a.score)) {
-    if (pairs.has(from) || taken.has(to)) continue;
-    pairs.set(from, to);
-    taken.add(to);
-  }
-  return pairs;
+  return bestPairs(options);
 }

@@ -1,6 +1,7 @@
 import type { Book } from '../format';
 import { inBatches, type Sql } from '../sql';
 import { sealRecords } from './checksums';
+import { digestRecords } from './digestRecords';
 import { findChanges } from './findChanges';
 
 const BATCH_BYTES = 1_000_000;
@@ -47,11 +48,13 @@ export async function recordChanges(
       `INSERT INTO change_record (pair_id, kind, extent, section_id, current_id, moved_from,
          citation, heading, old_citation, old_heading, division, order_key, old_html, new_html)
        SELECT ?, c.value ->> 'kind', c.value ->> 'extent', shown.id, c.value ->> 'currentId',
-         nullif(old.id, shown.id), shown.citation, shown.heading, old.citation, old.heading,
+         nullif(old.id, shown.id), shown.citation, shown.heading, old.citation,
+         coalesce(c.value ->> '$.oldText.heading', old.heading),
          coalesce((SELECT trim(label || ': ' || title, ': ') FROM toc_row
            WHERE id = shown.division_id ORDER BY since DESC), ''),
          shown.order_key,
-         (SELECT html FROM main.body WHERE hash = old.body_hash),
+         coalesce(c.value ->> '$.oldText.html',
+           (SELECT html FROM main.body WHERE hash = old.body_hash)),
          (SELECT html FROM main.body WHERE hash = shown.body_hash AND c.value ->> 'newKey')
        FROM json_each(?) c
        CROSS JOIN section_row shown
@@ -61,4 +64,5 @@ export async function recordChanges(
     );
   }
   await sealRecords(sql);
+  await digestRecords(sql);
 }

@@ -1,5 +1,6 @@
 import { reanchor } from '../anchors/reanchor';
-import { deletePairs } from '../changes/recordChanges';
+import type { ChangeExtent } from '../changes';
+import { applyPair } from '../changes/applyPair';
 import type { Book } from '../format';
 import type { Database, Sql } from '../sql';
 import { listEditions, type Edition } from './editions';
@@ -7,7 +8,7 @@ import { AWAITED, findMoves } from './findMoves';
 import { inTurn } from './inTurn';
 import { saveInventory } from './inventory';
 import { purge } from './purge';
-import { anchoredBodies, moveRows, type Moves } from './userRows';
+import { anchoredBodies, moveRows } from './userRows';
 
 async function makeActive(tx: Sql, { id, book }: Edition) {
   await tx.run(`DELETE FROM edition WHERE book = ? AND status = 'superseded'`, [book]);
@@ -17,24 +18,16 @@ async function makeActive(tx: Sql, { id, book }: Edition) {
   await tx.run(`UPDATE edition SET status = 'active' WHERE id = ?`, [id]);
 }
 
-/** Lists the pair, unless it is empty. After a repair it replaces its own earlier copy. */
-async function applyPair(tx: Sql, pairId: number) {
-  await deletePairs(
-    tx,
-    'id <> ? AND (from_id, to_id) = (SELECT from_id, to_id FROM edition_pair WHERE id = ?)',
-    [pairId, pairId],
+/** How far each section that the pair leaves in place was changed, by its new id. */
+async function extentsIn(tx: Sql, pairId: number) {
+  const rows = await tx.all<{ id: string; extent: ChangeExtent }>(
+    `SELECT current_id AS id, extent FROM change_record WHERE pair_id = ? AND extent <> 'number'`,
+    [pairId],
   );
-  await tx.run('UPDATE edition_pair SET applied_at = ?, is_news = 1 WHERE id = ?', [
-    Date.now(),
-    pairId,
-  ]);
-  await deletePairs(tx, 'id = ? AND NOT EXISTS (SELECT 1 FROM change_record WHERE pair_id = ?)', [
-    pairId,
-    pairId,
-  ]);
+  return new Map(rows.map(({ id, extent }) => [id, extent]));
 }
 
-async function swapIn(tx: Sql, edition: Edition): Promise<Moves> {
+async function swapIn(tx: Sql, edition: Edition) {
   const last = await tx.get<{ id: string }>(
     'SELECT edition_id AS id FROM edition_outline WHERE book = ? AND is_latest',
     [edition.book],
@@ -43,26 +36,26 @@ async function swapIn(tx: Sql, edition: Edition): Promise<Moves> {
     'SELECT id FROM edition_pair WHERE to_id = ? AND applied_at IS NULL',
     [edition.id],
   );
+  const oldBodies = await anchoredBodies(tx);
   await makeActive(tx, edition);
   await saveInventory(tx, edition);
   const moves = await findMoves(tx, edition, last?.id, pair?.id);
   await moveRows(tx, moves);
   if (pair) await applyPair(tx, pair.id);
-  return moves;
+
+  const newBodies = await anchoredBodies(tx);
+  const extents = pair && (await extentsIn(tx, pair.id));
+  for (const [oldId, oldHash] of oldBodies) {
+    const sectionId = moves.get(oldId) ?? oldId;
+    const newHash = newBodies.get(sectionId);
+    if (oldHash === newHash && sectionId === oldId) continue;
+    const extent = extents && (extents.get(sectionId) ?? 'none');
+    await reanchor(tx, { sectionId, oldHash, newHash, editionId: edition.id, extent });
+  }
 }
 
 async function swapAll(tx: Sql, editions: Edition[]) {
-  const oldBodies = await anchoredBodies(tx);
-  const moves: Moves = new Map();
-  for (const edition of editions) {
-    for (const [from, to] of await swapIn(tx, edition)) moves.set(from, to);
-  }
-  const newBodies = await anchoredBodies(tx);
-  for (const [oldId, oldHash] of oldBodies) {
-    const id = moves.get(oldId) ?? oldId;
-    const newHash = newBodies.get(id);
-    if (oldHash !== newHash || id !== oldId) await reanchor(tx, id, oldHash, newHash);
-  }
+  for (const edition of editions) await swapIn(tx, edition);
   await tx.run(
     `DELETE FROM edition_outline
      WHERE NOT is_latest AND edition_id NOT IN (SELECT edition_id FROM ${AWAITED})`,

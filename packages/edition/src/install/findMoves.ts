@@ -2,6 +2,7 @@ import { absentId } from '../changes/recordChanges';
 import type { Sql } from '../sql';
 import type { Edition } from './editions';
 import { matchInventories, readInventory } from './inventory';
+import { restoredSections } from './restoredSections';
 import { IDS_IN_USE, type Moves } from './userRows';
 
 type Move = [from: string, to: string];
@@ -67,10 +68,19 @@ async function returningMoves(sql: Sql, edition: Edition): Promise<Move[]> {
       if (newId) moves.push([section.id, newId]);
     }
   }
-  await sql.run('DELETE FROM absent_section WHERE id IN (SELECT value ->> 0 FROM json_each(?))', [
-    JSON.stringify(moves),
-  ]);
   return moves;
+}
+
+/** The sections of `edition` that continue none of the last one's. A reserved number holds none. */
+async function arrivals(sql: Sql, edition: Edition, lastId: string, leaving: Moves) {
+  const continued = new Set(
+    (await readInventory(sql, lastId))
+      .filter(({ heading }) => !/\[Reserved\]/i.test(heading))
+      .map(({ id }) => leaving.get(id) ?? id),
+  );
+  return (await readInventory(sql, edition.id))
+    .map(({ id }) => id)
+    .filter((id) => !continued.has(id));
 }
 
 /** Where ids go as `edition` takes over from `lastId`. Keeps `absent_section` in step. */
@@ -82,7 +92,15 @@ export async function findMoves(
 ): Promise<Moves> {
   if (lastId === undefined || lastId === edition.id) return new Map();
   const returning = await returningMoves(sql, edition);
-  const leaving =
-    pairId === undefined ? inventoryMoves(sql, lastId, edition) : recordedMoves(sql, pairId);
-  return new Map([...returning, ...(await leaving)]);
+  const leaving = new Map(
+    await (pairId === undefined
+      ? inventoryMoves(sql, lastId, edition)
+      : recordedMoves(sql, pairId)),
+  );
+  const arrived = await arrivals(sql, edition, lastId, leaving);
+  const back = [...(await restoredSections(sql, edition.book, arrived)), ...returning];
+  await sql.run('DELETE FROM absent_section WHERE id IN (SELECT value ->> 0 FROM json_each(?))', [
+    JSON.stringify(back),
+  ]);
+  return new Map([...back, ...leaving]);
 }

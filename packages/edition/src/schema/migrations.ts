@@ -1,3 +1,4 @@
+import { digestRecords } from '../changes/digestRecords';
 import type { Database, Sql } from '../sql';
 import { CONTENT_SCHEMA } from './contentTables';
 import { ADD_FORMATS_AND_CHECKSUMS } from './steps/formatsAndChecksums';
@@ -21,7 +22,7 @@ const STEPS: Migration[][] = [
     { kept: ADD_FORMATS_AND_CHECKSUMS },
     { content: rebuildSearchIndexes },
     { kept: CREATE_RECENT_PLACES },
-    { kept: ADD_UPDATE_MARKS },
+    { kept: ADD_UPDATE_MARKS, content: digestRecords },
   ],
 ];
 

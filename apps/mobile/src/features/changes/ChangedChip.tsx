@@ -1,19 +1,26 @@
+import type { ChangeExtent } from '@avregs/edition/changes';
+
 import { useOpen } from '../../navigation/routes';
 import { PillButton } from '../../ui/PillButton';
 import { useProGate } from '../pro/useProGate';
 import { useRecentChange } from './changes';
+
+const LABELS: Partial<Record<ChangeExtent, string>> = {
+  style: 'Changed in style',
+  notes: 'Source notes changed',
+  number: 'Changed number',
+};
 
 export function ChangedChip({ sectionId }: { sectionId: string }) {
   const open = useOpen();
   const allow = useProGate();
   const change = useRecentChange(sectionId);
   if (!change) return null;
-  const onlyNotes = change.extent === 'notes';
   return (
     <PillButton
-      active={!onlyNotes}
+      active={change.extent === 'text'}
       icon="git-compare"
-      label={onlyNotes ? 'Source notes changed' : 'Changed'}
+      label={LABELS[change.extent] ?? 'Changed'}
       onPress={() => allow('changes') && open('Diff', { changeId: change.id })}
     />
   );

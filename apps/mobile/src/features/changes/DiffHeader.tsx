@@ -9,12 +9,12 @@ import { formatDay } from '../../ui/formatDay';
 import { PillButton } from '../../ui/PillButton';
 import { Tag } from '../../ui/Tag';
 import { TestContentNotice } from '../library/TestContentNotice';
-import { describeDates, tagOf } from './changes';
 import { ADDED_WORDS, MarkedText, REMOVED_WORDS } from './MarkedText';
+import { describeDates, tagOf } from './wording';
 
 const TITLE = { fontSize: 22, lineHeight: 28, fontWeight: '700' } as const;
 
-function Legend({ change, isSideBySide }: Props) {
+function Legend({ change, isSideBySide }: Omit<Props, 'isChanged'>) {
   const width = isSideBySide ? 'flex-1' : '';
   return (
     <View className={`flex-row border-b border-line pb-2 ${isSideBySide ? 'gap-6' : 'gap-3'}`}>
@@ -37,16 +37,20 @@ function Legend({ change, isSideBySide }: Props) {
 interface Props {
   change: ChangeDetail;
   isSideBySide: boolean;
+  /** Whether anything below the heading differs. */
+  isChanged: boolean;
 }
 
-export function DiffHeader({ change, isSideBySide }: Props) {
+export function DiffHeader({ change, isSideBySide, isChanged }: Props) {
   const open = useOpen();
   const { kind, extent, heading, oldHeading, formerly, currentId } = change;
+  const title = diffWords(oldHeading ?? heading, heading);
+  const alone = title.some(({ changed }) => changed) ? 'heading' : 'layout';
   return (
     <View className="gap-3 py-4">
       <TestContentNotice />
-      <View role="heading" className="flex-row">
-        <MarkedText pieces={diffWords(oldHeading ?? heading, heading)} side="both" style={TITLE} />
+      <View role="heading">
+        <MarkedText runs={title} side="both" style={TITLE} />
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
         <Tag {...tagOf(change)} />
@@ -58,7 +62,7 @@ export function DiffHeader({ change, isSideBySide }: Props) {
         <Callout
           tone="warning"
           icon="archive"
-          text={`No longer in force. This is the old text, from the edition of ${formatDay(change.fromDate)}.`}
+          text={`${currentId ? 'Removed, and later restored' : 'No longer in force'}. This is the old text, from the edition of ${formatDay(change.fromDate)}.`}
         />
       )}
       {currentId && (
@@ -70,10 +74,9 @@ export function DiffHeader({ change, isSideBySide }: Props) {
           />
         </View>
       )}
-      {extent === 'number' ? (
-        <AppText tone="muted">Only the number changed.</AppText>
-      ) : (
-        kind === 'amended' && <Legend change={change} isSideBySide={isSideBySide} />
+      {isChanged && <Legend change={change} isSideBySide={isSideBySide} />}
+      {!isChanged && kind === 'amended' && (
+        <AppText tone="muted">{`Only the ${extent === 'number' ? extent : alone} changed.`}</AppText>
       )}
     </View>
   );

@@ -1,57 +1,92 @@
-import { diffLines } from '@avregs/edition/changes';
-import { useMemo, useState } from 'react';
+import { diffSection } from '@avregs/edition/changes';
+import { useMemo } from 'react';
+import { View } from 'react-native';
 
 import type { ChangeDetail } from '../../db/changesRepository';
+import { useRouteState } from '../../navigation/panes';
+import { LabelButton } from '../../ui/LabelButton';
 import { usePageColumn } from '../../ui/pageColumn';
 import { PageList } from '../../ui/PageList';
-import { LabelButton } from '../../ui/LabelButton';
 import { useTextScale } from '../settings/preferences';
+import { ChangeBar } from './ChangeBar';
+import { useMarkSeen } from './changes';
+import { DiffControls } from './DiffControls';
 import { DiffHeader } from './DiffHeader';
 import { DiffLine } from './DiffLine';
 import { diffRows, type DiffRow } from './diffRows';
-import { DiffTable } from './DiffTable';
+import { DiffTableRow } from './DiffTableRow';
+import { useChangeSteps } from './useChangeSteps';
 
 const WIDEST = 1200;
 /** Two columns need this much at 100% text. */
-const SIDE_BY_SIDE_FROM = 700;
+const SIDE_BY_SIDE_FROM = 600;
 
-export function DiffView({ change }: { change: ChangeDetail }) {
+function foldLabel({ count, minorCount }: { count: number; minorCount: number }) {
+  const passages = count === 1 ? 'passage' : 'passages';
+  if (minorCount === 0) return `Show ${count} unchanged ${passages}`;
+  return `Show ${count} ${passages}${minorCount < count ? `, ${minorCount}` : ''} with minor changes`;
+}
+
+interface Props {
+  change: ChangeDetail;
+  onTurn(changeId: number): void;
+}
+
+export function DiffView({ change, onTurn }: Props) {
+  useMarkSeen(change.id);
   // An added, removed or merely renumbered section has one text, which is shown whole and unmarked.
   const isComparison = change.kind === 'amended' && change.extent !== 'number';
   const roomForTwo = usePageColumn(WIDEST).width >= SIDE_BY_SIDE_FROM * Math.max(1, useTextScale());
   const isSideBySide = isComparison && roomForTwo;
-  const { width, margin, bottomPadding } = usePageColumn(isSideBySide ? WIDEST : undefined);
+  const { margin } = usePageColumn(isSideBySide ? WIDEST : undefined);
 
-  const pairs = useMemo(() => {
+  const entries = useMemo(() => {
     const text = change.newHtml ?? change.oldHtml ?? '';
-    return diffLines(isComparison ? (change.oldHtml ?? '') : text, text);
+    return diffSection(isComparison ? (change.oldHtml ?? '') : text, text, change.book);
   }, [change, isComparison]);
-  const [unfolded, setUnfolded] = useState(isComparison ? [] : [0]);
-  const rows = useMemo(() => diffRows(pairs, unfolded), [pairs, unfolded]);
+  const isChanged = entries.some(({ weight }) => weight !== 'none');
+  const [unfolded, setUnfolded] = useRouteState('unfolded', () => (isChanged ? [] : [0]));
+  const rows = useMemo(() => diffRows(entries, unfolded), [entries, unfolded]);
+  const steps = useChangeSteps(rows);
 
   function renderRow({ item: row }: { item: DiffRow }) {
-    if (row.type === 'table') return <DiffTable key={row.start} pairs={row.pairs} width={width} />;
-    if (row.type === 'line') {
-      return <DiffLine pair={row.pair} sides={isSideBySide ? ['before', 'after'] : ['both']} />;
+    if (row.type === 'fold') {
+      return (
+        <LabelButton
+          look="quiet"
+          icon="chevron-expand"
+          label={foldLabel(row)}
+          onPress={() => setUnfolded([...unfolded, row.start])}
+        />
+      );
     }
+    const { entry } = row;
     return (
-      <LabelButton
-        look="quiet"
-        icon="chevron-expand"
-        label={`Show ${row.count} unchanged ${row.count === 1 ? 'passage' : 'passages'}`}
-        onPress={() => setUnfolded([...unfolded, row.start])}
-      />
+      <View>
+        {entry.weight !== 'none' && <ChangeBar />}
+        {entry.shape === 'row' ? (
+          <DiffTableRow entry={entry} />
+        ) : (
+          <DiffLine entry={entry} sides={isSideBySide ? ['before', 'after'] : ['both']} />
+        )}
+      </View>
     );
   }
 
   return (
-    <PageList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => `${row.type}${row.start}`}
-      getItemType={(row) => row.type}
-      ListHeaderComponent={<DiffHeader change={change} isSideBySide={isSideBySide} />}
-      contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: bottomPadding }}
-    />
+    <>
+      <PageList
+        {...steps.listProps}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => `${row.type}${row.start}`}
+        getItemType={(row) => (row.type === 'fold' ? row.type : row.entry.shape)}
+        ListHeaderComponent={
+          <DiffHeader change={change} isSideBySide={isSideBySide} isChanged={isChanged} />
+        }
+        contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: 24 }}
+      />
+      <DiffControls changeId={change.id} steps={steps} onTurn={onTurn} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { diffWords, type LinePair, type WordRun } from '@avregs/edition/changes';
+import type { WordRun } from '@avregs/edition/changes';
 import { Fragment } from 'react';
 import { Text, View, type TextStyle } from 'react-native';
 
@@ -9,21 +9,9 @@ export const ADDED_WORDS = 'bg-successSoft text-success underline';
 
 export type Side = 'before' | 'after' | 'both';
 
-/** The pieces of one cell of a line. A figure is named, since the diff doesn't draw it. */
-export function piecesOf(pair: LinePair, cell: number): WordRun[] {
-  const [before = '', after = ''] = [pair.before, pair.after].map((line) => {
-    const text = line?.cells[cell]?.text;
-    return line?.shape === 'figure' ? `[Figure] ${text}` : text;
-  });
-  if (!pair.changed || !pair.before || !pair.after)
-    return [{ changed: pair.changed, before, after }];
-  const isNewPicture = pair.after.shape === 'figure' && before === after;
-  return isNewPicture ? [{ changed: true, before, after }] : diffWords(before, after);
-}
-
-function spoken(pieces: WordRun[], side: Side): string {
+function spoken(runs: WordRun[], side: Side): string {
   const say = (verb: string, words: string) => (words ? ` (${verb}: ${words}) ` : '');
-  const parts = pieces.map(({ changed, before, after }) => {
+  const parts = runs.map(({ changed, before, after }) => {
     if (!changed) return after;
     return (
       say('removed', side === 'after' ? '' : before) + say('added', side === 'before' ? '' : after)
@@ -44,21 +32,21 @@ function Marked({ words, look }: { words: string; look: string }) {
 }
 
 interface Props {
-  pieces: WordRun[];
+  runs: WordRun[];
   side: Side;
   style: TextStyle;
 }
 
 /** Struck through or underlined as well as coloured, and spelled out for a screen reader. */
-export function MarkedText({ pieces, side, style }: Props) {
-  const label = pieces.some((piece) => piece.changed) ? spoken(pieces, side) : undefined;
+export function MarkedText({ runs, side, style }: Props) {
+  const label = runs.some((run) => run.changed) ? spoken(runs, side) : undefined;
   return (
-    <View accessible role="group" aria-label={label} className="flex-1">
+    <View accessible role="group" aria-label={label}>
       <AppText style={style}>
-        {pieces.map(({ changed, before, after }, index) => {
+        {runs.map(({ changed, before, after }, index) => {
           if (!changed) {
             // Removed words follow on with the spacing that they had.
-            const readsOld = side === 'before' || (side === 'both' && pieces[index + 1]?.before);
+            const readsOld = side === 'before' || (side === 'both' && runs[index + 1]?.before);
             return readsOld ? before : after;
           }
           return (

@@ -1,18 +1,40 @@
-import type { ChangeSummary, EditionPair } from '../../db/changesRepository';
+import { isEditorial } from '@avregs/edition/changes';
+import { BOOK_TRAITS, BOOKS } from '@avregs/edition/format';
+
+import type { EditionPair, ListedChange } from '../../db/changesRepository';
+import type { ChangeFilter } from './changes';
 
 export type ChangeRow = { key: string } & (
-  | { type: 'pair'; pair: EditionPair; counts: string }
+  | { type: 'update'; pairs: EditionPair[]; counts: string }
   | { type: 'group'; title: string }
-  | { type: 'change'; change: ChangeSummary }
-  | { type: 'fold'; title: string; isOpen: boolean }
+  | { type: 'change'; change: ListedChange }
+  | { type: 'fold'; title: string; detail: string; isOpen: boolean }
 );
 
-type Listed = ChangeSummary & { isMine: number };
+/** The books of one swap are applied within this time of each other. */
+const ONE_SWAP_MS = 60_000;
 
-const SET_APART = { notes: 'Source notes only', reserved: 'Reserved numbers' } as const;
+const CONCERNS = {
+  saved: 'Your bookmarks and highlights',
+  track: 'Your study track',
+  studied: 'Other sections that you studied',
+};
 
-function grouped<Key>(changes: Listed[], keyOf: (change: Listed) => Key): Map<Key, Listed[]> {
-  const groups = new Map<Key, Listed[]>();
+const FOLDS = [
+  {
+    title: 'Editorial changes',
+    detail: 'Capitals, hyphens, renumbering and source notes',
+    holds: ({ extent }: ListedChange) => isEditorial(extent),
+  },
+  {
+    title: 'Reserved numbers',
+    detail: 'Placeholders that hold no rule',
+    holds: ({ extent }: ListedChange) => extent === 'reserved',
+  },
+];
+
+export function grouped<Key>(changes: ListedChange[], keyOf: (change: ListedChange) => Key) {
+  const groups = new Map<Key, ListedChange[]>();
   for (const change of changes) {
     const members = groups.get(keyOf(change));
     if (members) members.push(change);
@@ -21,45 +43,88 @@ function grouped<Key>(changes: Listed[], keyOf: (change: Listed) => Key): Map<Ke
   return groups;
 }
 
-const asRows = (changes: Listed[]) =>
+const asRows = (changes: ListedChange[]) =>
   changes.map((change): ChangeRow => ({ type: 'change', key: `${change.id}`, change }));
 
-function countsOf(changes: Listed[]): string {
-  const byKind = grouped(changes, ({ kind }) => kind);
+const substantiveIn = (changes: ListedChange[]) =>
+  changes.filter(({ extent }) => extent === 'text');
+
+export function countsOf(changes: ListedChange[]): string {
+  const byKind = grouped(substantiveIn(changes), ({ kind }) => kind);
   const counts = (['amended', 'added', 'removed'] as const).flatMap((kind) =>
     byKind.has(kind) ? `${byKind.get(kind)?.length} ${kind}` : [],
   );
-  return counts.join(', ') || 'No change to the text';
+  return counts.join(', ') || 'No change in substance';
 }
 
-function rowsOfPair(pair: EditionPair, changes: Listed[], openFolds: readonly string[]) {
-  const substantive = changes.filter(({ extent }) => !(extent in SET_APART));
-  const mineFirst = [...substantive].sort((a, b) => b.isMine - a.isMine);
-  const groups = grouped(mineFirst, (change) =>
-    change.isMine ? 'Your saved and study sections' : change.division,
+/** `pairs` come newest first, and so do the updates. */
+function updatesOf(pairs: EditionPair[]): EditionPair[][] {
+  const updates: EditionPair[][] = [];
+  for (const pair of pairs) {
+    const update = updates.at(-1);
+    const belongs = update?.every(
+      ({ book, appliedAt }) =>
+        book !== pair.book && Math.abs(appliedAt - pair.appliedAt) < ONE_SWAP_MS,
+    );
+    if (belongs) update?.push(pair);
+    else updates.push([pair]);
+  }
+  return updates.map((update) =>
+    update.sort((a, b) => BOOKS.indexOf(a.book) - BOOKS.indexOf(b.book)),
   );
+}
+
+function rowsOfUpdate(
+  pairs: EditionPair[],
+  changes: ListedChange[],
+  isOpen: (foldKey: string) => boolean,
+): ChangeRow[] {
+  const keyOf = (name: string) => `${pairs[0]?.id}:${name}`;
+  const byConcern = grouped(substantiveIn(changes), ({ concern }): string | null => concern);
+  const groups = [
+    ...Object.entries(CONCERNS).map(([concern, title]) => [title, byConcern.get(concern)] as const),
+    ...grouped(byConcern.get(null) ?? [], ({ book, division }) => {
+      const { isAlphabetical, name } = BOOK_TRAITS[book];
+      return isAlphabetical ? name : division || name;
+    }),
+  ];
   return [
-    { type: 'pair', key: `${pair.id}:`, pair, counts: countsOf(substantive) } satisfies ChangeRow,
-    ...[...groups].flatMap(([title, members]): ChangeRow[] => [
-      { type: 'group', key: `${pair.id}:${title}`, title },
-      ...asRows(members),
-    ]),
-    ...Object.entries(SET_APART).flatMap(([extent, title]): ChangeRow[] => {
-      const members = changes.filter((change) => change.extent === extent);
+    { type: 'update', key: keyOf(''), pairs, counts: countsOf(changes) },
+    ...groups.flatMap(([title, members]): ChangeRow[] =>
+      members ? [{ type: 'group', key: keyOf(title), title }, ...asRows(members)] : [],
+    ),
+    ...FOLDS.flatMap(({ title, detail, holds }): ChangeRow[] => {
+      const [members, key] = [changes.filter(holds), keyOf(title)];
       if (members.length === 0) return [];
-      const key = `${pair.id}:${extent}`;
-      const isOpen = openFolds.includes(key);
-      const fold: ChangeRow = { type: 'fold', key, isOpen, title: `${title} (${members.length})` };
-      return isOpen ? [fold, ...asRows(members)] : [fold];
+      return [
+        { type: 'fold', key, isOpen: isOpen(key), title: `${title} (${members.length})`, detail },
+        ...(isOpen(key) ? asRows(members) : []),
+      ];
     }),
   ];
 }
 
-/** For each pair: the user's own sections, then each part or chapter, then the minor changes. */
-export function changeRows(pairs: EditionPair[], changes: Listed[], openFolds: readonly string[]) {
-  const byPair = grouped(changes, ({ pairId }) => pairId);
-  return pairs.flatMap((pair): ChangeRow[] => {
-    const members = byPair.get(pair.id);
-    return members ? rowsOfPair(pair, members, openFolds) : [];
+/** For each update: the user's own sections, then each part or chapter, then the folded changes. */
+export function changeRows(
+  pairs: EditionPair[],
+  changes: ListedChange[],
+  { book, division }: ChangeFilter,
+  isOpen: (foldKey: string) => boolean,
+): ChangeRow[] {
+  const chosen = changes.filter(
+    (change) =>
+      change.book === (book ?? change.book) && change.division === (division ?? change.division),
+  );
+  const byPair = grouped(chosen, ({ pairId }) => pairId);
+  return updatesOf(pairs.filter(({ id }) => byPair.has(id))).flatMap((update) => {
+    const members = update.flatMap(({ id }) => byPair.get(id) ?? []);
+    return rowsOfUpdate(update, members, isOpen);
   });
+}
+
+/** The entry after this one, short of a fold or an earlier update. */
+export function nextChange(rows: ChangeRow[], id: number): ListedChange | undefined {
+  const at = rows.findIndex(({ key }) => key === `${id}`);
+  const next = rows.find((row, index) => index > at && row.type !== 'group');
+  return next?.type === 'change' ? next.change : undefined;
 }

@@ -1,24 +1,38 @@
 import type { Book } from '@avregs/edition/format';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 
 import {
   findChange,
   findRecentChange,
   listChanges,
   listPairs,
-  type ChangeSummary,
-  type EditionPair,
+  markSeen,
+  type ListedChange,
 } from '../../db/changesRepository';
-import { formatDay } from '../../ui/formatDay';
+import { queryCache } from '../../db/queryCache';
 import { usePreferences } from '../settings/preferences';
+
+export interface ChangeFilter {
+  book?: Book;
+  division?: string;
+}
+
+/** A diff goes on to the next section of the list, as the user has narrowed that. */
+export const useChangeFilter = create<ChangeFilter>(() => ({}));
+
+export const setChangeFilter = (filter: ChangeFilter) => useChangeFilter.setState(filter, true);
 
 export const usePairs = () => useQuery({ queryKey: ['pairs'], queryFn: listPairs }).data;
 
+const CHANGES_KEY = ['changes'];
+
 // Read afresh on each visit, since the order depends on what the user has saved.
-export const useChanges = (book: Book) =>
+export const useChanges = () =>
   useQuery({
-    queryKey: ['changes', book],
-    queryFn: () => listChanges(book, usePreferences.getState().activeTrackId),
+    queryKey: CHANGES_KEY,
+    queryFn: () => listChanges(usePreferences.getState().activeTrackId),
     gcTime: 0,
   }).data;
 
@@ -30,22 +44,19 @@ export const useChange = (id: number) =>
     gcTime: 0,
   }).data;
 
+export function useMarkSeen(id: number): void {
+  useEffect(() => {
+    const showSeen = () =>
+      queryCache.setQueryData<ListedChange[]>(CHANGES_KEY, (changes) =>
+        changes?.map((change) => (change.id === id ? { ...change, seen: 1 } : change)),
+      );
+    // If the mark cannot be written, the list goes on showing the entry as unseen.
+    markSeen(id).then(showSeen, () => undefined);
+  }, [id]);
+}
+
 export const useRecentChange = (sectionId: string) =>
   useQuery({
     queryKey: ['recentChange', sectionId],
     queryFn: async () => (await findRecentChange(sectionId)) ?? null,
   }).data;
-
-export function describeDates({ fromDate, toDate }: Pick<EditionPair, 'fromDate' | 'toDate'>) {
-  return fromDate === toDate
-    ? `Revision of ${formatDay(toDate)}`
-    : `${formatDay(fromDate)} to ${formatDay(toDate)}`;
-}
-
-export function tagOf({ kind, extent }: ChangeSummary) {
-  if (kind === 'added') return { text: 'Added', tone: 'success' } as const;
-  if (kind === 'removed') return { text: 'Removed', tone: 'danger' } as const;
-  if (extent === 'notes') return { text: 'Source notes only', tone: 'muted' } as const;
-  if (extent === 'number') return { text: 'Renumbered', tone: 'muted' } as const;
-  return { text: 'Amended', tone: 'accent' } as const;
-}

@@ -1,47 +1,51 @@
-import { isRow, type LinePair } from '@avregs/edition/changes';
+import { mainChanges, type DiffEntry } from '@avregs/edition/changes';
 
-/** A table scrolls sideways in groups of this many rows. */
-const TABLE_GROUP = 20;
-
-/** `start` is the place of its first line among all the lines. */
+/** `start` is the place of its first entry among all the entries. */
 export type DiffRow = { start: number } & (
-  | { type: 'line'; pair: LinePair }
-  | { type: 'table'; pairs: LinePair[] }
-  | { type: 'fold'; count: number }
+  | { type: 'entry'; entry: DiffEntry; opensChange: boolean }
+  | { type: 'fold'; count: number; minorCount: number }
 );
 
-export const lineOf = (pair: LinePair) => pair.after ?? pair.before;
-
-/** Changed lines, with what they are read by: neighbours, parent paragraphs and column heads. */
-function linesInView(pairs: LinePair[]): boolean[] {
-  const inView = pairs.map((_, at) => [-1, 0, 1].some((step) => pairs[at + step]?.changed));
-  let wantsHeads = false;
+/** The main changes, with what they are read by: neighbours, parent paragraphs and captions. */
+function entriesInView(entries: DiffEntry[], isMain: boolean[]): boolean[] {
+  const isProse = (at: number) => ['text', 'heading'].includes(entries[at]?.shape ?? '');
+  const inView = isMain.map(
+    (main, at) =>
+      main || (isProse(at) && [at - 1, at + 1].some((beside) => isMain[beside] && isProse(beside))),
+  );
+  let wantsCaption = false;
   let depthBelow = 0;
-  for (const [at, pair] of [...pairs.entries()].reverse()) {
-    const line = lineOf(pair);
-    if (!line) continue;
-    const isParent = line.shape === 'text' && line.depth < depthBelow;
-    if (isParent || pair.changed) depthBelow = line.depth;
-    wantsHeads = isRow(line) && (wantsHeads || pair.changed);
-    if (isParent || (wantsHeads && line.shape === 'headRow')) inView[at] = true;
+  for (const [at, { shape, depth }] of [...entries.entries()].reverse()) {
+    const isParent = shape === 'text' && depth < depthBelow;
+    if (isParent || isMain[at]) depthBelow = depth;
+    if (isParent || (wantsCaption && shape !== 'row')) inView[at] = true;
+    wantsCaption = shape === 'row' && (wantsCaption || !!isMain[at]);
   }
   return inView;
 }
 
 /** `unfolded` holds the `start` of each fold that the user has opened. */
-export function diffRows(pairs: LinePair[], unfolded: readonly number[]): DiffRow[] {
-  const inView = linesInView(pairs);
+export function diffRows(entries: DiffEntry[], unfolded: readonly number[]): DiffRow[] {
+  const main = new Set(mainChanges(entries));
+  const isMain = entries.map((entry) => main.has(entry));
+  const inView = entriesInView(entries, isMain);
   const rows: DiffRow[] = [];
   let isOpen = false;
-  pairs.forEach((pair, start) => {
+  entries.forEach((entry, start) => {
     isOpen = !inView[start] && (isOpen || unfolded.includes(start));
     const last = rows.at(-1);
-    if (!inView[start] && !isOpen) {
-      if (last?.type === 'fold') last.count += 1;
-      else rows.push({ type: 'fold', start, count: 1 });
-    } else if (!isRow(lineOf(pair))) rows.push({ type: 'line', start, pair });
-    else if (last?.type === 'table' && last.pairs.length < TABLE_GROUP) last.pairs.push(pair);
-    else rows.push({ type: 'table', start, pairs: [pair] });
+    const minorCount = Number(entry.weight !== 'none');
+    if (inView[start] || isOpen) {
+      rows.push({
+        type: 'entry',
+        start,
+        entry,
+        opensChange: !!isMain[start] && !isMain[start - 1],
+      });
+    } else if (last?.type === 'fold') {
+      last.count += 1;
+      last.minorCount += minorCount;
+    } else rows.push({ type: 'fold', start, count: 1, minorCount });
   });
   return rows;
 }

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
 
 import { findHighlight, restyleHighlight } from '../../db/savedRepository';
+import { useOpen } from '../../navigation/routes';
 import { PillButton } from '../../ui/PillButton';
 import { deleteWithUndo } from './deletions';
 import { HighlightForm } from './HighlightForm';
@@ -16,6 +18,7 @@ interface Props {
 }
 
 export function HighlightEditor({ id, offersSection, onClose }: Props) {
+  const open = useOpen();
   const openerFor = useOpenSaved();
   const { data: highlight } = useQuery({
     queryKey: [SAVED_KEY, 'highlight', id],
@@ -25,6 +28,7 @@ export function HighlightEditor({ id, offersSection, onClose }: Props) {
   });
   if (!highlight) return null;
 
+  const { amendmentId } = highlight;
   const openSection = openerFor(highlight, highlight.orphaned ? undefined : highlight.start);
   const closeAnd = (action: () => void) => () => {
     onClose();
@@ -39,7 +43,20 @@ export function HighlightEditor({ id, offersSection, onClose }: Props) {
       write={(style) => restyleHighlight(id, style)}
       onDelete={closeAnd(() => deleteWithUndo(id, 'Highlight'))}
       onClose={onClose}
-      tags={<StatusTags item={highlight} />}
+      tags={
+        <>
+          <StatusTags item={highlight} />
+          {amendmentId !== null && (
+            <View className="flex-row">
+              <PillButton
+                icon="git-compare"
+                label="See what changed"
+                onPress={closeAnd(() => open('Diff', { changeId: amendmentId }))}
+              />
+            </View>
+          )}
+        </>
+      }
       link={
         offersSection &&
         openSection && (

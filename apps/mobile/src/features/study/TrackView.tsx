@@ -10,6 +10,7 @@ import { GroupTitle } from '../../ui/GroupTitle';
 import { PageList } from '../../ui/PageList';
 import { PageScroll } from '../../ui/PageScroll';
 import { LabelButton } from '../../ui/LabelButton';
+import { Tag } from '../../ui/Tag';
 import { isSection, nextUnstudied, tally, topicRows, type TopicRow } from './progress';
 import { StudiedIcon } from './StudiedIcon';
 import { useTrackSections } from './tracks';
@@ -40,7 +41,7 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
 
   function renderRow({ item: row }: { item: TopicRow }) {
     if (!isSection(row)) return <GroupTitle title={`${row.topic} · ${row.studied}/${row.total}`} />;
-    const { id, citation, heading, studied } = row;
+    const { id, citation, heading, studied, changedSince } = row;
     return (
       <View>
         <EntryRow
@@ -48,7 +49,9 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
           title={heading}
           trailing={<View className="w-8" />}
           onPress={() => open('Reader', { id })}
-        />
+        >
+          {!!changedSince && <Tag tone="warning" text="Changed since you studied it" />}
+        </EntryRow>
         {/* Laid over the row's end, since a button must not hold another control. */}
         <Pressable
           role="checkbox"

@@ -1,5 +1,5 @@
-import { messageOf } from '@avregs/edition/errors';
-import type { Book, ManifestEntry } from '@avregs/edition/format';
+import { StorageError } from '@avregs/edition/errors';
+import type { Book, Manifest, ManifestEntry } from '@avregs/edition/format';
 import { wantsEdition } from '@avregs/edition/install';
 import { create } from 'zustand';
 
@@ -7,9 +7,11 @@ import { fetchManifest, hasBackend } from '../../api/backend';
 import { UpdateFault } from '../../api/updateFault';
 import { activateReadyEditions, listEditions } from '../../db/editionRepository';
 import { queryCache } from '../../db/queryCache';
-import { confirmCurrent } from '../../db/updateRepository';
+import { confirmCurrent, markAttempt, markLaterFormat } from '../../db/updateRepository';
 import { showToast } from '../../ui/toast';
+import { reportCrash } from '../crashReports/startCrashReports';
 import { EDITIONS_KEY } from '../library/editions';
+import { explainExpected, explainFailure } from './explainFailure';
 import { fetchEdition } from './fetchEdition';
 
 const ONE_DAY_MS = 24 * 60 * 60 * 1000;
@@ -42,17 +44,35 @@ function showProgress(book: Book, fraction: number) {
 const hasKind = (error: unknown, kind: UpdateFault['kind']) =>
   error instanceof UpdateFault && error.kind === kind;
 
-async function takeEntry(entry: ManifestEntry): Promise<Problem | undefined> {
+function explainAndReport(error: unknown): string {
+  if (!explainExpected(error)) reportCrash(error);
+  return explainFailure(error);
+}
+
+function problemOf(error: unknown, otherwise: Problem['level']): Problem {
+  const needsUser = hasKind(error, 'space') || error instanceof StorageError;
+  return { level: needsUser ? 'notice' : otherwise, text: explainAndReport(error) };
+}
+
+/** All that the manifest says is noted first, so that it stands if the app ends mid-download. */
+async function noteManifest({ editions, laterFormats = [] }: Manifest): Promise<ManifestEntry[]> {
+  for (const entry of editions) await confirmCurrent(entry);
+  const held = await listEditions();
+  const wanted = editions.filter((entry) => wantsEdition(entry, held));
+  for (const entry of wanted) await markAttempt(entry, 'downloading');
+  for (const { book, format } of laterFormats) {
+    if (!editions.some((entry) => entry.book === book)) await markLaterFormat(book, format);
+  }
+  return wanted;
+}
+
+async function takeEntry(entry: ManifestEntry): Promise<Problem[]> {
   try {
-    await confirmCurrent(entry);
-    if (!wantsEdition(entry, await listEditions())) return undefined;
     showProgress(entry.book, 0);
     await fetchEdition(entry, (fraction) => showProgress(entry.book, fraction));
-    return undefined;
+    return [];
   } catch (error) {
-    return hasKind(error, 'space')
-      ? { level: 'notice', text: messageOf(error) }
-      : { level: 'failed', text: `${messageOf(error)} Your current edition is unchanged.` };
+    return [problemOf(error, 'failed')];
   } finally {
     await refreshEditions();
   }
@@ -63,20 +83,15 @@ export async function checkForUpdates(): Promise<void> {
   if (!hasBackend || useUpdates.getState().activity !== 'idle') return;
   useUpdates.setState({ activity: 'checking', problem: undefined });
   try {
-    const { editions, laterFormats } = await fetchManifest();
-    const problems: Problem[] = laterFormats
-      ? [{ level: 'notice', text: 'Update the app to get the newest editions.' }]
-      : [];
-    for (const entry of editions) {
-      const problem = await takeEntry(entry);
-      if (problem) problems.push(problem);
-    }
+    const wanted = await noteManifest(await fetchManifest()).finally(refreshEditions);
+    const problems: Problem[] = [];
+    for (const entry of wanted) problems.push(...(await takeEntry(entry)));
     const problem = problems.find(({ level }) => level === 'notice') ?? problems[0];
     useUpdates.setState({ activity: 'idle', problem, checkedAt: Date.now() });
   } catch (error) {
     // An attempt with no signal is not the day's check.
     if (!hasKind(error, 'offline')) useUpdates.setState({ checkedAt: Date.now() });
-    useUpdates.setState({ activity: 'idle', problem: { level: 'quiet', text: messageOf(error) } });
+    useUpdates.setState({ activity: 'idle', problem: problemOf(error, 'quiet') });
   }
 }
 
@@ -95,7 +110,7 @@ export async function applyUpdate(): Promise<void> {
     await queryCache.resetQueries();
     showToast({ text: 'Your library is updated.' });
   } catch (error) {
-    showToast({ text: `The update could not be applied. ${messageOf(error)}` });
+    showToast({ text: `The update could not be applied. ${explainAndReport(error)}` });
   } finally {
     useUpdates.setState({ activity: 'idle' });
   }

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { compareText } from '../compareText';
 
-const compare = (before, after) =>
-  compareText({ heading: 'Kites.', html: before }, { heading: 'Kites.', html: after });
+const compare = (before, after, book = 'REG') =>
+  compareText({ heading: 'Kites.', html: before }, { heading: 'Kites.', html: after }, book);
 const p = (html, attributes = '') => `<p${attributes}>${html}</p>`;
 const source = (text) => p(text, ' data-apparatus="source"');
 const row = (...cells) =>
@@ -18,6 +18,7 @@ test.each([
   ['white space', p('§ 901.1 applies'), p('§901.1\u00a0 applies')],
   ['markup', p('Fly low. Land.'), `${p('<i>Fly</i> low.', ' data-depth="1"')}\n${p('Land.')}`],
   ['a link', p('<a href="/section/a">See</a>'), p('<a href="/section/b">See</a>')],
+  ['how a fraction is set', p('1 <sup>1/</sup><sub>2</sub>'), p('1 1/2')],
   ['a superscript', p('feet1'), p('feet<sup>1</sup>')],
   [
     'a pending flag',
@@ -47,6 +48,39 @@ test.each([
 test('a change to the source note alone is labelled so', () => {
   expect(compare(`${p('Fly.')}\n${source('No. 1')}`, `${p('Fly.')}\n${source('No. 2')}`)).toBe(
     'notes',
+  );
+});
+
+const item = (label) => p(`<span class="label">${label}</span> Fly low.`);
+const table = (caption, top) =>
+  `<table><caption>${caption}</caption><tbody><tr><td>${top}</td><td>${top}</td></tr><tr><td>Day</td><td>1</td></tr></tbody></table>`;
+const RESTORED = table(
+  'Limits<br><span class="aside">[Ours.]</span>',
+  '<span class="restored">Wind</span>',
+);
+
+test.each([
+  ['a corrected label', item('a.'), item('b.')],
+  [
+    'a counted number',
+    table('<b>TBL 9-1-4</b> Limits', ''),
+    table('<b><span class="counted">TBL 9-1-1</span></b> Limits', ''),
+  ],
+  ['a withdrawn number', table('<b>TBL 9-1-4</b> Limits', ''), table('Limits', '')],
+  ['a restored heading', table('Limits', ''), RESTORED],
+  [
+    'a heading restored for its picture',
+    table('Limits', '<img data-figure="a" data-origin="x">'),
+    RESTORED,
+  ],
+])('in the manual %s is ours, and no change', (_, before, after) => {
+  expect(compare(before, after, 'AIM')).toBeUndefined();
+});
+
+test('labels in the code, and numbers that the FAA states, are the government’s', () => {
+  expect(compare(item('(a)'), item('(b)'))).toBe('text');
+  expect(compare(table('TBL 9-1-4 Limits', ''), table('TBL 9-1-5 Limits', ''), 'AIM')).toBe(
+    'style',
   );
 });
 

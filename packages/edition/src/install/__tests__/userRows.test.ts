@@ -5,10 +5,12 @@ import {
   userData,
 } from '../../../../../tests/support/device';
 import {
+  glossary,
   manual,
   regulations,
   rule,
   scratchFolders,
+  term,
   topic,
 } from '../../../../../tests/support/drafts';
 import { activateReadyEditions } from '..';
@@ -160,4 +162,48 @@ test('a better source replaces the sample with no change records, and keeps user
     'AIM-1-1-1': 'AIM-1-1-2 Kites',
     'AIM-1-1-2': 'absent: AIM 1-1-2 Gliders',
   });
+});
+
+test('a restored section gets its user rows back, also under a new number', async () => {
+  const { db, update, bookmarks, shown } = await storeAndDevice(newFolder);
+  await update(manualOf('2020-01-01', 'Kites', 'Gliders'));
+  await saveSection(db, 'AIM-1-1-2');
+  const mark = await highlight(db, 'AIM-1-1-2', 'picks a field');
+  await update(manualOf('2020-01-02', 'Kites'));
+  await update(manualOf('2020-01-03', 'Kites', 'Blimps'));
+  await update(manualOf('2020-01-04', 'Kites', 'Blimps', 'Gliders'));
+  expect(await bookmarks()).toEqual({ 'AIM-1-1-2': 'AIM-1-1-3 Gliders' });
+  expect(await shown(mark)).toContain('pilot [picks a field] early');
+  expect(await userData(db)).toMatchObject({
+    study_progress: [{ section_id: 'AIM-1-1-3' }],
+    highlight: [{ changed_in: null }],
+  });
+});
+
+test('a rule comes back from [Reserved], but never to a twin that was there all along', async () => {
+  const { db, update, bookmarks } = await storeAndDevice(newFolder);
+  const edition = (day, first) =>
+    regulations(`2020-01-0${day}`, [first, rule('902.1', 'Kites.', `${TEXTS.Kites} ${day}`)]);
+  await update(edition(1, rule('901.1', 'Kites.', TEXTS.Kites)));
+  await saveSection(db, '14CFR-901.1');
+  await update(edition(2, rule('901.1', '[Reserved]')));
+  await update(edition(3, rule('901.1', '[Reserved]')));
+  expect(await bookmarks()).toEqual({ '14CFR-901.1': 'removed: § 901.1 Kites.' });
+  await update(edition(4, rule('901.1', 'Kites.', TEXTS.Kites)));
+  expect(await bookmarks()).toEqual({ '14CFR-901.1': '14CFR-901.1 Kites.' });
+});
+
+test.each([
+  ['renamed', term('KITES', TEXTS.Kites), 'KITE', ['amended PCG:KITE from PCG:KITES']],
+  ['only cut at another dash', term('KITE (K', `B)- ${TEXTS.Kites}`), 'KITE (K-B)', []],
+])('a term that is %s takes its user rows along', async (_, before, name, listed) => {
+  const { db, update, bookmarks, changes, shown } = await storeAndDevice(newFolder);
+  await update(glossary('2020-01-01', [before]));
+  await saveSection(db, before.id);
+  const mark = await highlight(db, before.id, 'is flown');
+  await update(glossary('2020-01-02', [term(name, TEXTS.Kites)]));
+  expect(await changes()).toEqual(listed);
+  expect(await bookmarks()).toEqual({ [before.id]: `PCG:${name} ${name}` });
+  expect(await shown(mark)).toContain('A kite [is flown]');
+  expect((await userData(db)).highlight).toMatchObject([{ changed_in: null }]);
 });

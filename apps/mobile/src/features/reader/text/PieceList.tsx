@@ -1,6 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
+import { ChangeBar } from '../../changes/ChangeBar';
+import { markWithin, useChangeMarks } from '../../changes/useChangeMarks';
 import { MeasuredRow } from '../place/MeasuredRow';
 import { indexAt } from '../place/offsets';
 import type { ReaderPlace } from '../place/readerPlace';
@@ -43,17 +45,20 @@ export function PieceList(props: Props) {
   );
   useLayoutEffect(() => steering.start(), [steering]);
 
+  const changeMarks = useChangeMarks(section);
   const renderRow = useCallback(
     ({ item }: { item: Row }) => {
       if (item === 'head') return <SectionHead section={section} />;
       if (item === 'foot') return <SectionFoot section={section} />;
+      const mark = markWithin(changeMarks, item);
       return (
         <MeasuredRow row={item} drawnRows={steering.drawnRows}>
           <PieceView piece={item} measure={measure} isTarget={item.start === targetOffset} />
+          {mark && <ChangeBar stub={mark === 'follows removal'} />}
         </MeasuredRow>
       );
     },
-    [section, measure, targetOffset, steering],
+    [section, measure, targetOffset, steering, changeMarks],
   );
 
   // As it opens, FlashList re-estimates the rows above from drawn ones of their type, and moves the

@@ -45,7 +45,7 @@ async function launch(store, backendUrl = `http://127.0.0.1:${server.address().p
   return {
     ...require('../updates'),
     database,
-    changes: () => require('../../../db/changesRepository').listChanges('REG'),
+    changes: () => require('../../../db/changesRepository').listChanges(),
     statuses: async () =>
       (await database.all(`SELECT status FROM edition WHERE book = 'REG' ORDER BY revision`)).map(
         ({ status }) => status,
@@ -110,6 +110,6 @@ test('an app upgrade with newer content takes the same path and keeps user data'
 
   const app = await launch('second');
   expect(await app.statuses()).toEqual(['superseded', 'active']);
-  expect(await app.changes()).toMatchObject([{ kind: 'amended', isMine: 1 }]);
+  expect(await app.changes()).toMatchObject([{ kind: 'amended', concern: 'saved' }]);
   expect(await app.database.all('SELECT * FROM bookmark')).toEqual(bookmarks);
 });
