@@ -1,5 +1,7 @@
 import './global.css';
 
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -9,6 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryCache } from './src/db/queryCache';
 import { HtmlProvider } from './src/features/reader/html/HtmlProvider';
 import { usePreferences, usePreferencesLoaded } from './src/features/settings/preferences';
+import { loadAhead } from './src/features/startup/loadAhead';
 import { StartupGate } from './src/features/startup/StartupGate';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { ThemeRoot } from './src/theme/ThemeRoot';
@@ -23,7 +26,14 @@ export default function App() {
   const nightBrightness = usePreferences((preferences) => preferences.nightBrightness);
 
   useEffect(() => {
-    if (loaded) SplashScreen.hide();
+    if (!loaded) return;
+    SplashScreen.hide();
+    loadAhead([
+      () => HtmlProvider,
+      () => BottomSheetModalProvider,
+      () => AppNavigation,
+      () => FlashList,
+    ]);
   }, [loaded]);
 
   if (!loaded) return null;

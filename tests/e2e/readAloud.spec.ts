@@ -1,25 +1,9 @@
 import { seriousFaults } from './support/look';
 import { becomePro } from './support/pro';
+import { installEngine } from './support/speechEngine';
 import { expect, test } from './support/test';
 
 test.use({ build: 'sample', viewport: { width: 320, height: 640 } });
-
-/** Headless Chromium has no voice. This engine speaks until the test ends the utterance. */
-function installEngine() {
-  const queue = [];
-  const voices = [
-    { voiceURI: 'amber', name: 'Amber', lang: 'en-US' },
-    { voiceURI: 'basil', name: 'Basil', lang: 'en-GB' },
-  ];
-  window.SpeechSynthesisUtterance = class {};
-  const engine = {
-    queue,
-    getVoices: () => voices,
-    speak: (utterance) => queue.push(utterance),
-    cancel: () => queue.splice(0).forEach((utterance) => utterance.onerror({})),
-  };
-  Object.defineProperty(window, 'speechSynthesis', { value: engine });
-}
 
 test('the read-aloud bar fits a small phone and follows the user to Settings', async ({
   freshApp: app,

@@ -13,6 +13,7 @@ import { SearchScreen } from '../screens/SearchScreen';
 import { StudyScreen } from '../screens/StudyScreen';
 import { BottomDock } from '../ui/BottomDock';
 import { Pane, usePane } from '../ui/Pane';
+import { useTextBeside } from './panes';
 import type { LibraryRoutes, TabRoutes } from './routes';
 import { TabStrip, useRailWidth } from './TabStrip';
 
@@ -33,14 +34,15 @@ function LibraryStack() {
 function BesideRail({ children }: { children: ReactNode }) {
   const railWidth = useRailWidth();
   const isListening = usePlayer(({ section }) => !!section);
+  const isInReaderBeside = !!useTextBeside()?.id;
   const { insets } = usePane();
   return (
     <Pane left={railWidth}>
       {children}
-      {railWidth > 0 && isListening && (
+      {railWidth > 0 && isListening && !isInReaderBeside && (
         <BottomDock>
           <View style={{ paddingRight: insets.right }}>
-            <ReadAloudBar />
+            <ReadAloudBar className="" />
           </View>
         </BottomDock>
       )}

@@ -4,16 +4,18 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetModalProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../theme/palette';
 import { AppText } from './AppText';
 import { ToolButton } from './ToolButton';
-import { usePageColumn } from './pageColumn';
+import { GUTTER, usePageColumn } from './pageColumn';
+import { Pane, usePane } from './Pane';
+import { useIsShort } from './windowShape';
 
 function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
   return (
@@ -29,13 +31,23 @@ function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
 // The library's own background and handle announce themselves as sliders.
 function Background({ style }: BottomSheetBackgroundProps) {
   return (
-    <View style={style} className="rounded-t-3xl border-t border-line bg-surface" aria-hidden />
+    <View
+      style={style}
+      className="-mx-px rounded-t-3xl border border-b-0 border-line bg-surface"
+      aria-hidden
+    />
   );
 }
 
 const Handle = () => <View className="my-2 h-1 w-9 self-center rounded-full bg-line" />;
 
 const LONG_TITLE = 30;
+
+/** Without a direction the sheet takes any drag, and on Android that cancels a slider's. */
+const ONLY_UP_OR_DOWN = {
+  activeOffsetY: [-10, 10],
+  failOffsetX: [-20, 20],
+} satisfies Partial<BottomSheetModalProps>;
 
 interface Props {
   title: string;
@@ -50,8 +62,8 @@ interface Props {
 }
 
 /**
- * A bottom sheet, open for as long as it is mounted. Its content is drawn at the app's root, so it
- * sees the theme, the query cache and navigation, but not the screen's own contexts.
+ * A bottom sheet over its pane, open for as long as it is mounted. Its content is drawn at the app's
+ * root, so it sees the theme, the query cache and navigation, but not the screen's own contexts.
  */
 export function AppSheet({ title, onClose, onBack, pinned, spot, children }: Props) {
   const sheet = useRef<BottomSheetModal>(null);
@@ -60,6 +72,8 @@ export function AppSheet({ title, onClose, onBack, pinned, spot, children }: Pro
   const [headHeight, setHeadHeight] = useState(0);
   const { margin, bottomPadding } = usePageColumn();
   const { height } = useWindowDimensions();
+  const { beside, insets } = usePane();
+  const marginAt = (side: 'left' | 'right') => beside[side] + insets[side] + margin - GUTTER;
 
   useEffect(() => sheet.current?.present(), []);
   // The library holds the content at its top until the sheet is up.
@@ -86,49 +100,53 @@ export function AppSheet({ title, onClose, onBack, pinned, spot, children }: Pro
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={useSafeAreaInsets().top}
-      maxDynamicContentSize={height * 0.8}
+      {...ONLY_UP_OR_DOWN}
+      style={{ marginLeft: marginAt('left'), marginRight: marginAt('right') }}
+      topInset={insets.top}
+      maxDynamicContentSize={useIsShort() ? height - insets.top - 8 : height * 0.8}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
     >
-      <View role="dialog" aria-modal aria-label={title} className="flex-1">
-        {/* Over the list and not above it, since the sheet takes its height from the list alone. */}
-        <View
-          className="absolute inset-x-0 -top-0.5 z-10 bg-surface pb-2"
-          style={{ paddingHorizontal: margin }}
-          onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}
-        >
-          <View className={`-mr-2 flex-row items-center ${onBack ? '-ml-3' : 'ml-0'}`}>
-            {onBack && (
-              <ToolButton icon="chevron-back" label="Back to the one before" onPress={onBack} />
-            )}
-            <AppText
-              role="heading"
-              kind={title.length > LONG_TITLE ? 'strong' : 'heading'}
-              numberOfLines={3}
-              className="flex-1"
-            >
-              {title}
-            </AppText>
-            <ToolButton icon="close" label="Close" onPress={() => sheet.current?.dismiss()} />
-          </View>
-          {pinned}
-        </View>
-        <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <Pane {...beside}>
+        <View role="dialog" aria-modal aria-label={title} className="flex-1">
+          {/* Over the list and not above it, since the sheet takes its height from the list alone. */}
           <View
-            className="gap-3"
-            style={{
-              paddingTop: headHeight,
-              paddingHorizontal: margin,
-              paddingBottom: bottomPadding,
-            }}
+            className="absolute inset-x-0 -top-0.5 z-10 bg-surface pb-2"
+            style={{ paddingHorizontal: GUTTER }}
+            onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}
           >
-            {children}
+            <View className={`-mr-2 flex-row items-center ${onBack ? '-ml-3' : 'ml-0'}`}>
+              {onBack && (
+                <ToolButton icon="chevron-back" label="Back to the one before" onPress={onBack} />
+              )}
+              <AppText
+                role="heading"
+                kind={title.length > LONG_TITLE ? 'strong' : 'heading'}
+                numberOfLines={3}
+                className="flex-1"
+              >
+                {title}
+              </AppText>
+              <ToolButton icon="close" label="Close" onPress={() => sheet.current?.dismiss()} />
+            </View>
+            {pinned}
           </View>
-        </BottomSheetScrollView>
-      </View>
+          <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" tabIndex={0}>
+            <View
+              className="gap-3"
+              style={{
+                paddingTop: headHeight,
+                paddingHorizontal: GUTTER,
+                paddingBottom: bottomPadding,
+              }}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </View>
+      </Pane>
     </BottomSheetModal>
   );
 }

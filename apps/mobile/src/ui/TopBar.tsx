@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { usePane } from './Pane';
 import { ToolButton } from './ToolButton';
 
 interface Props {
@@ -14,8 +15,17 @@ interface Props {
 /** The top of a screen that was pushed over another. */
 export function TopBar({ title, children }: Props) {
   const navigation = useNavigation();
+  const { left, right } = usePane().insets;
   return (
-    <View className="min-h-12 flex-row items-center border-b border-line px-1">
+    <View
+      className="min-h-12 flex-row items-center border-b border-line"
+      style={{
+        marginLeft: -left,
+        marginRight: -right,
+        paddingLeft: left + 4,
+        paddingRight: right + 4,
+      }}
+    >
       <ToolButton
         icon="chevron-back"
         label="Back"

@@ -1,6 +1,6 @@
 import { usePane } from './Pane';
 
-const GUTTER = 16;
+export const GUTTER = 16;
 const PAGE_WIDTH = 720;
 
 export function columnWithin(available: number, maxWidth: number) {

@@ -1,13 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
+import { useRouteState } from '../../navigation/panes';
 import type { ReaderParams } from '../../navigation/routes';
-import { BottomDock } from '../../ui/BottomDock';
-import { Page } from '../../ui/Page';
-import { TopBar } from '../../ui/TopBar';
 import { useProGate } from '../pro/useProGate';
 import { BookmarkButton } from '../saved/BookmarkButton';
-import { ReadAloudBar } from '../speech/ReadAloudBar';
-import { StudiedButton } from '../study/StudiedButton';
 import { OutdatedStrip } from '../updates/ReaderCurrency';
 import { FindBar } from './find/FindBar';
 import { TextInteractionContext } from './html/textInteraction';
@@ -17,6 +13,7 @@ import { ResumeButton } from './place/ResumeButton';
 import { useRecordPlace } from './recent/recentPlaces';
 import { FindButton } from './bars/FindButton';
 import { ReaderControls } from './bars/ReaderControls';
+import { ReaderFrame } from './bars/ReaderFrame';
 import { ReaderOverlay } from './sheets/ReaderOverlay';
 import { ReaderTitle } from './bars/ReaderTitle';
 import { LeadInBar } from './text/LeadInBar';
@@ -48,7 +45,9 @@ export function Reader({ section, params, onTurn }: Props) {
     find.current,
   );
 
-  const [place] = useState(() => createReaderPlace(blocks, openingGoal(asked, find.current)));
+  const [place] = useRouteState('place', () =>
+    createReaderPlace(blocks, openingGoal(asked, find.current)),
+  );
   const leftOffAt = useReadingPlace(id, place);
   useRecordPlace(section, place);
 
@@ -70,22 +69,42 @@ export function Reader({ section, params, onTurn }: Props) {
   // After many links, a rotation or a new text size would otherwise redraw every reader.
   if (isBuried) return null;
   return (
-    <Page>
-      <TopBar
-        title={
-          <ReaderTitle
-            section={section}
-            place={place}
-            onOutline={() => setOverlay({ kind: 'outline' })}
-          />
-        }
-      >
-        <FindButton
-          active={find.isOpen}
-          onPress={find.isOpen ? find.close : () => findFromHere('')}
+    <ReaderFrame
+      sectionId={id}
+      title={
+        <ReaderTitle
+          section={section}
+          place={place}
+          onOutline={() => setOverlay({ kind: 'outline' })}
         />
-        <BookmarkButton sectionId={id} />
-      </TopBar>
+      }
+      tools={
+        <>
+          <FindButton
+            active={find.isOpen}
+            onPress={find.isOpen ? find.close : () => findFromHere('')}
+          />
+          <BookmarkButton sectionId={id} />
+        </>
+      }
+      controls={
+        <ReaderControls
+          section={section}
+          onTurn={onTurn}
+          onSheet={(kind) => setOverlay({ kind })}
+        />
+      }
+      selectionBar={
+        selection && (
+          <SelectionBar
+            section={section}
+            selection={selection}
+            onHighlight={highlight}
+            onDone={endSelection}
+          />
+        )
+      }
+    >
       <OutdatedStrip book={section.book} />
       {find.isOpen && <FindBar find={find} onType={findFromHere} />}
       <TextInteractionContext value={interaction}>
@@ -98,24 +117,6 @@ export function Reader({ section, params, onTurn }: Props) {
           <ResumeButton place={place} offset={leftOffAt} />
         </SectionText>
       </TextInteractionContext>
-      <BottomDock>
-        <ReadAloudBar />
-        {!selection && <StudiedButton sectionId={id} />}
-        {selection ? (
-          <SelectionBar
-            section={section}
-            selection={selection}
-            onHighlight={highlight}
-            onDone={endSelection}
-          />
-        ) : (
-          <ReaderControls
-            section={section}
-            onTurn={onTurn}
-            onSheet={(kind) => setOverlay({ kind })}
-          />
-        )}
-      </BottomDock>
       {overlay && (
         <ReaderOverlay
           overlay={overlay}
@@ -125,6 +126,6 @@ export function Reader({ section, params, onTurn }: Props) {
           onClose={() => setOverlay(undefined)}
         />
       )}
-    </Page>
+    </ReaderFrame>
   );
 }

@@ -2,6 +2,7 @@ import type { LinkTarget } from '@avregs/edition/markup';
 import type { TextRange } from '@avregs/edition/search';
 import { useMemo, useState } from 'react';
 
+import { useRouteState } from '../../navigation/panes';
 import type { HighlightSubject } from '../saved/HighlightSheet';
 import { useSectionHighlights } from '../saved/useSectionHighlights';
 import { opensInSheet } from './sheets/citedTexts';
@@ -18,7 +19,10 @@ export type Overlay =
 
 /** What is painted on a section, what is selected in it, and which sheet a touch has opened. */
 export function useTextInteraction(section: OpenSection, hits: TextRange[], current?: TextRange) {
-  const [selection, setSelection] = useState<Selection>();
+  const [selection, setSelection] = useRouteState<Selection | undefined>(
+    'selection',
+    () => undefined,
+  );
   const [overlay, setOverlay] = useState<Overlay>();
   const highlights = useSectionHighlights(section.id);
   const follow = useFollowLink();
@@ -44,7 +48,7 @@ export function useTextInteraction(section: OpenSection, hits: TextRange[], curr
         plainText.slice(start, end).trim() && setSelection({ start, end }),
       onWord: selection && ((offset) => setSelection(afterWordPress(plainText, selection, offset))),
     };
-  }, [highlights, hits, current, selection, id, plainText, follow]);
+  }, [highlights, hits, current, selection, setSelection, id, plainText, follow]);
 
   return {
     interaction,

@@ -21,9 +21,9 @@ export function ThemeSetting() {
       />
       {preferences.theme === 'night' && (
         <PercentSlider
-          label="Dimmer"
-          less="Less light"
-          more="More light"
+          label="Night brightness"
+          less="Dimmer"
+          more="Brighter"
           range={NIGHT_BRIGHTNESS}
           value={preferences.nightBrightness}
           onChange={(nightBrightness) => usePreferences.setState({ nightBrightness })}

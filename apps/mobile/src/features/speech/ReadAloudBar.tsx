@@ -8,7 +8,8 @@ import { useProGate } from '../pro/useProGate';
 import { attachControls, pause, play, resume, stop, usePlayer } from './player';
 import { SpeedButton } from './SpeedButton';
 
-export function ReadAloudBar() {
+/** `className` replaces the spacing and the line that part it from the next bar of a dock. */
+export function ReadAloudBar({ className = 'border-b border-line py-1' }) {
   const open = useOpen();
   const passes = useProGate();
   const { section, isPlaying } = usePlayer();
@@ -21,7 +22,7 @@ export function ReadAloudBar() {
     <View
       role="toolbar"
       aria-label="Read-aloud controls"
-      className="flex-row items-center border-b border-line py-1"
+      className={`flex-row items-center ${className}`}
     >
       <Pressable
         role="button"

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { ReaderParams } from '../../../navigation/routes';
 import { ToolButton } from '../../../ui/ToolButton';
+import { useIsShort } from '../../../ui/windowShape';
 import { ReadAloudButton } from '../../speech/ReadAloudButton';
 import type { OpenSection } from '../useSection';
 import { TurnButton } from './TurnButton';
@@ -13,12 +14,14 @@ interface Props {
   onSheet(kind: 'places' | 'display'): void;
 }
 
-/** One line of 44 pt that fits any width from 288 pt. */
+/** One line of 44 pt that fits any width from 288 pt, or a column in a short window. */
 export function ReaderControls({ section, onTurn, onSheet }: Props) {
   const openLookup = useOpenLookup();
   const turn = ({ id }: { id: string }) => onTurn({ id });
   return (
-    <View className="flex-row items-center">
+    <View
+      className={useIsShort() ? 'w-20 flex-1 items-center justify-evenly' : 'flex-row items-center'}
+    >
       <TurnButton side="Previous" to={section.previous} onPress={turn} />
       <ToolButton icon="search" label="Search the books" onPress={openLookup} />
       <ToolButton icon="time-outline" label="Recent places" onPress={() => onSheet('places')} />

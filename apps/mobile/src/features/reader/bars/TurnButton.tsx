@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { SectionName } from '../../../db/sectionRepository';
 import { AppText } from '../../../ui/AppText';
 import { useOwnWidth } from '../../../ui/useOwnWidth';
+import { useIsShort } from '../../../ui/windowShape';
 
 interface Props {
   side: 'Previous' | 'Next';
@@ -27,16 +28,18 @@ function nameOf({ id, citation, heading }: SectionName, width: number): string {
 /** Words and no arrow, which would be taken for Back. */
 export function TurnButton({ side, to, onPress }: Props) {
   const { width, ...container } = useOwnWidth();
+  const isInColumn = useIsShort();
+  const end = side === 'Next' ? 'items-end' : 'items-start';
   const text = { numberOfLines: 1, maxFontSizeMultiplier: 1.2, className: 'max-w-full' };
   return (
-    <View {...container} className="min-w-14 flex-1">
+    <View {...container} className={isInColumn ? 'w-full' : 'min-w-14 flex-1'}>
       <Pressable
         role="button"
         aria-label={`${side} section`}
         accessibilityHint={to && `${to.citation} ${to.heading}`}
         disabled={!to}
         onPress={() => to && onPress(to)}
-        className={`h-11 justify-center rounded-xl px-1 active:bg-raised ${side === 'Next' ? 'items-end' : 'items-start'} ${to ? 'opacity-100' : 'opacity-40'}`}
+        className={`h-11 justify-center rounded-xl px-1 active:bg-raised ${isInColumn ? 'items-center' : end} ${to ? 'opacity-100' : 'opacity-40'}`}
       >
         <AppText kind="tab" tone="muted" {...text}>
           {side}

@@ -1,5 +1,7 @@
 import { findHits, findText } from '@avregs/edition/search';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+
+import { useRouteState } from '../../../navigation/panes';
 
 /** `fromSearch` holds until the text is edited. */
 interface Finding {
@@ -16,7 +18,7 @@ export function useFind(
   openedAt: number,
   typed = query,
 ) {
-  const [finding, setFinding] = useState<Finding | undefined>(
+  const [finding, setFinding] = useRouteState<Finding | undefined>('finding', () =>
     typed ? { text: typed, fromSearch: true, near: openedAt } : undefined,
   );
   const { text = '', fromSearch = false, near = 0 } = finding ?? {};

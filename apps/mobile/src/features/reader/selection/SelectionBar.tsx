@@ -6,6 +6,7 @@ import { AppText } from '../../../ui/AppText';
 import { ToolButton } from '../../../ui/ToolButton';
 import { LabelButton } from '../../../ui/LabelButton';
 import { showToast } from '../../../ui/toast';
+import { useIsShort } from '../../../ui/windowShape';
 import type { OpenSection } from '../useSection';
 import type { Selection } from './selection';
 import { useQuotation } from './useQuotation';
@@ -19,6 +20,7 @@ interface Props {
 
 export function SelectionBar({ section, selection, onHighlight, onDone }: Props) {
   const quotation = useQuotation(section, selection);
+  const isShort = useIsShort();
   const send = (sending: Promise<unknown>) =>
     sending.then(onDone, (error) => showToast({ text: messageOf(error) }));
   const copy = async () => {
@@ -28,13 +30,13 @@ export function SelectionBar({ section, selection, onHighlight, onDone }: Props)
   };
 
   return (
-    <View className="gap-1 py-2">
-      <AppText role="status" kind="small" tone="muted" className="text-center">
+    <View className={isShort ? 'flex-row items-center gap-3' : 'gap-1 py-2'}>
+      <AppText role="status" kind="small" tone="muted" className="shrink text-center">
         {selection.awaitsLastWord
           ? 'Now press the last word.'
           : 'To choose a range, press its first word and then its last.'}
       </AppText>
-      <View className="flex-row items-center gap-1">
+      <View className="min-w-72 grow flex-row items-center gap-1">
         <LabelButton label="Highlight" icon="color-wand" className="flex-1" onPress={onHighlight} />
         <ToolButton icon="copy-outline" label="Copy" onPress={() => send(copy())} />
         <ToolButton

@@ -1,6 +1,7 @@
 import type { ReaderParams } from '../../../navigation/routes';
 import { AppSheet } from '../../../ui/AppSheet';
 import { HighlightSheet } from '../../saved/HighlightSheet';
+import { KeepAwakeSetting } from '../../settings/KeepAwake';
 import { TextSizeSetting } from '../../settings/TextSizeSetting';
 import { ThemeSetting } from '../../settings/ThemeSetting';
 import type { ReaderPlace } from '../place/readerPlace';
@@ -48,6 +49,7 @@ export function ReaderOverlay({ overlay, section: { id, blocks }, place, onTurn,
         <AppSheet title="Display" onClose={onClose}>
           <ThemeSetting />
           <TextSizeSetting />
+          <KeepAwakeSetting />
         </AppSheet>
       );
   }
