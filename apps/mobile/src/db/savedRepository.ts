@@ -1,11 +1,15 @@
 import type { Anchor } from '@avregs/edition/anchors';
+import {
+  exportSaved,
+  importSaved,
+  type HighlightColor,
+  type HighlightStyle,
+  type SavedFile,
+} from '@avregs/edition/saved';
 import { randomUUID } from 'expo-crypto';
 
 import { CHANGES_IN_FORCE } from './changesRepository';
 import { database } from './database';
-
-export const HIGHLIGHT_COLORS = ['yellow', 'green', 'blue', 'pink'] as const;
-export type HighlightColor = (typeof HIGHLIGHT_COLORS)[number];
 
 const PREVIEW_LENGTH = 300;
 
@@ -19,11 +23,6 @@ export interface SavedItem {
   present: number;
   /** The record of the section's removal. */
   changeId: number | null;
-}
-
-export interface HighlightStyle {
-  color: HighlightColor;
-  note: string;
 }
 
 export interface Highlight extends SavedItem, HighlightStyle {
@@ -123,3 +122,7 @@ export function deleteSaved(ids: string[]): Promise<void> {
     }
   });
 }
+
+export const gatherSavedFile = () => exportSaved(database);
+
+export const mergeSavedFile = (file: SavedFile) => importSaved(database, file);

@@ -1,4 +1,5 @@
 import { SubscriptionSetting } from '../features/pro/SubscriptionSetting';
+import { TransferSetting } from '../features/saved/TransferSetting';
 import { AboutPanel } from '../features/settings/AboutPanel';
 import { KeepAwakeSetting } from '../features/settings/KeepAwake';
 import { useTextScale } from '../features/settings/preferences';
@@ -32,6 +33,8 @@ export function PreferencesScreen() {
         <UpdateSetting />
         <GroupTitle title="Read aloud" />
         <VoiceSetting />
+        <GroupTitle title="Saved items" />
+        <TransferSetting />
         <GroupTitle title="Subscription" />
         <SubscriptionSetting />
         <GroupTitle title="About" />

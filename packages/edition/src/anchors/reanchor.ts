@@ -28,7 +28,7 @@ async function readText(sql: Sql, hash: string | undefined): Promise<string | un
 }
 
 /** Each way of finding is prepared only if a row needs it. */
-function finderOf(from: string | undefined, to: string, extent: SectionSwap['extent']) {
+export function finderOf(from: string | undefined, to: string, extent?: SectionSwap['extent']) {
   let following: ReturnType<typeof follower> | undefined;
   let recognise: ReturnType<typeof recogniser> | undefined;
   let carry: ReturnType<typeof carrier> | undefined;

@@ -42,6 +42,23 @@ export async function readInventory(sql: Sql, editionId: string): Promise<Invent
   }));
 }
 
+/** Adds to what is noted of an edition that another device had. */
+export async function extendInventory(
+  sql: Sql,
+  { id, book }: Pick<Edition, 'id' | 'book'>,
+  entries: InventoryEntry[],
+): Promise<void> {
+  const byId = new Map<string, StoredEntry>();
+  for (const entry of [...entries, ...(await readInventory(sql, id))]) {
+    byId.set(entry.id, [entry.id, entry.citation, entry.heading, entry.group, entry.hash]);
+  }
+  await sql.run(
+    `INSERT INTO edition_outline VALUES (?, ?, 0, ?)
+     ON CONFLICT DO UPDATE SET sections = excluded.sections WHERE NOT is_latest`,
+    [id, book, JSON.stringify([...byId.values()])],
+  );
+}
+
 type Field = keyof InventoryEntry;
 
 /** Strongest first. Without the old text there is no weighing, so a match must be unique. */

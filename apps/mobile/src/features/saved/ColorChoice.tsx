@@ -1,6 +1,6 @@
+import { HIGHLIGHT_COLORS, type HighlightColor } from '@avregs/edition/saved';
 import { Pressable, View } from 'react-native';
 
-import { HIGHLIGHT_COLORS, type HighlightColor } from '../../db/savedRepository';
 import { usePalette } from '../../theme/palette';
 import { AppText } from '../../ui/AppText';
 import { AppIcon } from '../../ui/AppIcon';

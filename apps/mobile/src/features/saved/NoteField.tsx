@@ -1,11 +1,10 @@
+import { LONGEST_NOTE } from '@avregs/edition/saved';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { SheetTextInput } from '../../device/SheetTextInput';
 import { usePalette, useScheme } from '../../theme/palette';
 import { AppText } from '../../ui/AppText';
-
-const LONGEST_NOTE = 500;
 
 export function NoteField({ note, onChange }: { note: string; onChange(note: string): void }) {
   const palette = usePalette();

@@ -1,4 +1,5 @@
-import type { HighlightColor } from '../../db/savedRepository';
+import type { HighlightColor } from '@avregs/edition/saved';
+
 import { usePalette } from '../../theme/palette';
 import { AppText } from '../../ui/AppText';
 

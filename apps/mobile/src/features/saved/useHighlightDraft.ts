@@ -1,7 +1,7 @@
 import { messageOf } from '@avregs/edition/errors';
+import type { HighlightStyle } from '@avregs/edition/saved';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { HighlightStyle } from '../../db/savedRepository';
 import { showToast } from '../../ui/toast';
 import { refreshSaved } from './savedCache';
 
