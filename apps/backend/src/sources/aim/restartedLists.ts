@@ -12,13 +12,13 @@ interface Count {
 const numberOf = (block: Block) =>
   Number(block.kind === 'paragraph' && /^(\d+)\.$/.exec(textOf(block.label ?? []))?.[1]) || 0;
 
-/** The boxes that stand together under each list item, each box as its blocks. */
+/** The boxes that stand together under each list item or table, each box as its blocks. */
 function boxRuns(blocks: Block[]): Block[][][] {
   const runs: Block[][][] = [[]];
   for (const block of blocks) {
     if (block.opensBox) runs.at(-1)?.push([]);
     if (block.box) runs.at(-1)?.at(-1)?.push(block);
-    else if (block.kind === 'heading' || 'label' in block) runs.push([]);
+    else if (['heading', 'table'].includes(block.kind) || 'label' in block) runs.push([]);
   }
   return runs;
 }

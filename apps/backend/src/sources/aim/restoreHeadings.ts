@@ -16,6 +16,7 @@ const isWordless = ({ runs }: Cell) => runs.every((run) => !('text' in run) || !
 const reads = (cell: Cell | undefined, text: string) =>
   lettersOf(textOf(cell?.runs ?? [])) === lettersOf(text);
 const widthOf = (row: Cell[] = []) => row.reduce((sum, { colSpan = 1 }) => sum + colSpan, 0);
+const withoutBlankEnd = (row: Cell[]) => row.slice(0, row.findLastIndex((cell) => !isWordless(cell)) + 1);
 
 function fitsCell(cell: Cell | undefined, { text, columns, rows }: KnownHeading): boolean {
   if (!cell || (cell.colSpan ?? 1) !== columns || (cell.rowSpan ?? 1) !== rows) return false;
@@ -25,7 +26,7 @@ function fitsCell(cell: Cell | undefined, { text, columns, rows }: KnownHeading)
 /** The top rows have the known cells and spans, and none of their words says otherwise. */
 function fits(rows: Cell[][], { headings, firstCell }: KnownTable): boolean {
   if (firstCell && !reads(rows[headings.length]?.[0], firstCell)) return false;
-  if (rows.some((row) => widthOf(row) > widthOf(rows[0]))) return false;
+  if (rows.some((row) => widthOf(withoutBlankEnd(row)) > widthOf(rows[0]))) return false;
   return headings.every(
     (known, at) =>
       rows[at]?.length === known.length &&

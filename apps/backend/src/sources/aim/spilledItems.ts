@@ -1,7 +1,7 @@
 import { isTag, isText, type AnyNode, type ChildNode, type Element } from 'domhandler';
 import { append, appendChild, filter } from 'domutils';
 
-import { itemsOf, levelOf } from '../faa/listLabels';
+import { levelOf } from '../faa/listLabels';
 import { findAll } from '../faa/loadPage';
 import { isNamed } from '../parsing/dom';
 
@@ -55,14 +55,22 @@ function resumeAfter(box: Element, nodes: ChildNode[]): void {
     const open: Element | undefined = ancestorsOf(last).find(
       (outer) => list && outer.name === 'ol' && levelOf(outer) === levelOf(list),
     );
-    if (list && open) {
-      const openItem = [last, ...ancestorsOf(last)].find(({ parent }) => parent === open) ?? last;
-      for (const item of itemsOf(list).reverse()) append(openItem, item);
-    } else {
-      append(last, node);
+    const moved: ChildNode[] = list && open ? [...list.children] : [node];
+    if (open) last = [last, ...ancestorsOf(last)].find(({ parent }) => parent === open) ?? last;
+    for (const next of moved) {
+      append(last, next);
+      last = next;
     }
-    last = open ?? node;
   }
+}
+
+/** The note whose numbered list is the last thing before the item. */
+function noteBefore(item: Element): { box: Element; list: Element } | undefined {
+  const around = ancestorsOf(inkBefore(item) ?? item);
+  const box = around.find(({ name }) => name === 'aside');
+  if (!box || within(box, 'table', 'figure')) return undefined;
+  const list = around.slice(0, around.indexOf(box)).findLast(({ name }) => name === 'ol');
+  return list && { box, list };
 }
 
 /**
@@ -73,11 +81,9 @@ export function returnSpilledItems(main: Element): void {
   for (const item of findAll('ol > li:not(aside li, table li)', main)) {
     const after = takenIn(item);
     if (!isSetAsNote(item.children.slice(0, item.children.length - after.length))) continue;
-    const before = inkBefore(item);
-    const noteList = before && within(before, 'ol', 'aside');
-    const box = noteList?.name === 'ol' && within(noteList, 'aside');
-    if (!box) continue;
-    appendChild(noteList, item);
-    resumeAfter(box, after);
+    const note = noteBefore(item);
+    if (!note) continue;
+    appendChild(note.list, item);
+    resumeAfter(note.box, after);
   }
 }

@@ -159,4 +159,23 @@ describe('lists', () => {
   ])('%s', async (_, html, labels) => {
     expect(labelsOf(await one(html))).toBe(labels);
   });
+
+  test('no repair loses a word or moves one past another', async () => {
+    const { flow } = fc.letrec((tie) => ({
+      flow: fc.array(tie('piece'), { minLength: 1, maxLength: 3 }).map((pieces) => pieces.join('')),
+      items: fc.array(tie('flow'), { minLength: 1, maxLength: 3 }),
+      piece: fc.oneof(
+        { maxDepth: 3 },
+        fc.constantFrom(' # ', '<em> # </em>', '<p>#</p>', numbered('NOTE', '#')),
+        fc.tuple(fc.constantFrom('two', 'three'), tie('items')).map(([level, items]) => list(level, ...items)),
+        tie('items').map((items) => list('two', `#${numbered('NOTE', '#')}`, ...items.map((item) => `<em> # </em>${item}`), '#')),
+      ),
+    }));
+    const property = fc.asyncProperty(flow, async (pattern) => {
+      let words = 0;
+      const html = pattern.replaceAll('#', () => `w${words++}`);
+      expect((await one(html)).text.match(/w\d+/g)).toEqual(html.match(/w\d+/g));
+    });
+    await fc.assert(property, { seed: 1, numRuns: 20 });
+  });
 });
