@@ -6,6 +6,7 @@ import { picturesOf, type Picture } from '../markup/blocks';
 import { groupsOf, sectionsOf, type BookDraft, type Reporter } from '../sources/draft';
 import type { Source } from '../sources/source';
 import { FIGURE_MIME } from './encodeFigure';
+import { registerNameOf } from './locations';
 import { createObtainer, type ObtainedFigure } from './obtainFigures';
 import { withholdSharedPictures } from './sharedPictures';
 
@@ -15,6 +16,8 @@ const MAX_OUTAGES = 5;
 
 /** The figures of the edition that the store has. */
 export interface HeldFigures {
+  /** Today's code made them, and would encode the same images to the same bytes. */
+  isOfThisBuilder: boolean;
   copyOf(picture: Picture): ObtainedFigure | undefined;
   /** Whether it has a placeholder for this picture. */
   lacks(picture: Picture): boolean;
@@ -58,7 +61,11 @@ export async function storeFigures(
   const byUrl = picturesByUrl(draft);
   const obtain = createObtainer(source, [...byUrl.keys()]);
   const limit = pLimit(CONCURRENCY);
-  const sought = [...byUrl].map(([url, uses]) => ({ url, uses, asked: limit(obtain, url) }));
+  const sought = [...byUrl].map(([url, uses]) => {
+    // The Federal Register never gives an image's name to another.
+    const settled = held?.isOfThisBuilder && registerNameOf(url, source) && held.copyOf(uses[0]);
+    return { url, uses, asked: settled || limit(obtain, url) };
+  });
 
   const images = new Map<string, Uint8Array>();
   function show(uses: Picture[], { bytes, ...details }: ObtainedFigure) {

@@ -113,7 +113,9 @@ export async function fetchBook(
     refuseMassRemoval(storedSections(storeDir, base), draft);
   }
   plan.onProgress(book, 'preparing figures');
-  const figures = await storeFigures(draft, source, report, base && heldFigures(storeDir, base));
+  const inStore =
+    base && heldFigures(storeDir, base, ledger.inputs[book]?.builder === plan.builder);
+  const figures = await storeFigures(draft, source, report, inStore);
   return { book, issue, editions, text: { draft, figures } };
 }
 

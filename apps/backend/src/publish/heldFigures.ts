@@ -8,7 +8,11 @@ import { queryEdition } from './readEdition';
 const WITH_FIGURES = `SELECT id, html, plain FROM section JOIN body ON hash = body_hash
   WHERE instr(html, '<img ') OR instr(html, '[Figure')`;
 
-export function heldFigures(storeDir: string, edition: EditionFile): HeldFigures {
+export function heldFigures(
+  storeDir: string,
+  edition: EditionFile,
+  isOfThisBuilder: boolean,
+): HeldFigures {
   const sections = Array.from(
     queryEdition<{ id: string; html: string; plain: string }>(storeDir, edition, WITH_FIGURES),
     ({ id, html, plain }) => ({
@@ -21,6 +25,7 @@ export function heldFigures(storeDir: string, edition: EditionFile): HeldFigures
   const placeholders = new Set(sections.flatMap((section) => section.placeholders));
 
   return {
+    isOfThisBuilder,
     copyOf(picture) {
       // The FAA gives an old file's name to another figure, so the title must match too.
       const image = images.find(

@@ -25,7 +25,7 @@ const svg = (inner, size = 'width="800" height="400"') =>
   Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" ${size}>${inner}</svg>`);
 
 /** Stores a section that shows `urls`, from a source that holds `files`. */
-async function store(files, urls = [FIGURE], id = 'folder') {
+async function store(files, urls = [FIGURE], id = 'folder', held = undefined) {
   const blocks = urls.map((url) => ({
     kind: 'figure',
     depth: 0,
@@ -41,7 +41,7 @@ async function store(files, urls = [FIGURE], id = 'folder') {
     return file;
   };
   const report = [];
-  const { rows } = await storeFigures({ root }, { id, read }, (line) => report.push(line));
+  const { rows } = await storeFigures({ root }, { id, read }, (line) => report.push(line), held);
   return { rows, report, asked, html: toBodyHtml(blocks), stored: blocks[0].picture.stored };
 }
 
@@ -142,6 +142,14 @@ describe('a graphic of the regulations', () => {
     const urls = Array.from({ length: 20 }, (_, index) => GRAPHIC.replace('001', `1${index}`));
     const get = (_, url) => new (urls.includes(url) ? RefusalError : Fault)(url, 'no');
     await expect(store(new Proxy({}, { get }), urls, 'official')).rejects.toThrow(cause);
+  });
+
+  it('is not fetched again once the store has it, unless our code has changed', async () => {
+    const copy = { bytes: await png(9, 9), origin: 'a', width: 9, height: 9 };
+    const again = (isOfThisBuilder) =>
+      store({}, [GRAPHIC], 'official', { isOfThisBuilder, copyOf: () => copy });
+    expect(await again(true)).toMatchObject({ asked: [], stored: { origin: 'a' } });
+    expect((await again(false)).asked).toContain(ZIP);
   });
 
   it('is sought only at its own address in a copy of the sites', async () => {

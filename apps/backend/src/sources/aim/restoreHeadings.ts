@@ -8,7 +8,7 @@ import type { KnownHeading, KnownTable } from './knownHeadings';
 
 type Table = Extract<Block, { kind: 'table' }>;
 
-const RESTORED = '[Headings in italics are restored from an earlier edition.]';
+const RESTORED = '[Headings restored from an earlier edition.]';
 const NO_HEADINGS = "[The FAA's page gives no headings for this table.]";
 const ONLY_PICTURES = "[The FAA's page gives no headings for this table, only pictures of them.]";
 
@@ -16,7 +16,8 @@ const isWordless = ({ runs }: Cell) => runs.every((run) => !('text' in run) || !
 const reads = (cell: Cell | undefined, text: string) =>
   lettersOf(textOf(cell?.runs ?? [])) === lettersOf(text);
 const widthOf = (row: Cell[] = []) => row.reduce((sum, { colSpan = 1 }) => sum + colSpan, 0);
-const withoutBlankEnd = (row: Cell[]) => row.slice(0, row.findLastIndex((cell) => !isWordless(cell)) + 1);
+const withoutBlankEnd = (row: Cell[]) =>
+  row.slice(0, row.findLastIndex((cell) => !isWordless(cell)) + 1);
 
 function fitsCell(cell: Cell | undefined, { text, columns, rows }: KnownHeading): boolean {
   if (!cell || (cell.colSpan ?? 1) !== columns || (cell.rowSpan ?? 1) !== rows) return false;

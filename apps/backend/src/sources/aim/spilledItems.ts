@@ -47,17 +47,23 @@ function takenIn({ children }: Element): ChildNode[] {
   return first < 0 ? [] : children.slice(first);
 }
 
+/** The item that ends with `node`, in a list of the same level as `list`. */
+function itemEndingWith(node: ChildNode, list: Element): ChildNode | undefined {
+  const { parent } = node;
+  if (!parent || !isTag(parent)) return undefined;
+  if (parent.name === 'ol' && levelOf(parent) === levelOf(list)) return node;
+  const isLast = inkOf(parent.children.slice(parent.children.indexOf(node) + 1)).length === 0;
+  return isLast ? itemEndingWith(parent, list) : undefined;
+}
+
 /** Sets the nodes after the box. A list among them carries on the open list of its level. */
 function resumeAfter(box: Element, nodes: ChildNode[]): void {
   let last: ChildNode = box;
   for (const node of nodes) {
     const list = isTag(node) && node.name === 'ol' ? node : undefined;
-    const open: Element | undefined = ancestorsOf(last).find(
-      (outer) => list && outer.name === 'ol' && levelOf(outer) === levelOf(list),
-    );
-    const moved: ChildNode[] = list && open ? [...list.children] : [node];
-    if (open) last = [last, ...ancestorsOf(last)].find(({ parent }) => parent === open) ?? last;
-    for (const next of moved) {
+    const open: ChildNode | undefined = list && itemEndingWith(last, list);
+    last = open ?? last;
+    for (const next of list && open ? [...list.children] : [node]) {
       append(last, next);
       last = next;
     }

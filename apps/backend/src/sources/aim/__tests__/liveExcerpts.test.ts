@@ -23,7 +23,7 @@ describeWithCorpus('excerpts of the live manual', () => {
   test('3-1-4: the weather minimums have their headings, and the number that the text cites', async () => {
     const section = await excerpt('3-1-4');
     expect(headingsOf(section)).toEqual(VFR_HEADINGS);
-    expect(section.text).toMatch(/TBL 3-1-1 Basic VFR Weather Minimums\n\[Headings .* restored/);
+    expect(section.text).toMatch(/TBL 3-1-1 Basic VFR Weather Minimums\n\[Headings restored/);
     expect(section.html).toContain('<a href="/section/AIM-3-1-4#TBL-3-1-1">TBL 3-1-1</a>');
   });
 

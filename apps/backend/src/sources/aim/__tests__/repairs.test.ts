@@ -167,8 +167,17 @@ describe('lists', () => {
       piece: fc.oneof(
         { maxDepth: 3 },
         fc.constantFrom(' # ', '<em> # </em>', '<p>#</p>', numbered('NOTE', '#')),
-        fc.tuple(fc.constantFrom('two', 'three'), tie('items')).map(([level, items]) => list(level, ...items)),
-        tie('items').map((items) => list('two', `#${numbered('NOTE', '#')}`, ...items.map((item) => `<em> # </em>${item}`), '#')),
+        fc
+          .tuple(fc.constantFrom('two', 'three'), tie('items'))
+          .map(([level, items]) => list(level, ...items)),
+        tie('items').map((items) =>
+          list(
+            'two',
+            `#${numbered('NOTE', '#')}`,
+            ...items.map((item) => `<em> # </em>${item}`),
+            '#',
+          ),
+        ),
       ),
     }));
     const property = fc.asyncProperty(flow, async (pattern) => {

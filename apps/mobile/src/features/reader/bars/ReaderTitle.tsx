@@ -1,3 +1,4 @@
+import { exhibitName } from '@avregs/edition/markup';
 import { useMemo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -24,7 +25,7 @@ interface Props {
 
 /** Says where the reader stands. In a long section it opens the outline. */
 export function ReaderTitle({ section, place, onOutline }: Props) {
-  const title = useStore(place, ({ path }) => abridgedCitation(section, path));
+  const title = useStore(place, ({ path }) => exhibitName(path) ?? abridgedCitation(section, path));
   const isTest = useIsTestContent(section.book);
   const opens = useMemo(() => hasOutline(section.blocks), [section]);
   const isNarrow = useWindowDimensions().width < NARROW;

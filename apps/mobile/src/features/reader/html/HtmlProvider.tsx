@@ -51,7 +51,7 @@ function useEngineConfig(): TRenderEngineConfig {
         ...textStyles,
         ...Object.fromEntries(paints),
         label: { fontWeight: '700' },
-        aside: { color: palette.muted, fontStyle: 'italic' },
+        aside: { color: palette.muted, fontStyle: 'italic', fontWeight: '400' },
         restored: { fontStyle: 'italic' },
         term: {
           color: palette.ink,
