@@ -51,6 +51,7 @@ test('a glossary result opens with its hits marked', async ({ app, page }) => {
   await filter('Glossary');
   await (await rowsFor('minimum fuel')).first().click();
   await expect(page.getByTestId('currentHit')).toBeInViewport();
+  await expect(page.getByTestId('termHit')).toHaveText('MINIMUM FUEL');
 });
 
 test('what the app does not hold is said above the results', async ({ app }) => {

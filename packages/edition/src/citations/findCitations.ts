@@ -1,5 +1,6 @@
 import { foldDashes } from '../format';
 import { readElements, type Elements } from './grammar';
+import { BRACKETED_LABELS, siblingLabels } from './labels';
 import { findOtherDocuments } from './otherDocuments';
 import { readingsOf, type Reading } from './readings';
 
@@ -13,13 +14,15 @@ export interface Citation {
 
 const UNIT =
   /^[ -]?(?:%|°|(?:[mk]hz|megahertz|hours?|hrs?|min(?:ute)?s?|days?|months?|years?|inch(?:es)?|in ?hg|hg|[ns]m|miles?|statute|nautical|feet|foot|ft|knots?|kts?|pounds?|lbs?|gal(?:lon)?s?|degrees?|percent|times|volts?|vs[o01]?)\b)/;
-const BEFORE_A_VALUE = /(?:\$|\b(?:mach|altimeter|logged|dated|expire[sd]?(?: on)?|since|until) )$/;
+const BEFORE_A_VALUE =
+  /(?:\$|\b(?:mach|altimeter|logged|have|had|dated|expire[sd]?(?: on)?|since|until) )$/;
 /** A channel of the VHF band. */
 const CHANNEL = /^1(?:0[89]|[12]\d|3[0-6])\.\d(?:[05]0?|[27]5)?$/;
 const RADIO_WORD =
   /\b(?:freq\w*|tun(?:e|ing)|monitor\w*|transmit\w*|listen\w*|call\w*|contact|tower|ground|unicom|ctaf|atis)\b/;
 /** The emergency frequency, and the rule of thumb for filing an alternate. */
 const BYWORD = /^(?:121\.5|1-2-3)$/;
+const SIBLING = new RegExp(`^(?:,| ?-|,? (?:and|or|vs\\.?|&|through)) ?(${BRACKETED_LABELS})`);
 
 /** Whether bare numbers among other words are a citation, and not a quantity, a date or a frequency. */
 function citesAmidWords({ numbers = '' }: Elements, before: string, after: string): boolean {
@@ -55,6 +58,16 @@ export function findCitations(query: string): Citation[] {
     if (isMarked(said) || standsAlone || citesAmidWords(said, before, after)) {
       citations.push({ start, end, readings, isMarked: isMarked(said) });
       readTo = end;
+      const sibling = said.labels && SIBLING.exec(after);
+      if (!sibling) continue;
+      const labels = siblingLabels(said.labels ?? '', sibling[1] ?? '');
+      readTo += sibling[0].length;
+      citations.push({
+        start: readTo - (sibling[1]?.length ?? 0),
+        end: readTo,
+        readings: readingsOf({ ...said, labels }),
+        isMarked: true,
+      });
     }
   }
   return citations;

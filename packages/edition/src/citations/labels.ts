@@ -7,8 +7,8 @@ const SPELLED_LETTERS = `alpha alfa bravo charlie delta echo foxtrot golf hotel 
 export const SPELLED_LETTER = SPELLED_LETTERS.join('|');
 
 const LABEL = `(?:(?:${SPELLED_LETTER}|${SMALL_NUMBERS.join('|')}|[ivx]{2,5}|[a-z])(?![a-z'’]|\\.[eg]\\.)|\\d{1,2}(?!\\d|[.,]\\d))`;
-/** The last bracket may be still to come. */
-const BRACKETED = `[([] ?${LABEL}(?: ?[)\\]]|(?= ?$|[([]))`;
+/** The last bracket may be still to come, or stand at the end of a range. */
+const BRACKETED = `[([] ?${LABEL}(?: ?[)\\]]|(?= ?$|[([,-]))`;
 /** Before another word, a lone `a`, `I` or number is part of the sentence. */
 const IN_SENTENCE = `(?:[ai]|\\d+|${SMALL_NUMBERS.join('|')})[ -](?!(?:${LABEL}|says?|means?|states?|requires?|apply|of|and|or|is)\\b)[a-z]`;
 
@@ -25,3 +25,12 @@ export function printedLabel(said: string): string {
 
 export const labelsOf = (text = ''): string[] =>
   (text.toLowerCase().match(/[a-z]+|\d+/g) ?? []).map(printedLabel);
+
+const kindOf = (label = '') => [/^\d/, /^[ivx]+$/].findIndex((kind) => kind.test(label));
+
+/** What `(2)` stands for in "(c)(1) and (2)". */
+export function siblingLabels(earlier: string, later: string): string {
+  const [whole, ending] = [labelsOf(earlier), labelsOf(later)];
+  const shared = whole.findIndex((label) => kindOf(label) === kindOf(ending[0]));
+  return `(${[...whole.slice(0, Math.max(shared, 0)), ...ending].join(')(')})`;
+}

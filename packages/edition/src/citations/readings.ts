@@ -71,7 +71,7 @@ function inManual(said: Elements, written: string[]): Reading[] {
   if (named.length === 2 && /^\d/.test(labels[0] ?? '')) named.push(...labels.splice(0, 1));
   const numbers = said.numbers ? written : (digits ?? named);
   const [chapter, inChapter, paragraph] = numbers;
-  if (!chapter) return [];
+  if (!chapter || (said.exhibit && !inChapter)) return [];
   const idPrefix = sectionIds.manual(`${numbers.slice(0, 2).join('-')}-`);
   if (said.exhibit) {
     const exhibit = exhibitPath(said.exhibit.startsWith('f') ? 'FIG' : 'TBL', numbers.join('-'));

@@ -45,7 +45,7 @@ async function quoted(sql: Sql, row: SectionRow, { labels = [], exhibit }: Readi
   const paths = blocks.flatMap((block) => block.path ?? []);
   const { path = exhibit, isExact } = closestPath(paths, labels);
   const block = path && blocks.find((one) => one.path === path);
-  const { snippet } = quoteAt(blocks, block ? block.start : 0);
+  const { snippet } = quoteAt(exhibit && block ? [block] : blocks, block ? block.start : 0);
   return {
     named: { ...toResult(row), snippet, ...(block && { path, offset: block.start }) },
     isExact,

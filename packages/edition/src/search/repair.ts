@@ -79,6 +79,10 @@ async function bestBeside(sql: Sql, all: Choice[], before?: string, after?: stri
     .sort((a, b) => b.score - a.score)[0];
 }
 
+/** A capital in mid-sentence, as in "my Maule", is no slip. */
+const isName = (query: string, { start }: QueryWord) =>
+  /\b[a-z]+,? [A-Z][a-z]$/.test(query.slice(0, start + 2));
+
 /** What was probably meant by each word that is neither English nor far from a known word. */
 async function respell(sql: Sql, query: string, plan: Plan): Promise<Respellings> {
   const choices = new Map<QueryWord, Choice[]>();
@@ -86,7 +90,7 @@ async function respell(sql: Sql, query: string, plan: Plan): Promise<Respellings
     const least = plan.unknown.includes(word) ? SHORT - 1 : SHORT + 1;
     if (choices.size === MAX_REPAIRS) break;
     if (word.text.length < least || !/^[a-z]{1,30}$/.test(word.text)) continue;
-    if (await isEnglish(sql, word.text)) continue;
+    if (isName(query, word) || (await isEnglish(sql, word.text))) continue;
     choices.set(word, await choicesFor(sql, word.text, word.end === query.length));
   }
   const { subject } = plan.intent;

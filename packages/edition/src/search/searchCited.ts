@@ -10,7 +10,21 @@ import { FEW_WORDS, searchWords, wordsBeside, type Found } from './searchWords';
 
 const MAX_CITATIONS = 4;
 
-const namedBy = (cited: Resolved[]) => cited.flatMap(({ named }) => named ?? []);
+const quotationOf = ({ path, offset, snippet, hitQuery }: SearchResult) => ({
+  path,
+  offset,
+  snippet,
+  hitQuery,
+});
+
+/** A section is listed once, so a second paragraph cited from it goes with the first. */
+function namedBy(cited: Resolved[]): SearchResult[] {
+  const all = cited.flatMap(({ named }) => named ?? []);
+  return all.map((named) => {
+    const other = all.find(({ id, path }) => id === named.id && path && path !== named.path);
+    return other ? { ...named, runnerUp: quotationOf(other) } : named;
+  });
+}
 
 /** The sections whose text cites this one by its number. */
 async function mentionsOf(sql: Sql, { citation }: SearchResult, scope: SearchScope) {
@@ -62,9 +76,8 @@ async function quotedFor(sql: Sql, plan: Plan, named: SearchResult): Promise<Sea
   });
   const [best] = results;
   if (!best || !named.path) return best ?? named;
-  if (best.path === named.path) return best;
-  const { path, offset, snippet, hitQuery } = best;
-  return { ...named, runnerUp: { path, offset, snippet, hitQuery } };
+  if (named.runnerUp) return named;
+  return best.path === named.path ? best : { ...named, runnerUp: quotationOf(best) };
 }
 
 /** Answers a query that holds citations, with or without words around them. */

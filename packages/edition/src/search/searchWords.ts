@@ -11,9 +11,9 @@ export type Found = Pick<SearchAnswer, 'results' | 'divisions' | 'notices'>;
 /** A longer question often cites one thing and is answered by another. */
 export const FEW_WORDS = 5;
 
-/** They ask to see what is cited, and name no subject within it. */
+/** Stray labels, and words that ask to see what is cited: they name no subject within it. */
 const SHOWING_WORD =
-  /^(?:according|covers?|exactly|explain|faa|find|full|go|look|means?|open|paragraph|per|read|require(?:s|ments?)?|says?|section|see|show|states?|tell|text|under|up|versus|vs)$/;
+  /^(?:[a-z]|[ivx]+|according|covers?|exactly|explain|faa|find|full|go|look|means?|open|paragraph|per|read|require(?:s|ments?)?|says?|section|see|show|states?|tell|text|under|up|versus|vs)$/;
 
 /** The query less some of its stretches, and how many of the words left name a subject. */
 export function wordsBeside(query: string, stretches: TextRange[]) {

@@ -10,7 +10,7 @@ export interface Narrowing {
   chosen?: Division;
 }
 
-const nameOf = ({ id, label }: Division) =>
+export const nameOfDivision = ({ id, label }: Division) =>
   traitsOf(id).isCode ? label : `${traitsOf(id).rootTocId} ${label}`;
 
 interface Props extends Narrowing {
@@ -34,7 +34,7 @@ export function DivisionChoices({ divisions, chosen, onNarrow }: Props) {
         return (
           <PillButton
             key={division.id}
-            label={nameOf(division)}
+            label={nameOfDivision(division)}
             icon={active ? 'close' : undefined}
             active={active}
             onPress={() => onNarrow({ divisions, chosen: active ? undefined : division })}

@@ -7,7 +7,7 @@ import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
 import { PageList } from '../../ui/PageList';
 import { Absences } from './Absences';
-import { DivisionChoices, type Narrowing } from './DivisionChoices';
+import { DivisionChoices, nameOfDivision, type Narrowing } from './DivisionChoices';
 import { rememberSearch } from './recentSearches';
 import { ResultRow } from './ResultRow';
 import type { AnsweredSearch } from './useSearch';
@@ -36,7 +36,7 @@ export const ResultList = memo(function ResultList({ answer, narrowing, onNarrow
   }
 
   const within = divisions.find(({ id }) => id === divisionId);
-  const count = countOf(results.length) + (within ? ` in ${within.title}` : '');
+  const count = countOf(results.length) + (within ? ` in ${nameOfDivision(within)}` : '');
   return (
     <PageList
       ref={ref}

@@ -26,6 +26,7 @@ describeWithCorpus('queries as people type and dictate them', () => {
     ['61.51(e) pic', '14CFR-61.51 (e)'],
     ['what does 91.205(d) say', '14CFR-91.205 (d)'],
     ['９１．２０５（ｃ）', '14CFR-91.205 (c)'],
+    ['91.205(b-d)', '14CFR-91.205 (b)'],
     ['121.344a', '14CFR-121.344a'],
     ['ninety one two oh five', '14CFR-91.205'],
     ['5 dash 1 dash 1', 'AIM-5-1-1'],
@@ -59,6 +60,17 @@ describeWithCorpus('queries as people type and dictate them', () => {
       expect((await places(query))[0]).not.toMatch(/121\.5|29\.92|1-2-3|Part-91/);
     },
   );
+
+  it.each([
+    ['91.205 (b) and (c)', '(b)', '(c)'],
+    ['61.57(c)(1), (2)', '(c)(1)', '(c)(2)'],
+    ['61.51(e) student pilot', '(e)', '(e)(4)'],
+  ])('gives %s a second paragraph', async (query, path, second) => {
+    expect((await search(db, query)).results[0]).toMatchObject({
+      path,
+      runnerUp: { path: second },
+    });
+  });
 
   it('quotes the rule and not the note above it', async () => {
     for (const query of ['107.29', '61.57', '61.57 zzyzx']) {
@@ -101,7 +113,8 @@ describeWithCorpus('queries as people type and dictate them', () => {
     expect(await noticesFor(query)).toMatchObject([{ kind: 'repaired', word }]);
   });
 
-  it('says which word it left out, and never repairs an English one', async () => {
+  it('says which word it left out, and never repairs an English one or a name', async () => {
+    expect(await noticesFor('oxygen for my Oxigen')).toEqual([{ kind: 'leftOut', word: 'oxigen' }]);
     expect(await noticesFor('walrus oxygen')).toEqual([{ kind: 'leftOut', word: 'walrus' }]);
   });
 
