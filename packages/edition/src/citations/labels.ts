@@ -15,7 +15,7 @@ const IN_SENTENCE = `(?:[ai]|\\d+|${SMALL_NUMBERS.join('|')})[ -](?!(?:${LABEL}|
 /** `(c)(1)(ii)` */
 export const BRACKETED_LABELS = `${BRACKETED}(?: ?${BRACKETED})*`;
 /** Also `c1ii`, `.c.1`, ` c 1` and ` charlie one`. */
-export const LABELS = `(?: ?${BRACKETED}|(?:[.-]| (?!${IN_SENTENCE}))?${LABEL}\\)?)*`;
+export const LABELS = `(?: ?${BRACKETED}|(?:\\.|(?<![([]\\w+)-| (?!${IN_SENTENCE}))?${LABEL}\\)?)*`;
 
 /** A label as it is printed: `bravo` is `b`, and `two` is `2`. */
 export function printedLabel(said: string): string {
