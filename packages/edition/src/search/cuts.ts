@@ -8,10 +8,14 @@ const RESERVATION = /\b(?:not|no(?!\. ?\d)|nor|never|cannot|unless|except)\b/i;
 const CLAUSE_END = /[,;:] |—|[a-z)]{2}\. (?=[A-Z])/g;
 /** A cut that saves less than this is not worth its mark. */
 const LEAST_CUT = 25;
+/** The least that a lead-in keeps of its start and of its end. */
+const LEAD_IN = 40;
 
-export const hasReservation = (text: string) => RESERVATION.test(text);
+export const lengthOf = (lines: string[]) => lines.reduce((sum, line) => sum + line.length + 1, 0);
 
-export function clausesOf(text: string): TextRange[] {
+const hasReservation = (text: string) => RESERVATION.test(text);
+
+function clausesOf(text: string): TextRange[] {
   const ends = [...text.matchAll(CLAUSE_END)].map(({ 0: gap, index }) => index + gap.length);
   return [0, ...ends]
     .map((start, index) => ({ start, end: ends[index] ?? text.length }))
@@ -39,9 +43,24 @@ export function cutTo(text: string, wanted: TextRange[]): string {
   return (shown + (isCut ? ` ${CUT_MARK}` : text.slice(reached))).trim();
 }
 
-/** The sentences that `wanted` touches and every other that has a reservation, each of them whole. */
+/** Whole sentences: a short first one, those that `wanted` touches, and any with a reservation. */
 export function cutToSentences(text: string, wanted: TextRange): string {
   const isKept = ({ start, end }: TextRange) =>
-    (start < wanted.end && end > wanted.start) || hasReservation(text.slice(start, end));
+    end <= 2 * LEAD_IN || (start < wanted.end && end > wanted.start) || hasReservation(text.slice(start, end));
   return cutTo(text, sentencesOf(text).filter(isKept));
+}
+
+/** A lead-in's first words and `spare` more characters, and the clauses by which it runs on. */
+export function cutLeadIn(text: string, isNearest: boolean, spare: number): string {
+  const clauses = clausesOf(text);
+  const subjectEnd = Math.min(sentencesOf(text)[0]?.end ?? 0, LEAD_IN + spare);
+  const isReserved = hasReservation(text);
+  const runsOn = (isNearest || isReserved) && /[^.)]$/.test(text);
+  // Half a clause, joined to a later one, could say what the text does not.
+  if (!runsOn && !isReserved && (clauses[0]?.end ?? 0) > 2 * LEAD_IN) {
+    return cutTo(text, [{ start: 0, end: subjectEnd }]);
+  }
+  const isKept = ({ start, end }: TextRange) =>
+    start === 0 || end <= subjectEnd + 1 || (runsOn && end > text.length - LEAD_IN);
+  return cutTo(text, clauses.filter(isKept));
 }
