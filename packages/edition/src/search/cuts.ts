@@ -5,9 +5,9 @@ export const CUT_MARK = '…';
 
 /** Words that turn a sentence's meaning round, or limit it. */
 const RESERVATION = /\b(?:not|no(?!\. ?\d)|nor|never|cannot|unless|except)\b/i;
-const CLAUSE_END = /[,;:] |—|[a-z)]{2}\. (?=[A-Z])/g;
+const CLAUSE_END = /[;:] |, (?!\d)|—|[a-z)]{2}\. (?=[A-Z])/g;
 /** A cut that saves less than this is not worth its mark. */
-const LEAST_CUT = 25;
+const LEAST_CUT = 40;
 /** The least that a lead-in keeps of its start and of its end. */
 const LEAD_IN = 40;
 

@@ -5,17 +5,15 @@ import type { Hit } from './snippet';
 import { TUNING } from './tuning';
 import { STOP_WORDS, tokenize, type Form } from './words';
 
-type Sought = Omit<Hit, 'start' | 'end'>;
-
 /** Finders are made once for all the results. */
-function hitFinder() {
-  const finders = new Map<Form, ReturnType<typeof formFinder>>();
-  return (text: string, sought: Sought[]) =>
-    sought.flatMap(({ form, term, weight }) => {
-      const find = finders.get(form) ?? formFinder(form);
-      finders.set(form, find);
-      return find(text).map(({ start, end }): Hit => ({ start, end, form, term, weight }));
-    });
+const seek = (form: Form, term = 0, weight = 1) => ({ form, term, weight, find: formFinder(form) });
+
+function hitsOf(text: string, sought: ReturnType<typeof seek>[]): Hit[] {
+  const hits: Hit[] = [];
+  for (const { form, term, weight, find } of sought) {
+    for (const { start, end } of find(text)) hits.push({ start, end, form, term, weight });
+  }
+  return hits;
 }
 
 /** Adds the forms found that `findHits` would not think of: equivalents and finished words. */
@@ -31,33 +29,28 @@ export function withForms(query: string) {
 
 /** Finds what to show in bold in a text of the section with that heading. */
 export function hitMarker(plan: Plan) {
-  const find = hitFinder();
   const terms = plan.terms.filter((term) => term.inText);
-  const exact = terms.flatMap(({ exact: forms, weight }, term) =>
-    forms.map((form) => ({ form, term, weight })),
-  );
-  const loose = terms.flatMap(({ loose: forms, weight }, term) =>
-    forms.map((form) => ({ form, term, weight: weight * TUNING.looseMatch })),
+  const exact = terms.flatMap((term, i) => term.exact.map((form) => seek(form, i, term.weight)));
+  const loose = terms.flatMap((term, i) =>
+    term.loose.map((form) => seek(form, i, term.weight * TUNING.looseMatch)),
   );
   const sentence = plan.sentence
     .filter((form) => form.split(' ').length >= SENTENCE_WORDS)
-    .map((form) => ({ form, term: 0, weight: 1 }));
+    .map((form) => seek(form));
 
   return (shown: string, heading: string) => {
     const text = foldInPlace(shown);
-    const asTyped = find(text, sentence);
+    const asTyped = hitsOf(text, sentence);
     if (asTyped.length > 0) return asTyped;
-    const hits = find(text, exact);
+    const hits = hitsOf(text, exact);
     const missing = loose.filter(({ term }) => !hits.some((hit) => hit.term === term));
-    hits.push(...find(text, missing));
+    hits.push(...hitsOf(text, missing));
     if (hits.length > 0) return hits;
     // Slang found the section through an index term, so its subject stands in for the query.
-    const named = find(text, [{ form: tokenize(heading).join(' '), term: 0, weight: 1 }]);
+    const words = tokenize(heading);
+    const named = hitsOf(text, [seek(words.join(' '))]);
     if (named.length > 0) return named;
-    const subject = tokenize(heading).filter((word) => word.length > 2 && !STOP_WORDS.has(word));
-    return find(
-      text,
-      subject.map((form, term) => ({ form, term, weight: 1 })),
-    );
+    const subject = words.filter((word) => word.length > 2 && !STOP_WORDS.has(word));
+    return hitsOf(text, subject.map((word, term) => seek(word, term)));
   };
 }

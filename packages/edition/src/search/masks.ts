@@ -7,6 +7,9 @@ export const anyFormBit = (term: number) => 1 << term;
 export const exactBit = (term: number) => 1 << (MAX_TERMS + term);
 export const SENTENCE_BIT = 1 << (2 * MAX_TERMS);
 
+/** The mask that a row would have if each of its equivalents were the word itself. */
+export const asExact = (mask: number) => mask | ((mask % exactBit(0)) << MAX_TERMS);
+
 /** Adds up `values`, one for each term, over the terms of a mask. Many rows have the same mask. */
 export function maskSummer(values: number[]): (mask: number) => number {
   const sums = new Map<number, number>();

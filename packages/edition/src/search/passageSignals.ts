@@ -45,9 +45,13 @@ export function passageSignals(matches: Match[], phrases: FittedPhrases, gauges:
       withLeadIns: cover(text | leadIn.text),
       withTerms: cover(text | leadIn.text | asked | leadIn.asked),
       own: cover(text | asked),
+      termFit: fit,
       termSupport: Math.sqrt(support),
       leadInFit: Math.sqrt(leadIn.fit),
       wordForWord: text & SENTENCE_BIT ? gauges.sentence : 0,
+      // The general rule comes first and stands high; its exceptions come later and deeper.
+      late: Math.log(1 + index) / 4,
+      deep: leadIns.length / 4,
     };
     if (!quoted || text & quoted) passages.push({ index, signals });
     if (reach === 0) continue;

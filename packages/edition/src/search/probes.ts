@@ -13,6 +13,9 @@ export interface Probe {
   pull: number;
 }
 
+/** Up to this many words may all be in one row, which then counts however common each of them is. */
+const FEW_TERMS = 5;
+
 /** The longer the query, the less likely it is to be found word for word by chance. */
 export const sentenceStrength = ({ sentence: [form = ''] }: Plan) =>
   Math.min(2, Math.max(0, (form.split(' ').length - 1.5) / 5));
@@ -34,13 +37,19 @@ function rarestOf(terms: QueryTerm[], rows: SearchIndex['list']): QueryTerm[] {
 export function probesOf(plan: Plan, rows: SearchIndex['list']): Probe[] {
   const sought = plan.terms.filter((term) => term.inText || rows === 'phrases');
   const rarest = rarestOf(sought, rows);
-  const words = plan.terms.flatMap((term, i): Probe[] => {
+  const probes = plan.terms.flatMap((term, i): Probe[] => {
     const pull = rarest.includes(term) ? term.weight : 0;
     if (!sought.includes(term) || (pull === 0 && term[rows] > BUDGET.commonest)) return [];
     const exact = { match: anyOf(term.exact), mask: anyFormBit(i) | exactBit(i), pull };
     const loose = { match: anyOf(term.loose), mask: anyFormBit(i), pull: pull / 2 };
     return term.loose.length > 0 ? [exact, loose] : [exact];
   });
-  const pull = 2 * sentenceStrength(plan) * plan.terms.reduce((sum, { weight }) => sum + weight, 0);
-  return pull > 0 ? [...words, { match: anyOf(plan.sentence), mask: SENTENCE_BIT, pull }] : words;
+  const whole = plan.terms.reduce((sum, { weight }) => sum + weight, 0);
+  if (rarest.length < sought.length && sought.length <= FEW_TERMS) {
+    const match = sought.map(({ exact }) => anyOf(exact)).join(' AND ');
+    probes.push({ match, mask: 0, pull: whole });
+  }
+  const pull = 2 * whole * sentenceStrength(plan);
+  if (pull > 0) probes.push({ match: anyOf(plan.sentence), mask: SENTENCE_BIT, pull });
+  return probes;
 }

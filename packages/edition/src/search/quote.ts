@@ -7,9 +7,10 @@ import type { Quotation } from './results';
 const LENGTH = 500;
 /** No more blocks than this can follow the quoted one within that length. */
 const MOST_BLOCKS = 100;
+/** The items of a longer list have little to do with their neighbours. */
+const SHORT_LIST = 16;
 
-const isQuotable = ({ apparatus, box, text }: BodyBlock) =>
-  !apparatus && box !== 'reference' && text !== '';
+const addsMeaning = ({ box, text }: BodyBlock) => box !== 'reference' && text !== '';
 
 const isLabelled = ({ html }: BodyBlock) => /^<p[^>]*><span class="label">/.test(html);
 
@@ -51,7 +52,7 @@ function joined(blocks: BodyBlock[], shown: Map<BodyBlock, string>, breaksOff: b
  * much of its own list as fits. Editorial and source notes are passed over.
  */
 export function quoteAt(allBlocks: BodyBlock[], offset: number): Quotation {
-  const quotable = allBlocks.filter(isQuotable);
+  const quotable = allBlocks.filter(({ apparatus, text }) => !apparatus && text !== '');
   const block = quotable.filter(({ start }) => start <= offset).at(-1) ?? quotable[0];
   if (!block) return { snippet: { text: '', bold: [] } };
   const at = allBlocks.indexOf(block);
@@ -60,10 +61,12 @@ export function quoteAt(allBlocks: BodyBlock[], offset: number): Quotation {
   const allLeadIns = leadInsOf(blocks);
   const leadIns = allLeadIns[at] ?? [];
   const under = (leadIn: BodyBlock) =>
-    blocks.filter((one, index) => allLeadIns[index]?.includes(leadIn) && isQuotable(one));
+    blocks.filter((one, index) => allLeadIns[index]?.includes(leadIn) && addsMeaning(one));
 
   const room = Math.max(LENGTH / 2, LENGTH - lengthOf(leadInTexts(leadIns, 0)));
-  const shown = new Map([[block, blockText(block, from, room)]]);
+  // Further rows of a table matter less than the whole of what leads into it.
+  const forRows = LENGTH - lengthOf(leadIns.map(({ text }) => text));
+  const shown = new Map([[block, blockText(block, from, block.tag === 'table' ? forRows : room)]]);
   const used = () => lengthOf([...shown.values()]);
   const opened = under(block);
   for (const next of opened) if (used() < room) shown.set(next, blockText(next, 0, room - used()));
@@ -72,7 +75,7 @@ export function quoteAt(allBlocks: BodyBlock[], offset: number): Quotation {
   const list = isLabelled(block) ? under(leadIns.at(-1) ?? block) : opened;
   const later = list.filter((one) => one.start > block.start && !shown.has(one));
   const earlier = list.filter((one) => one.start < block.start).reverse();
-  for (const side of [later, earlier]) {
+  for (const side of list.length <= SHORT_LIST ? [later, earlier] : []) {
     for (const item of side) {
       if (item.tag === 'table' || used() + item.text.length > LENGTH) break;
       shown.set(item, item.text);

@@ -20,7 +20,7 @@ export function quoteBest(section: Ranked, body: { html: string; passages: strin
     return text.slice(startOf(index) - start, startOf(index + 1) - start).trimEnd();
   };
 
-  let ranked = section.isNamed ? [] : section.passages;
+  let ranked = section.isNamed && !path ? [] : section.passages;
   if (path) {
     const paths = owningPaths(blocks).map(stepsOf);
     ranked = ranked.filter(({ index }) => {

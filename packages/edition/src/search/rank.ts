@@ -1,6 +1,7 @@
 import { BOOK_TRAITS, PHRASE_KINDS } from '../format';
 import type { Candidate } from './candidates';
-import { fitPhrases, gaugesOf } from './gauges';
+import { fitPhrases, gaugesOf, type FittedPhrases, type Gauges } from './gauges';
+import { asExact } from './masks';
 import { passageSignals } from './passageSignals';
 import type { Plan } from './plan';
 import { bestFit, sectionSignals } from './sectionSignals';
@@ -13,6 +14,16 @@ function scoreOf<Name extends string>(
   let score = 0;
   for (const name in signals) score += weights[name] * signals[name];
   return score;
+}
+
+/** The query is the section's name, and asks for no passage of it in particular. */
+function isNamed({ book }: Candidate, { fits }: FittedPhrases, { cover, quoted }: Gauges): boolean {
+  const headings = fits.filter(({ kind }) => kind === PHRASE_KINDS.heading);
+  if (BOOK_TRAITS[book].isAlphabetical) return headings.some(({ fit }) => fit > 0.3);
+  if (quoted || !headings.some(({ mask }) => cover(asExact(mask)) > 0.99)) return false;
+  const bestOf = (some: typeof fits) => Math.max(0, ...some.map(({ fit }) => fit));
+  const ofWhole = fits.filter(({ kind, passage }) => passage < 0 && kind !== PHRASE_KINDS.subject);
+  return bestOf(ofWhole) > Math.max(0.6, bestOf(fits.filter(({ passage }) => passage >= 0)));
 }
 
 /** The best section first, and within each the best passage first. */
@@ -32,9 +43,7 @@ export function rankCandidates(plan: Plan, candidates: Candidate[], weights = WE
         passages,
         /** One of its own phrases holds the whole query. */
         isExact: phrases.fits.some(({ mask }) => gauges.cover(mask) > 0.99),
-        /** It is a glossary entry, found by its name. */
-        isNamed:
-          BOOK_TRAITS[section.book].isAlphabetical && bestFit(phrases, PHRASE_KINDS.heading) > 0.3,
+        isNamed: isNamed(section, phrases, gauges),
       };
     })
     .sort((a, b) => b.score - a.score || (a.id < b.id ? -1 : 1));

@@ -2,9 +2,20 @@ import type { Sql } from '../sql';
 import { findCandidates } from './candidates';
 import { withoutQuotes } from './parseQuery';
 import { planQuery, type Plan } from './plan';
-import { rankCandidates } from './rank';
+import { rankCandidates, type Ranked } from './rank';
 import { MAX_RESULTS, type Notice, type SearchOptions } from './results';
 import { textResults } from './textResults';
+
+const ALWAYS_LISTED = 5;
+/** Below this share of what the first result's passage holds of the query, a match is an accident. */
+const LEAST_COVER = 0.6;
+
+function worthListing(ranked: Ranked[]): Ranked[] {
+  const least = LEAST_COVER * (ranked[0]?.signals.passage ?? 0);
+  return ranked
+    .filter(({ signals, isExact }, place) => place < ALWAYS_LISTED || isExact || signals.passage >= least)
+    .slice(0, MAX_RESULTS);
+}
 
 /** Ranks the sections by the planned words. Quoted phrases that are not found become words too. */
 export async function searchText(sql: Sql, asked: Plan, options: SearchOptions) {
@@ -15,7 +26,7 @@ export async function searchText(sql: Sql, asked: Plan, options: SearchOptions) 
     plan = await planQuery(sql, withoutQuotes(plan.typed));
     candidates = await findCandidates(sql, plan, options);
   }
-  const ranked = rankCandidates(plan, candidates).slice(0, MAX_RESULTS);
+  const ranked = worthListing(rankCandidates(plan, candidates));
   return {
     ...(await textResults(sql, ranked, plan, options)),
     notices: missing.map((phrase): Notice => ({ kind: 'phraseNotFound', phrase })),

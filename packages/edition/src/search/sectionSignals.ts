@@ -37,7 +37,7 @@ export function sectionSignals(
   const isSteered = intent.divisionIds.includes(section.divisionId) || section.book === intent.book;
   const defines = isAlphabetical ? PHRASE_KINDS.heading : PHRASE_KINDS.definedTerm;
   return {
-    passage: passage?.withTerms ?? 0,
+    passage: passage?.withTerms ?? cover(phrases.titles),
     anywhere: cover(anywhere),
     about,
     phraseFit: Math.sqrt(fit),

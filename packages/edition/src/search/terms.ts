@@ -29,6 +29,7 @@ const LONGEST_EQUIVALENT = 5;
 const PHRASE_SHARE = 0.25;
 
 const unique = <Item>(items: Item[]) => [...new Set(items)];
+const isLoneLetter = (word?: QueryWord) => !!word && !word.stop && /^[a-z]$/.test(word.text);
 const tokensOf = (words: QueryWord[]) => words.flatMap((word) => word.text.split(' '));
 
 /** Every short run of words, with the keys under which its equivalents would be filed. */
@@ -36,8 +37,7 @@ function runsOf(words: QueryWord[]) {
   return words.flatMap((first, from) =>
     words.slice(from, from + LONGEST_EQUIVALENT).flatMap((last, length) => {
       const run = words.slice(from, from + length + 1);
-      const isHalfAName = length === 0 && /^[a-z]$/.test(words[from + 1]?.text ?? '');
-      if (first.stop || (isHalfAName && !words[from + 1]?.stop)) return [];
+      if (first.stop || (length === 0 && isLoneLetter(words[from + 1]))) return [];
       const typed = tokensOf(run).join(' ');
       const keys = [typed, typed.replace(/s$/, ''), ...(last.stop ? [] : [stemsOf(tokensOf(run))])];
       return { run, keys };
@@ -112,8 +112,10 @@ export function wordTerm(word: QueryWord, { words, openWord }: ParsedQuery, know
 
   const term = termOf((finished[0] ?? word.text).split(' '), exact, loose, usageOf);
   const isAside = ASKING_WORDS.has(word.text) || FILLER_WORDS.has(word.text);
-  // A lone letter is sought with its neighbour, which already counts by itself.
-  const weight = term.weight * (isAside || word.text.length === 1 ? TUNING.minorWord : 1);
+  // A lone letter is sought with each neighbour, so `class d airspace` would count three times over.
+  const at = words.indexOf(word);
+  const isInName = words.slice(Math.max(0, at - 1), at + 2).some(isLoneLetter);
+  const weight = term.weight * (isAside || isInName ? TUNING.minorWord : 1);
   const standsAlone = /^[^\d ]{2,}$/.test(word.text) && others.length + loose.length === 0;
   return {
     word,

@@ -40,7 +40,6 @@ function divisionsOf(rows: ResultRow[]): Division[] {
 
 /** Quotes the first section's best passage, and gives an excerpt of each other's. */
 export async function textResults(sql: Sql, ranked: Ranked[], plan: Plan, options: SearchOptions) {
-  // A definition seldom repeats its term, so one found by that is shown from its start, under it.
   const picks = ranked.map(({ id, isNamed, passages }) => [
     id,
     isNamed ? null : passages[0]?.index,
@@ -52,7 +51,8 @@ export async function textResults(sql: Sql, ranked: Ranked[], plan: Plan, option
   const results = rows.map((row): SearchResult => {
     const { place, book, citation, heading } = row;
     const section = ranked[place] as Ranked;
-    const name = section.isNamed ? `${heading}: ` : '';
+    // A definition seldom repeats its term, so one found by that is shown under it.
+    const name = section.isNamed && BOOK_TRAITS[book].isAlphabetical ? `${heading}: ` : '';
     const marked = (text: string, hits = hitsIn(text, heading)) => ({
       snippet: { text, bold: mergeRanges(text, hits) },
       hitQuery: hitQueryOf(hits),

@@ -20,6 +20,6 @@ export const BUDGET = {
   /** A word in more rows than this is not sought there, unless it is the query's rarest. */
   commonest: 8000,
   /** How many sections are scored, and how many of those the phrases may pick. */
-  shortlist: 36,
-  byPhrases: 26,
+  shortlist: 32,
+  byPhrases: 24,
 };
