@@ -46,7 +46,9 @@ export function cutTo(text: string, wanted: TextRange[]): string {
 /** Whole sentences: a short first one, those that `wanted` touches, and any with a reservation. */
 export function cutToSentences(text: string, wanted: TextRange): string {
   const isKept = ({ start, end }: TextRange) =>
-    end <= 2 * LEAD_IN || (start < wanted.end && end > wanted.start) || hasReservation(text.slice(start, end));
+    (start === 0 && end <= 2 * LEAD_IN) ||
+    (start < wanted.end && end > wanted.start) ||
+    hasReservation(text.slice(start, end));
   return cutTo(text, sentencesOf(text).filter(isKept));
 }
 

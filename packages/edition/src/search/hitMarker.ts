@@ -51,6 +51,9 @@ export function hitMarker(plan: Plan) {
     const named = hitsOf(text, [seek(words.join(' '))]);
     if (named.length > 0) return named;
     const subject = words.filter((word) => word.length > 2 && !STOP_WORDS.has(word));
-    return hitsOf(text, subject.map((word, term) => seek(word, term)));
+    return hitsOf(
+      text,
+      subject.map((word, term) => seek(word, term)),
+    );
   };
 }

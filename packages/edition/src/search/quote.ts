@@ -56,7 +56,8 @@ export function quoteAt(allBlocks: BodyBlock[], offset: number): Quotation {
   const block = quotable.filter(({ start }) => start <= offset).at(-1) ?? quotable[0];
   if (!block) return { snippet: { text: '', bold: [] } };
   const at = allBlocks.indexOf(block);
-  const from = offset < block.start + block.text.length ? Math.max(offset, block.start) : block.start;
+  const from =
+    offset < block.start + block.text.length ? Math.max(offset, block.start) : block.start;
   const blocks = allBlocks.slice(0, at + MOST_BLOCKS);
   const allLeadIns = leadInsOf(blocks);
   const leadIns = allLeadIns[at] ?? [];
@@ -81,6 +82,10 @@ export function quoteAt(allBlocks: BodyBlock[], offset: number): Quotation {
       shown.set(item, item.text);
     }
   }
-  const text = joined(blocks, shown, later.some((one) => !shown.has(one)));
+  const text = joined(
+    blocks,
+    shown,
+    later.some((one) => !shown.has(one)),
+  );
   return { path: owningPaths(blocks)[at] || undefined, offset: from, snippet: { text, bold: [] } };
 }

@@ -27,7 +27,10 @@ export function tableLines(table: BodyBlock, offset: number, room: number): stri
     return [...groups.map(({ text }) => text), usedColumns.map((at) => cells.get(at)).join('\t')];
   }
 
-  let first = Math.max(0, rows.findIndex(({ row }) => offset <= row.end));
+  let first = Math.max(
+    0,
+    rows.findIndex(({ row }) => offset <= row.end),
+  );
   while (isNarrow && goesOn[first] && rows[first - 1]?.values.length) {
     if (offset - (rows[first - 1]?.row.start ?? 0) > LONGEST_ROW / 2) break;
     first -= 1;

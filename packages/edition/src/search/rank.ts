@@ -4,7 +4,7 @@ import { fitPhrases, gaugesOf, type FittedPhrases, type Gauges } from './gauges'
 import { asExact } from './masks';
 import { passageSignals } from './passageSignals';
 import type { Plan } from './plan';
-import { bestFit, sectionSignals } from './sectionSignals';
+import { sectionSignals } from './sectionSignals';
 import { WEIGHTS } from './weights';
 
 function scoreOf<Name extends string>(

@@ -13,7 +13,9 @@ const LEAST_COVER = 0.6;
 function worthListing(ranked: Ranked[]): Ranked[] {
   const least = LEAST_COVER * (ranked[0]?.signals.passage ?? 0);
   return ranked
-    .filter(({ signals, isExact }, place) => place < ALWAYS_LISTED || isExact || signals.passage >= least)
+    .filter(
+      ({ signals, isExact }, place) => place < ALWAYS_LISTED || isExact || signals.passage >= least,
+    )
     .slice(0, MAX_RESULTS);
 }
 

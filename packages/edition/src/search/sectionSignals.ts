@@ -7,7 +7,7 @@ import type { PassageSignals } from './passageSignals';
 /** In an entry of this size, one phrase with a word makes the section half about it. */
 const SMALL_ENTRY_BYTES = 700;
 
-export function bestFit({ fits }: FittedPhrases, kind?: number): number {
+function bestFit({ fits }: FittedPhrases, kind?: number): number {
   let best = 0;
   for (const one of fits) if (one.fit > best && (kind ?? one.kind) === one.kind) best = one.fit;
   return best;

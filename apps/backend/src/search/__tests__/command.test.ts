@@ -11,7 +11,7 @@ const newFolder = scratchFolders();
 it('answers every line of input with a line of JSON', async () => {
   const store = newFolder();
   await publishDrafts(store, [regulations('2024-01-01', [rule('901.1', 'Lines.', 'A kite <b>.')])]);
-  const { child, ended } = startContent(['search', '--store', store]);
+  const { child, ended } = startContent(['search', '--explain', '--store', store]);
   child.stdin.end('\uFEFFkites\r\n\r\n"*\n901.1');
   const answers = (await ended).stdout
     .trimEnd()
@@ -31,6 +31,7 @@ it('answers every line of input with a line of JSON', async () => {
     ],
     suggestions: [],
   });
+  expect(answers[0].results[0].shares.passage).toBeGreaterThan(0);
 });
 
 it('refuses a store with no editions', async () => {

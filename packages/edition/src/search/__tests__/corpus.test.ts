@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { findHits, search } from '..';
 import { installStore, openDevice } from '../../../../../apps/backend/src/device';
 import { describeWithCorpus, fixtureStore } from '../../../../../tests/support/shared';
+import { quoteAt } from '../quote';
 
 describeWithCorpus('search of the corpus', () => {
   let db;
@@ -69,6 +70,50 @@ describeWithCorpus('search of the corpus', () => {
     const result = (await results(query)).slice(0, 2).find((one) => one.id === id);
     const block = readBlocks((await bodyOf(id)).html).findLast((b) => b.start <= result.offset);
     expect([result.path, block.path]).toEqual([path, path]);
+  });
+
+  it.each([
+    ['what is the speed limit under class B', '14CFR-91.117', '(c)', '200 knots'],
+    ['can my kid sit on my lap', '14CFR-91.107', '(a)(3)(i)', 'second birthday'],
+    ['can I change the oil on my own plane', '14CFR-43-AppA', '(c)', 'Preventive maintenance'],
+    ['how long is my written test good for', '14CFR-61.39', '(a)(1)', '24-calendar-month'],
+    ['how fast can I fly in a holding pattern', 'AIM-5-3-8', 'j2', '\t230'],
+    ['what counts as cross country time', '14CFR-61.1', '(b)(Cross-country time)', 'a landing'],
+    ['flashing red light gun', '14CFR-91.125', '', 'do not land'],
+    ['minimum safe altitudes', '14CFR-91.119', '', '(a) Anywhere'],
+    ['medical duration', '14CFR-61.23', '(d)', 'expires'],
+  ])('quotes the answer to %s, and opens there', async (query, id, path, words) => {
+    const [first] = await results(query);
+    expect([first.id, (first.path ?? '').slice(0, path.length)]).toEqual([id, path]);
+    expect(first.snippet.text).toContain(words);
+    const { plain } = await bodyOf(id);
+    expect(first.snippet.text).toContain(plain.slice(first.offset, first.offset + 12));
+  });
+
+  it('shows only words of the section, in their order, for paragraphs all through the books', async () => {
+    const bodies = await db.all(
+      `SELECT plain, html FROM body WHERE key % 40 = 0 AND html NOT LIKE '%<table%'`,
+    );
+    const spaced = (text) => text.replace(/\s+/g, ' ').trim();
+    for (const { plain, html } of bodies) {
+      const whole = spaced(plain);
+      const blocks = readBlocks(html);
+      for (const { start } of blocks.slice(0, 30)) {
+        let at = 0;
+        for (const piece of quoteAt(blocks, start).snippet.text.split('…')) {
+          at = whole.indexOf(spaced(piece), at);
+          expect([piece, at >= 0]).toEqual([piece, true]);
+        }
+      }
+    }
+  });
+
+  it('takes a story of 1,000 characters, and what somebody said in it', async () => {
+    const story = 'So my buddy said "no big deal" and I was wondering about it all weekend. ';
+    const question = 'Above what altitude do my passengers need oxygen?';
+    const { results: found, notices } = await search(db, story.repeat(13) + question);
+    expect(found[0].id).toBe('14CFR-91.211');
+    expect(notices.map(({ kind }) => kind)).not.toContain('phraseNotFound');
   });
 
   it('gives a half-typed number its completions, and a reserved one its range', async () => {

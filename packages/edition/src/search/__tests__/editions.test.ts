@@ -2,6 +2,7 @@ import { search } from '..';
 import { storeAndDevice } from '../../../../../tests/support/device';
 import {
   glossary,
+  paragraph,
   regulations,
   rule,
   scratchFolders,
@@ -61,6 +62,41 @@ it('ranks a heading above a body, and requires a quoted phrase', async () => {
   expect(await ids(db, 'box kite')).toEqual(['14CFR-901.2', '14CFR-901.1', '14CFR-901.3']);
   expect(await ids(db, '“box kite”')).toEqual(['14CFR-901.2', '14CFR-901.1']);
   expect(await ids(db, '"box kite" "reel"')).toEqual(['14CFR-901.1']);
+});
+
+it('narrows to a part, however many better matches the others have', async () => {
+  const { db, update } = await storeAndDevice(newFolder);
+  await update(
+    regulations('2024-01-01', [...many(901, 'Kite'), rule('902.1', 'Reels.', 'Kite reels.')]),
+  );
+
+  const { results } = await search(db, 'kite', { divisionId: '14CFR-Part-902' });
+  expect(results.map(({ id }) => id)).toEqual(['14CFR-902.1']);
+  const { divisions } = await search(db, 'kite reel');
+  expect(divisions.map(({ label }) => label)).toEqual(['Part 902', 'Part 901']);
+});
+
+it('falls back to the words of a phrase that is not found, and says so', async () => {
+  const { db, update } = await storeAndDevice(newFolder);
+  await update(regulations('2024-01-01', [rule('901.1', 'Storage.', 'Keep the kite in a box.')]));
+  expect(await search(db, '"box kite"')).toMatchObject({
+    results: [{ id: '14CFR-901.1' }],
+    notices: [{ kind: 'phraseNotFound', phrase: 'box kite' }],
+  });
+});
+
+it('tells like paragraphs apart by their lead-ins, and offers a close second', async () => {
+  const { db, update } = await storeAndDevice(newFolder);
+  const limits = (label, who, metres) => [
+    `${label} ${who} must keep to:`,
+    paragraph(`(1) A height of ${metres} metres.`, { depth: 1, path: `${label}(1)` }),
+  ];
+  const body = [...limits('(a)', 'Children', 30), ...limits('(b)', 'Adults', 60)];
+  await update(regulations('2024-01-01', [rule('901.1', 'Kites.', ...body)]));
+
+  const firstFor = async (query) => (await search(db, query)).results[0];
+  expect(await firstFor('adult height')).toMatchObject({ path: '(b)(1)' });
+  expect(await firstFor('height')).toMatchObject({ path: '(a)(1)', runnerUp: { path: '(b)(1)' } });
 });
 
 it.each(['ADS-B', 'adsb', 'ads b'])(
