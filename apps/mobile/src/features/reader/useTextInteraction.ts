@@ -1,6 +1,6 @@
 import type { LinkTarget } from '@avregs/edition/markup';
 import type { TextRange } from '@avregs/edition/search';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useRouteState } from '../../navigation/panes';
 import type { HighlightSubject } from '../saved/HighlightSheet';
@@ -18,7 +18,10 @@ export type Overlay =
   | { kind: 'outline' | 'display' | 'places' };
 
 /** What is painted on a section, what is selected in it, and which sheet a touch has opened. */
-export function useTextInteraction(section: OpenSection, hits: TextRange[], current?: TextRange) {
+export function useTextInteraction(section: OpenSection, found: TextRange[], chosen?: TextRange) {
+  // One letter has hundreds of hits on a screen, and typing must not wait for them to be painted.
+  const hits = useDeferredValue(found);
+  const current = useDeferredValue(chosen);
   const [selection, setSelection] = useRouteState<Selection | undefined>(
     'selection',
     () => undefined,

@@ -1,4 +1,4 @@
-import { memo, useMemo, useReducer, type ReactNode } from 'react';
+import { memo, useReducer, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { readingWidth } from '../../../theme/readingType';
@@ -9,7 +9,7 @@ import type { ReaderPlace } from '../place/readerPlace';
 import type { OpenSection } from '../useSection';
 import { useMeasure } from './measure';
 import { PieceList } from './PieceList';
-import { toPieces } from './pieces';
+import { usePieces } from './usePieces';
 
 interface Props {
   section: OpenSection;
@@ -21,13 +21,13 @@ interface Props {
 const Column = memo(function Column({ available, ...props }: Props & { available: number }) {
   const { width, margin } = columnWithin(available, readingWidth(useTextScale()));
   const measure = useMeasure(width);
-  const { blocks } = props.section;
-  const pieces = useMemo(() => toPieces(blocks, measure), [blocks, measure]);
+  const pieces = usePieces(props.section.blocks, measure);
   const [leaps, leap] = useReducer((count) => count + 1, 0);
+  if (!pieces) return null;
   return (
     <PieceList
-      // A new text size or width changes every height, so the list starts again at its place.
-      key={`${measure.em}/${measure.width}/${leaps}`}
+      // The list starts again at its place after a far jump, as it does with new pieces.
+      key={leaps}
       {...props}
       pieces={pieces}
       measure={measure}
