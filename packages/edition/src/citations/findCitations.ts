@@ -54,6 +54,7 @@ export function findCitations(query: string): Citation[] {
     const readings = readingsOf(said);
     if (readings.length === 0) continue;
     const [before, after] = [text.slice(0, start), text.slice(end)];
+    if (said.number && text.slice(0, end).endsWith(said.number) && UNIT.test(after)) continue;
     const standsAlone = !/[a-z\d]/.test(before + after);
     if (isMarked(said) || standsAlone || citesAmidWords(said, before, after)) {
       citations.push({ start, end, readings, isMarked: isMarked(said) });

@@ -78,9 +78,12 @@ function matchAt(pattern: RegExp, text: string, offset: number) {
   return pattern.exec(text);
 }
 
-function canTake(said: Elements, element: Element): boolean {
+function canTake(said: Elements, element: Element, value: string): boolean {
   if (said[element] !== undefined) return false;
   if (element === 'number') return !NAMING.some((naming) => said[naming]);
+  // "part 61, 61.57" is one citation, but not "part 91, 12,500".
+  const part = said.part ?? said.number;
+  if (element === 'numbers' && part && !said.sign) return value.startsWith(`${part}.`);
   // Only its book and its paragraph can follow a whole section number.
   return !said.numbers || ['labels', 'code', 'title', 'manual'].includes(element);
 }
@@ -97,7 +100,7 @@ function elementAt(text: string, offset: number) {
 export function readElements(text: string, start: number): { said: Elements; end: number } {
   const said: Elements = {};
   let end = start;
-  for (let next = elementAt(text, start); next && canTake(said, next.element);) {
+  for (let next = elementAt(text, start); next && canTake(said, next.element, next.value);) {
     said[next.element] = next.value;
     end = next.end;
     // In "appendix a 43" the number is the part, which is still unsaid.

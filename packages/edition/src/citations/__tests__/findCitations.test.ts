@@ -37,7 +37,8 @@ const FORMS = {
   'AIM-App3': 'aim appendix 3 | appendix 3 of the aim',
   'FIG-4-3-2': 'fig 4-3-2 | AIM Figure 4-3-2 | fig. 4.3.2 | figure four dash three dash two',
   'TBL-4-3-1': 'tbl 4-3-1 | see table 4-3-1.',
-  '14CFR-Part-91': 'part 91 | FAR Part 91 | title 14 part 91 | part ninety one | pt.91 | 14 cfr 91',
+  '14CFR-Part-91': `part 91 | FAR Part 91 | title 14 part 91 | part ninety one | pt.91 | 14 cfr 91
+    | part 91 1-2-3 rule | under part 91, 12,500 feet | part 91 100 hour`,
   '14CFR-Part-121': 'part one twenty one | 121',
   '14CFR-Part-91-B': 'subpart B part 91 | part 91, subpart b | subpart bravo of 14 CFR part 91',
   '14CFR-43-AppA': 'part 43 appendix A | appendix A to part 43 | 43 app a | appendix a 43',
@@ -62,7 +63,8 @@ it.each(
   `135 rest | 1-2-3 rule | rule 1-2-3 for alternates | 3-2-1 rule | monitor 121.5 | 121.5 MHz
   | call the tower on 119.1 | set the altimeter to 29.92 | approach at 1.3 vso | I have 43.5 hours
   | how far 1.5 miles | fly above 12,500 feet | squawk 7700 now | costs $61.50 | 1.5g turn
-  | AC 61-65 | ac 43.13-1b | JO 7110.65 | 47 CFR 87.18 | one point of contact | apply 2 times`
+  | AC 61-65 | ac 43.13-1b | JO 7110.65 | 47 CFR 87.18 | one point of contact | apply 2 times
+  | aim 500 feet | ntsb 10 days`
     .split('|')
     .map((typed) => typed.trim()),
 )('finds no citation in %s', (typed) => {
