@@ -13,6 +13,11 @@ const isEmbedding = process.argv.includes('export:embed');
 
 const config = getDefaultConfig(__dirname);
 
+// A module runs when it is first used, so a launch doesn't pay for the screens that it doesn't show.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, moduleName, platform) => {
   // Metro shakes no trees, and zod's translations of its messages are never shown.
   if (moduleName === '../locales/index.js' && /[\\/]zod[\\/]/.test(context.originModulePath)) {

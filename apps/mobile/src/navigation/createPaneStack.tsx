@@ -13,6 +13,7 @@ import {
   type NativeStackNavigationOptions,
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
+import { useDeferredValue } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CenteredMessage } from '../ui/CenteredMessage';
@@ -47,6 +48,9 @@ function PaneStack({ children, screenOptions }: NativeStackNavigatorProps) {
   const textStart = isCovered ? 0 : listWidth;
   const texts = stateOfPane(state, 'text');
 
+  // React does a deferred render a few milliseconds at a time, so the first screens block nothing.
+  const isDue = useDeferredValue(true, false);
+  if (!isDue) return render(null);
   return render(
     <View className="flex-1">
       <View

@@ -1,6 +1,6 @@
 import { traitsOf } from '@avregs/edition/format';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
@@ -30,11 +30,17 @@ export function ContentsView({ contents, notes }: { contents: Contents; notes: R
   const [typed, setTyped] = useState('');
   const listsAllSections = usePreferences((preferences) => preferences.listsAllSections);
 
+  // The notes are rich text, far below the first screen, which need not wait for them.
+  const shownNotes = useDeferredValue(notes, null);
+
   const isBook = ancestors.length === 0;
   const isAlphabet = isBook && traitsOf(id).isAlphabetical;
   const isNarrowed = typed.trim() !== '';
   const listsParts = isBook && traitsOf(id).isCode;
-  const unfolds = !isAlphabet && !listsParts && contents.rows.some((row) => row.kind === 'group' && !row.isHeading);
+  const unfolds =
+    !isAlphabet &&
+    !listsParts &&
+    contents.rows.some((row) => row.kind === 'group' && !row.isHeading);
   const isWhole = unfolds && (listsAllSections || isNarrowed);
   const whole = useWholeContents(id, isWhole);
   const listed = isWhole ? whole : contents.rows;
@@ -97,7 +103,7 @@ export function ContentsView({ contents, notes }: { contents: Contents; notes: R
         ListFooterComponent={
           <>
             {isAlphabet && <LetterGrid letters={contents.rows} />}
-            {rows && !isNarrowed && notes}
+            {rows && !isNarrowed && shownNotes}
             {isNarrowed && rows?.length === 0 && (
               <CenteredMessage
                 icon="search"
