@@ -4,6 +4,13 @@ import sharp from 'sharp';
 export const styleOf = (locator, property) =>
   locator.evaluate((element, name) => getComputedStyle(element)[name], property);
 
+/** A picture of the screen once nothing on it moves. */
+export async function settledPicture(page) {
+  const before = await page.screenshot();
+  await page.waitForTimeout(400);
+  return before.equals(await page.screenshot()) ? before : settledPicture(page);
+}
+
 /** The mean grey of a picture of the screen, from 0 (black) to 255. */
 export async function brightnessOf(png) {
   const { channels } = await sharp(png).stats();

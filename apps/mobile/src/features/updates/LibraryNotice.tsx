@@ -8,6 +8,11 @@ import { useBookStatuses, type BookStatus } from './bookStatus';
 
 const nameOf = ({ edition }: BookStatus) => BOOK_TRAITS[edition.book].name;
 
+function outdatedLine(statuses: BookStatus[]): string[] {
+  if (statuses.length < 2) return statuses.map((status) => `${nameOf(status)} · ${status.text}`);
+  return [`Out of date: a newer edition exists (${statuses.map(nameOf).join(', ')})`];
+}
+
 /** One line for all the books that nobody has confirmed lately, with the oldest of their dates. */
 function unconfirmedLine(statuses: BookStatus[]): string[] {
   const [oldest] = statuses.map(({ edition }) => edition.currentThrough).sort();
@@ -23,7 +28,7 @@ export function LibraryNotice() {
   const inState = (wanted: BookStatus['state']) => statuses.filter(({ state }) => state === wanted);
   const [first, ...rest] = [
     ...(useIsTestContent() ? [TEST_CONTENT] : []),
-    ...inState('outdated').map((status) => `${nameOf(status)} · ${status.text}`),
+    ...outdatedLine(inState('outdated')),
     ...unconfirmedLine(inState('unconfirmed')),
   ];
   return first ? <Callout tone="warning" icon="warning" text={first} details={rest} /> : null;

@@ -63,6 +63,7 @@
 <TR><TD>Theme</TD><TD>System</TD><TD>Follows the phone.</TD></TR>
 <TR><TD/><TD>Light</TD><TD>Dark text on a pale ground.</TD></TR>
 <TR><TD/><TD>Dark</TD><TD>Pale text on a dark ground.<sup>1</sup></TD></TR>
+<TR><TD/><TD>Night</TD><TD>Dim amber text on black.</TD></TR>
 <TR><TD>Text size</TD><TD colspan="2">From 80 to 200 percent.</TD></TR>
 </TBODY>
 <TFOOT>
