@@ -4,6 +4,7 @@ import { installStore, openDevice } from '../../apps/backend/src/device';
 
 const PHRASES_A_PARAGRAPH = 2;
 const SHORT_KEY = 20;
+const LABELS = /^(?:(?:\(\w{1,4}\)|\[\w\]|\w{1,2}\.(?!\d)) ?)*/;
 
 // The judge has its own, simpler idea of words and sentences, so that it shares no fault with the app.
 const wordsIn = (text) =>
@@ -13,7 +14,7 @@ function readParagraphs(html) {
   return readBlocks(html)
     .filter(({ tag, text }) => tag !== 'table' && tag !== 'figure' && wordsIn(text))
     .map(({ text, start }) => {
-      const [label] = /^(?:(?:\(\w{1,4}\)|\[\w\]|\w{1,2}\.(?!\d)) ?)*/.exec(text) ?? [''];
+      const [label] = LABELS.exec(text) ?? [''];
       let next = start + label.length;
       const sentences = text
         .slice(label.length)
@@ -22,7 +23,7 @@ function readParagraphs(html) {
           start: next,
           end: (next += part.length),
           text: part,
-          key: wordsIn(part),
+          key: wordsIn(part.replace(LABELS, '')),
         }));
       return { start, end: next, key: wordsIn(text.slice(label.length)), sentences };
     });

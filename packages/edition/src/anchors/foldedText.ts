@@ -3,7 +3,7 @@ import { foldPunctuation, SILENT } from '../changes/normalise';
 export const fold = (text: string) => foldPunctuation(text).replace(SILENT, '');
 
 /** What opens a line and only numbers it: `(a)(1)`, `3.`, `[a]`, `FIG 4-3-2`. */
-export const LABELS = String.raw`^(?:(?:\((?:\d{1,3}|[A-Za-z]{1,2}|[ivxl]+)\))+(?!\S) ?|(?:\d\d?|[a-z])\. |\[\w\w?\] |(?:FIG|TBL) \d[\d-]*(?![\d-]| ?[a-z]) ?)+`;
+export const LABELS = String.raw`^(?:(?:\((?:\d{1,3}|[A-Za-z]{1,2}|[ivxl]+)\))+(?!\S) ?|(?:\d\d?|[a-z])\. |\d\d?\.(?=[A-Z"])|\[\w\w?\] |(?:FIG|TBL) \d[\d-]*(?= [^a-z]|$) ?)+`;
 
 /** Punctuation that is no part of a value, unlike that of `.5`, `-5` or `5'`. */
 const PUNCTUATION = String.raw`[.,:/-](?!\d)|(?<!\d)["']|[;()]`;

@@ -17,7 +17,7 @@ export const withoutOpeningLabels = (text: string) =>
   foldPunctuation(text).replace(OPENING_LABELS, '');
 
 const runsOnBefore = (text: string, { start }: Span) =>
-  /(?:[A-Za-z0-9]|\d[.,])[A-Za-z0-9]$/.test(text.slice(Math.max(0, start - 2), start + 1));
+  /(?:[A-Za-z0-9]{2}|\d[.,]\d)$/.test(text.slice(Math.max(0, start - 2), start + 1));
 const runsOnAfter = (text: string, { end }: Span) =>
   /^[A-Za-z0-9](?:[A-Za-z0-9]|[.,]\d)/.test(text.slice(end - 1, end + 2));
 const numbersIn = (text: string, { start, end }: Span) =>

@@ -3,7 +3,7 @@ import { normalise } from './normalise';
 
 // A number stays whole, so that 1,200 to 1,500 never shows as a change of one digit.
 const TOKEN =
-  /\s*(?:\$?[\w\u00c0-\u024f]+(?:[.,/:]\d+)*|[^\s\ud800-\udbff]|[\ud800-\udbff].?)\s*|\s+/g;
+  /\s*(?:\$?[\w\u00c0-\u024f]+(?:[.,/:\u2010-\u2015-]\d+[A-Z]?)*|[^\s\ud800-\udbff]|[\ud800-\udbff].?)\s*|\s+/g;
 /** Fewer unchanged characters than this between two changes read better as part of one. */
 const SHORTEST_ISLAND = 4;
 

@@ -22,6 +22,7 @@ export function DiffControls({ changeId, steps: { count, current, goTo }, onTurn
     const rows = changeRows(pairs ?? [], changes ?? [], filter, () => true);
     return nextChange(rows, changeId);
   }, [pairs, changes, filter, changeId]);
+  const total = count === 1 ? '1 change' : `${count} changes`;
 
   return (
     <BottomDock>
@@ -31,11 +32,11 @@ export function DiffControls({ changeId, steps: { count, current, goTo }, onTurn
             <ToolButton
               icon="chevron-up"
               label="Previous change"
-              disabled={current === 0}
+              disabled={current <= 0}
               onPress={() => goTo(current - 1)}
             />
             <AppText role="status" kind="smallStrong" tone="muted">
-              {`${current + 1} of ${count}`}
+              {current < 0 ? total : `${current + 1} of ${count}`}
             </AppText>
             <ToolButton
               icon="chevron-down"

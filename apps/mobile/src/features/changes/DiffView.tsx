@@ -19,7 +19,7 @@ import { useChangeSteps } from './useChangeSteps';
 
 const WIDEST = 1200;
 /** Two columns need this much at 100% text. */
-const SIDE_BY_SIDE_FROM = 600;
+const SIDE_BY_SIDE_FROM = 560;
 
 function foldLabel({ count, minorCount }: { count: number; minorCount: number }) {
   const passages = count === 1 ? 'passage' : 'passages';

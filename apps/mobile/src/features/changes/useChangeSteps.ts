@@ -6,7 +6,6 @@ import type { DiffRow } from './diffRows';
 
 /** A change is brought to this far below the top, which leaves its lead-in in view. */
 const LEAD_IN = 72;
-const SLACK = 8;
 
 /** Steps through a diff's changes, and keeps count of them while the user scrolls. */
 export function useChangeSteps(rows: DiffRow[]) {
@@ -14,31 +13,33 @@ export function useChangeSteps(rows: DiffRow[]) {
   const stops = rows.flatMap((row, index) =>
     row.type === 'entry' && row.opensChange ? index : [],
   );
-  const [current, setCurrent] = useRouteState('change', () => 0);
-  /** Where the last step left the list, or `moving` until it has. */
-  const stepped = useRef<number | 'moving'>(0);
+  // It starts before the first change, which may be out of view.
+  const [current, setCurrent] = useRouteState('change', () => -1);
+  // Near the end a step can't bring its change to the top, so only the user's scrolling recounts.
+  const isByHand = useRef(false);
+  const takeOver = () => (isByHand.current = true);
 
-  async function goTo(step: number) {
+  function goTo(step: number) {
     const index = stops[step];
     if (index === undefined) return;
+    isByHand.current = false;
     setCurrent(step);
-    stepped.current = 'moving';
-    await list.current?.scrollToIndex({ index, viewOffset: -LEAD_IN, animated: false });
-    stepped.current = list.current?.getAbsoluteLastScrollOffset() ?? 0;
+    void list.current?.scrollToIndex({ index, viewOffset: -LEAD_IN, animated: false });
   }
 
   function onScroll() {
     const view = list.current;
-    if (!view || stepped.current === 'moving') return;
-    const offset = view.getAbsoluteLastScrollOffset();
-    // Near the end a step can't bring its change to the top, and still counts.
-    if (Math.abs(offset - stepped.current) < SLACK) return;
-    stepped.current = -Infinity;
-    const line = offset - view.getFirstItemOffset() + LEAD_IN + SLACK;
-    const passed = stops.filter((index) => (view.getLayout(index)?.y ?? Infinity) <= line);
-    setCurrent(Math.max(0, passed.length - 1));
+    if (!view || !isByHand.current) return;
+    const line = view.getAbsoluteLastScrollOffset() - view.getFirstItemOffset() + LEAD_IN;
+    setCurrent(stops.filter((index) => (view.getLayout(index)?.y ?? Infinity) <= line).length - 1);
   }
 
-  const onLoad = () => void (current > 0 && goTo(current));
-  return { listProps: { ref: list, onScroll, onLoad }, count: stops.length, current, goTo };
+  const listProps = {
+    ref: list,
+    onScroll,
+    onScrollBeginDrag: takeOver,
+    overrideProps: { onWheel: takeOver, onTouchMove: takeOver },
+    onLoad: () => goTo(current),
+  };
+  return { listProps, count: stops.length, current, goTo };
 }

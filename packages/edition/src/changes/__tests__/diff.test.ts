@@ -17,6 +17,7 @@ const summary = (before, after) =>
 
 test.each([
   ['stay under 1,200 feet', 'stay under 1,500 feet', 'stay under [1,200 >1,500 ]feet'],
+  ['see TBL 9-3-6 now', 'see TBL 9-3-8 now', 'see TBL [9-3-6 >9-3-8 ]now'],
   ['you may fly', 'you may not fly', 'you may [>not ]fly'],
   ['two-way §901.1 by day', 'two\u2010way § 901.1 by night', 'two\u2010way § 901.1 by [day>night]'],
   ['red or green lights', 'blue or amber lights', '[red or green >blue or amber ]lights'],

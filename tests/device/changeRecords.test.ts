@@ -1,7 +1,7 @@
 import { unsealGist } from '@avregs/edition/changes';
 
 import { storeAndDevice } from '../support/device';
-import { manual, regulations, rule, scratchFolders, topic } from '../support/drafts';
+import { group, manual, regulations, rule, scratchFolders, topic } from '../support/drafts';
 
 const newFolder = scratchFolders();
 
@@ -81,4 +81,23 @@ test('the gist is the first change of substance, and is never shown altered', as
   );
   expect(gistOf(record)).toBe('…is flown near a road stays under [100 >200 ]feet.');
   expect(gistOf({ ...record, gist: record.gist.replace('200', '900') })).toBeUndefined();
+});
+
+test('a part that is new to our selection is no change, but a rule added to it later is', async () => {
+  const { update, changes } = await storeAndDevice(newFolder);
+  const edition = (day, ...numbers) => {
+    const rules = numbers.map((number) => ({
+      ...rule(number, 'Reports.', `Report ${number}.`),
+      id: `49CFR-${number}`,
+    }));
+    const draft = regulations(`2020-01-0${day}`, [rule('901.1', 'Kites.', MOVED)]);
+    if (rules.length > 0)
+      draft.root.children.push(group('49CFR-Part-9001', 'Part 9001', rules, 9001));
+    return draft;
+  };
+  await update(edition(1));
+  await update(edition(2, '9001.1'));
+  expect(await changes()).toEqual([]);
+  await update(edition(3, '9001.1', '9001.2'));
+  expect(await changes()).toEqual(['added 49CFR-9001.2']);
 });
