@@ -66,6 +66,15 @@ test.each([
   await expectWholeLibrary(app);
 });
 
+test('search quotes no altered text', async () => {
+  await bookmarkAndLeave();
+  alterText();
+  const app = openApp('avregs://search');
+  await app.type('Search the books', 'tap a result');
+  await app.see('The library is damaged');
+  expect(app.isShown(/rebuke/)).toBe(false);
+});
+
 test('damage that only an update meets offers a repair, after which the update arrives', async () => {
   await bookmarkAndLeave();
   for (const page of pagesOf(LIBRARY))

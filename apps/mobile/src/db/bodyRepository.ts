@@ -14,3 +14,16 @@ export async function readBody(hash: string) {
   assertIntact(bodyHashFrom(await sha256OfText(bodyHashInput(body))) === hash);
   return { bodyHtml: body.html, plainText: body.plain };
 }
+
+const checked = new Set<string>();
+
+/** For a text that is quoted again and again: once a launch is enough. */
+export async function checkBodyOf(sectionId: string): Promise<void> {
+  const section = await database.get<{ hash: string }>(
+    'SELECT body_hash AS hash FROM section WHERE id = ?',
+    [sectionId],
+  );
+  if (!section || checked.has(section.hash)) return;
+  await readBody(section.hash);
+  checked.add(section.hash);
+}

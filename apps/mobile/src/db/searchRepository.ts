@@ -1,21 +1,36 @@
+import { looksOverwritten } from '@avregs/edition/errors';
 import { search, type SearchAnswer, type SearchScope } from '@avregs/edition/search';
+import type { SqlValue } from '@avregs/edition/sql';
 
+import { checkBodyOf } from './bodyRepository';
+import { assertIntact } from './damage';
 import { database } from './database';
 
 const KEPT = 10;
 
+/** Excerpts are cut from texts too many to hash at each key press, so they get the quick check. */
+function assertReadable(row: unknown) {
+  const texts = Object.values(row as object).filter((value) => typeof value === 'string');
+  assertIntact(!texts.some(looksOverwritten));
+}
+
 /** Once `signal` is aborted the search stops at its next step, so that it delays no newer one. */
-export function searchBooks(
+export async function searchBooks(
   query: string,
   scope: SearchScope,
   signal: AbortSignal,
 ): Promise<SearchAnswer> {
-  const stopped = () => Promise.reject(new Error('A newer search took its place.'));
-  const reads = {
-    all: (sql, params) => (signal.aborted ? stopped() : database.all(sql, params)),
-    get: (sql, params) => (signal.aborted ? stopped() : database.get(sql, params)),
-  } satisfies Partial<typeof database>;
-  return search({ ...database, ...reads }, query, scope);
+  async function all<Row>(sql: string, params?: readonly SqlValue[]) {
+    if (signal.aborted) throw new Error('A newer search took its place.');
+    const rows = await database.all<Row>(sql, params);
+    rows.forEach(assertReadable);
+    return rows;
+  }
+  const get = async <Row>(sql: string, params?: readonly SqlValue[]) =>
+    (await all<Row>(sql, params))[0];
+  const answer = await search({ ...database, all, get }, query, scope);
+  if (answer.results[0]) await checkBodyOf(answer.results[0].id);
+  return answer;
 }
 
 export async function listRecentSearches(): Promise<string[]> {

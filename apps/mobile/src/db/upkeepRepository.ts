@@ -8,7 +8,8 @@ import { installBundled } from './installBundled';
 
 type OnProgress = (fraction: number) => void;
 
-export const prepareDatabase = () => upgradeSchema(database);
+export const prepareDatabase = (onProgress: OnProgress) =>
+  upgradeSchema(database, () => onProgress(0));
 
 export const installNewerBundled = (onProgress: OnProgress) =>
   installBundled(database, onProgress).catch(noteDamage);

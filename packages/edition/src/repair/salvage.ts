@@ -1,7 +1,14 @@
 import { isIntactRecord } from '../changes';
+import { digestRecords } from '../changes/digestRecords';
 import { looksOverwritten } from '../errors';
 import { listEditions, type Edition } from '../install';
-import { HISTORY_TABLES, USER_TABLES, type KeptTable } from '../schema';
+import {
+  HISTORY_TABLES,
+  SCHEMA_VERSION,
+  schemaVersion,
+  USER_TABLES,
+  type KeptTable,
+} from '../schema';
 import type { Database, Sql } from '../sql';
 import { addRows, readAroundDamage, unlessDamaged, type StoredRow } from './tableRows';
 
@@ -69,6 +76,14 @@ async function asEditions(tx: Sql, rows: StoredRow[]): Promise<Edition[]> {
   return editions.filter(({ status }) => status === 'active');
 }
 
+/** A database of an earlier version never had some of today's tables, which is no loss. */
+async function keptTablesOf(from: Sql) {
+  const tables = [...USER_TABLES, ...HISTORY_TABLES];
+  const present = await unlessDamaged(from.all<{ name: string }>('SELECT name FROM sqlite_schema'));
+  if (!present || (await schemaVersion(from)) === SCHEMA_VERSION) return tables;
+  return tables.filter(({ name }) => present.some((table) => table.name === name));
+}
+
 const DROP_LOOSE_ENDS = `
 DELETE FROM edition_pair WHERE applied_at IS NULL OR id NOT IN (SELECT pair_id FROM change_record);
 DELETE FROM change_record WHERE pair_id NOT IN (SELECT id FROM edition_pair);
@@ -82,10 +97,11 @@ export async function salvage(to: Database, from: Sql, spare?: Sql): Promise<Sal
   const spareFits = activeInSpare && (!active || idsOf(active) === idsOf(activeInSpare));
   return to.transaction(async (tx) => {
     const losses: Loss[] = [];
-    for (const { name } of [...USER_TABLES, ...HISTORY_TABLES]) {
+    for (const { name } of await keptTablesOf(from)) {
       losses.push(...(await salvageTable(name, tx, from, spareFits ? spare : undefined)));
     }
     await tx.exec(DROP_LOOSE_ENDS);
+    await digestRecords(tx);
     const former = active ?? activeInSpare;
     return { losses, formerEditions: former?.length ? await asEditions(tx, former) : undefined };
   });

@@ -26,25 +26,28 @@ const STEPS: Migration[][] = [
   ],
 ];
 
+export const SCHEMA_VERSION = STEPS.length;
+
 export async function schemaVersion(sql: Sql): Promise<number> {
   return (await sql.get<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
 }
 
 /** One transaction, so that a kill leaves the database as it was. */
-export async function upgradeSchema(database: Database): Promise<void> {
+export async function upgradeSchema(database: Database, onStart?: () => void): Promise<void> {
   const version = await schemaVersion(database);
-  if (version === STEPS.length) return;
-  if (version > STEPS.length) {
+  if (version === SCHEMA_VERSION) return;
+  if (version > SCHEMA_VERSION) {
     throw new Error(
       'Your data was saved by a newer version of the app. Update the app to open it.',
     );
   }
+  onStart?.();
   await database.transaction(async (tx) => {
     for (const { kept, content } of STEPS.slice(version).flat()) {
       if (kept) await tx.exec(kept);
       if (version > 0) await content?.(tx);
     }
     if (version === 0) await tx.exec(CONTENT_SCHEMA);
-    await tx.exec(`PRAGMA user_version = ${STEPS.length}`);
+    await tx.exec(`PRAGMA user_version = ${SCHEMA_VERSION}`);
   });
 }

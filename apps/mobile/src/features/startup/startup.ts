@@ -1,4 +1,4 @@
-import { explainStorage, isStorageError, messageOf } from '@avregs/edition/errors';
+import { explainStorage, isStorageError, messageOf, StorageError } from '@avregs/edition/errors';
 import { BOOKS } from '@avregs/edition/format';
 import type { RepairReport } from '@avregs/edition/repair';
 import { create } from 'zustand';
@@ -30,7 +30,9 @@ const enter = (state: Startup) => useStartup.setState(state, true);
 
 // Damage that a write or an update meets reaches no screen, so the repair is offered from here.
 useDamageFound.subscribe((isFound) => {
-  if (isFound && useStartup.getState().phase === 'ready') enter({ phase: 'failed' });
+  if (!isFound || useStartup.getState().phase !== 'ready') return;
+  reportCrash(new StorageError('damaged'));
+  enter({ phase: 'failed' });
 });
 
 function showProgress(fraction: number) {
@@ -48,7 +50,7 @@ async function hasEveryBook(): Promise<boolean> {
 
 async function openLibrary(): Promise<RepairReport | undefined> {
   const isRepairDeclined = useDamageFound.getState();
-  await prepareDatabase();
+  await prepareDatabase(showProgress);
   const restored = await restoreFromSpare(showProgress);
   try {
     await installNewerBundled(showProgress);
