@@ -50,6 +50,8 @@ PRIVATE:
 
 INSTRUMENT:
   - instrument
+  - pilot-certificates
+  - medical
   - tests
   - definitions
   - ifr-equipment
@@ -63,6 +65,14 @@ INSTRUMENT:
   - ifr-approaches
   - ifr-runway
   - ifr-emergencies
+  - responsibility
+  - airworthiness
+  - equipment
+  - flight-rules
+  - vfr
+  - airspace
+  - special-airspace
+  - accidents
   - aeromedical
 
 COMMERCIAL:
@@ -123,6 +133,7 @@ CFII:
   - training-security
   - instrument
   - pilot-certificates
+  - medical
   - tests
   - training-devices
   - definitions
@@ -137,7 +148,14 @@ CFII:
   - ifr-approaches
   - ifr-runway
   - ifr-emergencies
+  - responsibility
+  - airworthiness
+  - equipment
+  - flight-rules
+  - vfr
   - airspace
+  - special-airspace
+  - accidents
   - aeromedical
 
 ATP:
@@ -145,6 +163,13 @@ ATP:
   - pilot-certificates
   - tests
   - definitions
+  - responsibility
+  - airworthiness
+  - equipment
+  - flight-rules
+  - vfr
+  - airspace
+  - special-airspace
   - carrier-certification
   - carrier-crew
   - carrier-pilots
@@ -170,7 +195,9 @@ ATP:
   - ifr-emergencies
   - ifr-advanced
   - airport-aids
+  - airport-operations
   - hazards
+  - emergencies
   - accidents
   - aeromedical
 
@@ -189,6 +216,7 @@ FE:
   - engineer
   - engineer-certificate
   - engineer-duties
+  - responsibility
   - carrier-crew
   - engineer-systems
   - carrier-equipment
@@ -196,6 +224,7 @@ FE:
   - carrier-operations
   - carrier-fuel
   - engineer-weather
+  - accidents
   - aeromedical
 
 IA:

@@ -20,6 +20,7 @@ pilot-certificates:
     14CFR-61.16: Refusal to submit to an alcohol test or to furnish test results
     14CFR-61.59: Falsification, reproduction, or alteration of applications, certificates, logbooks, reports, or records
     14CFR-3.403: Falsification, reproduction, alteration, or omission
+    14CFR-61.2: Exercise of Privilege
 
 medical:
   title: Medical certificates and BasicMed
@@ -30,6 +31,7 @@ medical:
     14CFR-68.5: Comprehensive medical examination
     14CFR-68.7: Comprehensive medical examination checklist
     14CFR-68.9: Special Issuance process
+    14CFR-61.113: 'Private pilot privileges and limitations: Pilot in command'
 
 tests:
   title: Knowledge and practical tests
@@ -209,3 +211,4 @@ engineer-certificate:
     14CFR-63.20: Applications, certificates, logbooks, reports, and records; falsification, reproduction, or alteration
     14CFR-3.403: Falsification, reproduction, alteration, or omission
     14CFR-63.21: Change of address
+    14CFR-61.23: 'Medical certificates: Requirement and duration'

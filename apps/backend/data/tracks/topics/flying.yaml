@@ -10,6 +10,7 @@ responsibility:
     14CFR-91.21: Portable electronic devices
     14CFR-91.105: Flight crewmembers at stations
     14CFR-91.107: Use of safety belts, shoulder harnesses, and child restraint systems
+    14CFR-91.11: Prohibition on interference with crewmembers
 
 airworthiness:
   title: Airworthiness and maintenance
@@ -32,6 +33,9 @@ airworthiness:
     14CFR-43.7: Persons authorized to approve aircraft, airframes, aircraft engines, propellers, appliances, or component parts for return to service after maintenance, preventive maintenance, rebuilding, or alteration
     14CFR-43.9: Content, form, and disposition of maintenance, preventive maintenance, rebuilding, and alteration records (except inspections performed in accordance with part 91, part 125, § 135.411(a)(1), and § 135.419 of this chapter)
     14CFR-43-AppA: Major Alterations, Major Repairs, and Preventive Maintenance
+    14CFR-21.175: 'Airworthiness certificates: classification'
+    14CFR-91.319: 'Aircraft having experimental certificates: Operating limitations'
+    14CFR-91.327: 'Aircraft having a special airworthiness certificate in the light-sport category: Operating limitations'
 
 equipment:
   title: Required equipment
@@ -45,6 +49,7 @@ equipment:
     14CFR-91.225: Automatic Dependent Surveillance-Broadcast (ADS-B) Out equipment and use
     AIM-4-1-20: Transponder and ADS-B Out Operation
     AIM-4-5-7: Automatic Dependent Surveillance-Broadcast (ADS-B) Services
+    AIM-4-3-24: Use of Aircraft Lights
 
 flight-rules:
   title: Flight rules
@@ -60,6 +65,7 @@ flight-rules:
     14CFR-91.123: Compliance with ATC clearances and instructions
     14CFR-91.303: Aerobatic flight
     14CFR-91.307: Parachutes and parachuting
+    14CFR-91.125: ATC light signals
 
 vfr:
   title: VFR minimums and flight planning
@@ -124,6 +130,10 @@ special-airspace:
     AIM-5-6-4: ADIZ Requirements
     AIM-5-6-13: Interception Procedures
     AIM-5-6-14: Interception Signals
+    14CFR-91.139: Emergency air traffic rules
+    14CFR-91.143: Flight limitation in the proximity of space flight operations
+    AIM-3-4-9: Obtaining Special Use Airspace Status
+    AIM-3-5-8: Washington, DC, Special Flight Rules Area (SFRA) including the Flight Restricted Zone (FRZ)
 
 airport-aids:
   title: Airport lighting, markings and signs
@@ -141,6 +151,10 @@ airport-aids:
     AIM-2-3-9: Location Signs
     AIM-2-3-10: Direction Signs
     AIM-2-3-11: Destination Signs
+    AIM-2-3-12: Information Signs
+    AIM-2-3-13: Runway Distance Remaining Signs
+    AIM-2-1-6: Runway Status Light (RWSL) System
+    AIM-2-3-15: Security Identification Display Area (SIDA)
 
 airport-operations:
   title: Airport operations
@@ -153,12 +167,13 @@ airport-operations:
     AIM-4-3-6: Use of Runways/Declared Distances
     AIM-4-3-10: Intersection Takeoffs
     AIM-4-3-11: Pilot Responsibilities When Conducting Land and Hold Short Operations (LAHSO)
-    14CFR-91.125: ATC light signals
     AIM-4-3-13: Traffic Control Light Signals
     AIM-4-3-14: Communications
     AIM-4-3-18: Taxiing
     AIM-4-3-21: Exiting the Runway After Landing
     AIM-5-2-5: Line Up and Wait (LUAW)
+    AIM-4-3-19: Taxi During Low Visibility
+    AIM-4-3-27: Operations at Uncontrolled Airports With Automated Surface Observing System (ASOS)/Automated Weather Observing System (AWOS)
 
 radio:
   title: Radio and ATC services
@@ -173,6 +188,10 @@ radio:
     AIM-4-1-18: Terminal Radar Services for VFR Aircraft
     AIM-4-4-1: Clearance
     AIM-4-4-7: Pilot Responsibility upon Clearance Issuance
+    AIM-4-1-11: Designated UNICOM/MULTICOM Frequencies
+    AIM-4-1-17: Radar Assistance to VFR Aircraft
+    AIM-6-4-1: Two‐way Radio Communications Failure
+    AIM-6-4-2: Transponder Operation During Two‐way Communications Failure
 
 navigation:
   title: Navigation aids
@@ -225,6 +244,8 @@ emergencies:
     AIM-7-7-2: Aircraft Accident and Incident Reporting
     AIM-7-7-1: Aviation Safety Reporting Program
     14CFR-91.25: 'Aviation Safety Reporting Program: Prohibition against use of reports for enforcement purposes'
+    AIM-6-2-1: Radar Service for VFR Aircraft in Difficulty
+    AIM-6-2-6: Search and Rescue
 
 aeromedical:
   title: Aeromedical factors

@@ -120,6 +120,11 @@ remote-airspace:
     AIM-11-4-6: Airspace Restrictions To Flight
     AIM-5-1-3: Notice to Airmen (NOTAM) System
     AIM-9-1-5: General Description of Each Chart Series
+    AIM-3-1-4: Basic VFR Weather Minimums
+    AIM-3-5-1: Airport Advisory/Information Services
+    AIM-3-5-4: Parachute Jump Aircraft Operations
+    AIM-3-5-5: Published VFR Routes
+    AIM-3-5-6: Terminal Radar Service Area (TRSA)
 
 remote-airports:
   title: Airports and radio
@@ -135,6 +140,16 @@ remote-airports:
     AIM-2-3-3: Runway Markings
     AIM-2-3-8: Mandatory Instruction Signs
     AIM-2-2-3: Obstruction Lights
+    AIM-4-3-2: Airports with an Operating Control Tower
+    AIM-4-1-11: Designated UNICOM/MULTICOM Frequencies
+    AIM-4-2-4: Aircraft Call Signs
+    AIM-4-2-9: Altitudes and Flight Levels
+    AIM-4-2-10: Directions
+    AIM-4-2-11: Speeds
+    AIM-4-2-12: Time
+    AIM-2-1-9: Airport/Heliport Beacons
+    AIM-2-3-15: Security Identification Display Area (SIDA)
+    AIM-4-3-24: Use of Aircraft Lights
 
 remote-weather:
   title: Weather and hazards
@@ -148,6 +163,13 @@ remote-weather:
     AIM-7-6-4: Obstructions To Flight
     AIM-7-6-16: Avoid Flight in the Vicinity of Exhaust Plumes (Smoke Stacks and Cooling Towers)
     AIM-7-5-3: Reporting Bird Strikes
+    AIM-7-1-24: Microbursts
+    AIM-7-5-2: Reducing Bird Strike Risks
+    AIM-7-6-1: Accident Causal Factors
+    AIM-7-6-5: Avoid Flight Beneath Unmanned Balloons
+    AIM-7-6-11: Emergency Airborne Inspection of Other Aircraft
+    AIM-7-6-12: Precipitation Static
+    AIM-7-6-13: Light Amplification by Stimulated Emission of Radiation (Laser) Operations and Reporting Illumination of Aircraft
 
 remote-fitness:
   title: Fitness, night vision and emergencies

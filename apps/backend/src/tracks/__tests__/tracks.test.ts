@@ -119,6 +119,22 @@ describeWithCorpus('the published tracks', () => {
     expect(rows.filter((row) => !row.heading || /reserved/i.test(row.heading))).toEqual([]);
   });
 
+  const PILOTS = ['SPORT', 'PRIVATE', 'INSTRUMENT', 'COMMERCIAL', 'CFI', 'CFII', 'ATP'];
+  const ANY_FLIGHT = `61.3 61.23 61.53 61.56 61.57 91.3 91.7 91.13 91.17 91.103 91.107 91.113 91.117
+    91.119 91.123 91.125 91.129 91.131 91.133 91.137 91.155 91.203 91.205 91.209 91.213 91.409`;
+
+  test.each([
+    ['the rules of any flight', PILOTS, '14CFR', ANY_FLIGHT],
+    ['BasicMed', PILOTS.filter((id) => id !== 'ATP'), '14CFR', '61.113 68.3 68.5 68.7 68.9'],
+    ['accident reports', [...PILOTS, 'REMOTE', 'FE'], '49CFR', '830.2 830.5 830.15'],
+    ['what its ACS names', ['PRIVATE', 'COMMERCIAL'], 'AIM', '2-1-6 4-1-17 4-3-19 5-6-13 6-4-1'],
+    ['what its ACS names', ['REMOTE'], 'AIM', '2-3-15 3-5-4 4-2-9 7-6-5 7-6-13'],
+  ])('%s: %s', (_subject, trackIds, book, numbers) => {
+    const listed = new Set(rowsOf('newer').map((row) => `${row.track_id} ${row.section_id}`));
+    const needed = trackIds.flatMap((id) => numbers.split(/\s+/).map((n) => `${id} ${book}-${n}`));
+    expect(needed.filter((row) => !listed.has(row))).toEqual([]);
+  });
+
   test('rows follow the manual’s text where its numbers changed between editions', () => {
     const idOf = (name) => rowsOf(name).find((row) => row.heading === 'Interception Signals');
     expect(idOf('older').section_id).not.toBe(idOf('newer').section_id);
