@@ -9,13 +9,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryCache } from './src/db/queryCache';
+import { reviveSpeechEngine } from './src/device/speechEngine';
 import { HtmlProvider } from './src/features/reader/html/HtmlProvider';
 import { usePreferences, usePreferencesLoaded } from './src/features/settings/preferences';
 import { loadAhead } from './src/features/startup/loadAhead';
 import { StartupGate } from './src/features/startup/StartupGate';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { ThemeRoot } from './src/theme/ThemeRoot';
-import { ToastHost } from './src/ui/ToastHost';
+import { TapShield } from './src/ui/TapShield';
 
 // The splash stays up until the stored theme is known, so that no frame is drawn in the wrong one.
 void SplashScreen.preventAutoHideAsync();
@@ -25,6 +26,7 @@ export default function App() {
   const theme = usePreferences((preferences) => preferences.theme);
   const nightBrightness = usePreferences((preferences) => preferences.nightBrightness);
 
+  useEffect(reviveSpeechEngine, []);
   useEffect(() => {
     if (!loaded) return;
     SplashScreen.hide();
@@ -46,7 +48,7 @@ export default function App() {
               <HtmlProvider>
                 <AppNavigation />
               </HtmlProvider>
-              <ToastHost />
+              <TapShield />
             </StartupGate>
           </ThemeRoot>
         </QueryClientProvider>

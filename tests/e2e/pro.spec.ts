@@ -19,6 +19,26 @@ test('check 6: free bookmark limit', async ({ app }) => {
 
   await app.launch('/saved');
   await expect(app.text('10 saved.')).toBeVisible();
+
+  await test.step('a purchase saves the bookmark that opened the paywall', async () => {
+    await app.openSection('14CFR-61.57');
+    await app.button('Bookmark').click();
+    await buyOnPaywall(app);
+    await expect(app.button('Remove bookmark')).toBeVisible();
+  });
+
+  await test.step('once Pro has lapsed, a slip of the finger does not cost it', async () => {
+    await app.page.clock.setSystemTime(Date.now() + 30 * 24 * 3600 * 1000);
+    await app.openSection('14CFR-61.57');
+    for (const wayBack of ['Undo', 'Bookmark']) {
+      await app.button('Remove bookmark').click();
+      await expect(app.text('Bookmark deleted: § 61.57')).toBeVisible();
+      await app.button(wayBack).click();
+      await expect(app.button('Remove bookmark')).toBeVisible();
+    }
+    await app.launch('/saved');
+    await expect(app.text('11 saved.')).toBeVisible();
+  });
 });
 
 test('check 11: purchase, then grace, then lapse', async ({ app, page }) => {
@@ -38,7 +58,6 @@ test('check 11: purchase, then grace, then lapse', async ({ app, page }) => {
   await expect(app.text('No active purchase was found.')).toBeVisible();
 
   await buyOnPaywall(app);
-  await app.button('Highlight').click();
   await saveHighlight(app);
   await expect(page.getByTestId('yellow').first()).toBeVisible();
   await app.launch('/settings');

@@ -3,6 +3,7 @@ import { becomePro } from './support/pro';
 import {
   bookmark,
   choose,
+  doubleTap,
   highlightParagraph,
   longPress,
   note,
@@ -42,7 +43,7 @@ test('check 7: bookmark deletion', async ({ app, page }) => {
   await app.button('Delete bookmark in § 91.185').click({ trial: true });
   await app.button('Delete bookmark in § 61.57').click();
   await app.button('Delete bookmark in § 91.3').click();
-  await expect(app.text('2 items deleted')).toBeVisible();
+  await expect(app.text('Bookmark deleted: § 91.3, and 1 more')).toBeVisible();
   await app.button('Undo').click();
   await page.waitForTimeout(6000);
   await app.launch('/saved');
@@ -52,6 +53,66 @@ test('check 7: bookmark deletion', async ({ app, page }) => {
   await app.button('Remove bookmark').click();
   await app.button('Back').click();
   await expect(rows(app)).toHaveText([/61\.57/, /91\.3/]);
+});
+
+test('a second or a late tap falls on nothing', async ({ app, page }) => {
+  await app.openSection('14CFR-91.101');
+  for (let saved = 0; saved < 9; saved += 1) {
+    await bookmark(app);
+    await app.button('Next section').click();
+  }
+  await app.launch('/saved');
+  const trash = app.button(/^Delete bookmark/);
+  const kept = (count) => expect(app.text(`${count} saved.`)).toBeVisible();
+
+  await doubleTap(page, trash);
+  await kept(8);
+  await doubleTap(page, app.button('Undo'));
+  await kept(9);
+
+  await trash.click();
+  const undo = await app.button('Undo').boundingBox();
+  await app.button('Undo').waitFor({ state: 'hidden' });
+  const underUndo = await page.evaluate(
+    ({ x, y, width, height }) =>
+      document.elementFromPoint(x + width / 2, y + height / 2).closest('[role=button]'),
+    undo,
+  );
+  expect(underUndo).toBeNull();
+  await kept(8);
+});
+
+test('highlights on the same words lose no note, nor does closing the app', async ({
+  app,
+  page,
+}) => {
+  await becomePro(app);
+  await app.openSection('14CFR-91.3');
+  const text = 'is directly responsible';
+  await longPress(app.text(text));
+  await word(paragraph(app, text), 'directly').click();
+  await word(paragraph(app, text), 'responsible').click();
+  await app.button('Highlight').click();
+  await choose(app, 'Green');
+  await note(app).fill('Short');
+  await saveHighlight(app);
+  await highlightParagraph(app, 'final authority', 'Long');
+
+  await page.getByTestId('green').click();
+  await expect(note(app)).toHaveValue('Short');
+  await saveHighlight(app);
+  await longPress(app.text('final authority'));
+  await app.button('Highlight').click();
+  await expect(note(app)).toHaveValue('Long');
+  await note(app).fill('Never saved');
+  await page.waitForTimeout(1000);
+
+  await app.launch('/saved');
+  await choose(app, 'Highlights');
+  await expect(rows(app)).toHaveText([
+    /^§ 91\.3\(a\)Responsibility and authority.*Never saved/,
+    /^§ 91\.3\(a\).*directly responsibleShort/,
+  ]);
 });
 
 test('a selection across italics and paragraphs is saved as it reads', async ({ app, page }) => {
@@ -166,10 +227,13 @@ test.describe(() => {
     await expect(app.text('Any action conducted')).toBeVisible();
     expect(await painted()).toBe('');
 
-    await test.step('without Pro, a link to one change meets the paywall', async () => {
+    await test.step('without Pro, a removed bookmark shows its old text, but a diff is locked', async () => {
       await page.evaluate(() =>
         ['entitlement', 'localBilling'].map((key) => localStorage.removeItem(key)),
       );
+      await app.launch('/saved');
+      await app.button(/^AIM 5-6-14/).click();
+      await expect(app.text('Special law enforcement operations')).toBeVisible();
       await app.launch('/changes/1');
       await expect(app.text('What changed is part of Pro.')).toBeVisible();
     });

@@ -1,5 +1,7 @@
 import { seriousFaults } from './support/look';
 import { becomePro, buyOnPaywall } from './support/pro';
+import { doubleTap } from './support/saved';
+import { installEngine } from './support/speechEngine';
 import { expect, test } from './support/test';
 
 const ring = (app) => app.page.getByRole('progressbar', { name: 'Study progress' });
@@ -17,9 +19,11 @@ const pick = (app, rating) =>
     .click();
 
 async function switchTo(app, rating) {
-  await app.button('Switch track').click();
+  await doubleTap(app.page, app.button('Switch track'));
   await pick(app, rating);
 }
+
+const openFirstTopic = (app) => app.button(/^Topic: /).click();
 
 const expectAccessible = async (app) => expect(await seriousFaults(app.page)).toEqual([]);
 
@@ -30,8 +34,10 @@ test('check 4: study progress, and check 5: track switch', async ({ app }) => {
   await pick(app, 'Private');
   await expect(paywall(app)).toBeVisible();
   await buyOnPaywall(app);
-  await pick(app, 'Private');
   const total = await totalOf(app);
+  await expect(app.text('No instructor has reviewed it.')).toBeInViewport();
+  await expect(app.page.getByRole('checkbox')).toHaveCount(0);
+  await openFirstTopic(app);
 
   for (const number of ['61.102', '61.103', '61.105']) {
     await app.button('Continue').click();
@@ -50,6 +56,7 @@ test('check 4: study progress, and check 5: track switch', async ({ app }) => {
 
   await switchTo(app, 'Instrument');
   await expect(counter(app)).toHaveText(/^0 of/);
+  await openFirstTopic(app);
   // Private lists this section too, and must not count the mark.
   await checkOf(app, '§ 61.3').click();
   await expect(counter(app)).toHaveText(/^1 of/);
@@ -81,7 +88,9 @@ test('a finished track is checkride-ready, and lapsed Pro can unmark but not mar
   const total = await totalOf(app);
 
   // Clicks whatever is drawn, since the list reuses its rows as it scrolls.
-  const unchecked = app.page.getByRole('checkbox', { checked: false });
+  const unchecked = app.page
+    .getByRole('checkbox', { checked: false })
+    .or(app.page.getByRole('button', { expanded: false, name: /^Topic: / }));
   await app.page.mouse.move(195, 400);
   let turns = 0;
   await expect(async () => {
@@ -97,6 +106,7 @@ test('a finished track is checkride-ready, and lapsed Pro can unmark but not mar
   await app.page.clock.setFixedTime(Date.now() + 800 * 24 * 3600 * 1000);
   await app.page.reload();
   await expect(app.text(/Marking more sections needs Pro/)).toBeVisible();
+  await openFirstTopic(app);
   await checkOf(app, '§ 107.1').click();
   await expect(ring(app)).toHaveText(`${Math.floor(((total - 1) * 100) / total)}%`);
   await expect(app.page.getByText('Checkride-ready')).toHaveCount(0);
@@ -106,6 +116,66 @@ test('a finished track is checkride-ready, and lapsed Pro can unmark but not mar
   await expect(checkOf(app, '§ 107.1')).not.toBeChecked();
   await switchTo(app, 'Private');
   await expect(paywall(app)).toBeVisible();
+});
+
+test('the page, Next and the voice keep to the track and to each other', async ({ app, page }) => {
+  const speaking = () => page.evaluate(() => speechSynthesis.queue[0]?.text);
+  const isOn = (number) => expect(page).toHaveURL(new RegExp(`section/14CFR-${number}\\b`));
+  const bar = page.getByRole('toolbar').getByRole('button').first();
+  await page.addInitScript(installEngine);
+  await becomePro(app);
+  await app.tab('Study').click();
+  await pick(app, 'Private');
+  await openFirstTopic(app);
+  await app.button(/^§ 61\.107/).click();
+  await app.button('Read aloud').click();
+  await app.button('Skip forward').click();
+  await isOn('61.109');
+  await expect(toggle(app)).toContainText('§ 61.109');
+  await toggle(app).click();
+
+  await test.step('the spoken paragraph stays in view, until the user scrolls away', async () => {
+    const hearUpTo = (words) =>
+      expect(async () => {
+        await page.evaluate(() => speechSynthesis.queue.shift().onend({}));
+        expect(await speaking()).toMatch(words);
+      }).toPass({ intervals: [50] });
+    await hearUpTo(/^Paragraph B/);
+    await expect(app.text('For an airplane multiengine rating.')).toBeInViewport();
+    await page.mouse.move(195, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, -50_000);
+      await page.waitForTimeout(300);
+      await expect(app.text('For an airplane single-engine rating.')).toBeInViewport({
+        timeout: 500,
+      });
+    }).toPass();
+    await hearUpTo(/^Paragraph C/);
+    await expect(app.text('For an airplane single-engine rating.')).toBeInViewport();
+    await bar.click();
+    await expect(app.text('For a helicopter rating.')).toBeInViewport();
+  });
+
+  await test.step('reading starts at the paragraph on screen', async () => {
+    await app.button('Stop reading aloud').click();
+    await app.button('Read aloud').click();
+    await expect.poll(speaking).toMatch(/^Paragraph C: For a helicopter/);
+  });
+
+  await app.button('Next section').click();
+  await isOn('61.110');
+  await app.button('Next section').click();
+  await isOn('61.113');
+  await app.button('Skip forward').click();
+  await expect(bar).toContainText('§ 61.110');
+  await isOn('61.113');
+  await app.button('Skip forward').click();
+  await expect(bar).toContainText('§ 61.113');
+
+  await bar.click();
+  await app.button('Back').click();
+  await expect(checkOf(app, '§ 61.109')).toBeChecked();
+  await expect(checkOf(app, '§ 61.107')).not.toBeChecked();
 });
 
 test.describe('on the sample', () => {

@@ -1,8 +1,9 @@
-import { quitApp } from './support/launch';
+import { quitApp, reopenWindow } from './support/launch';
 import { phone } from './support/phone';
 import { installApp, openApp } from './support/user';
 
 const { audio, speech } = phone;
+const SECTION = 'avregs://section/14CFR-9000.21';
 const speaking = () => speech.queue[0]?.text;
 
 // The first launch also compiles the whole app.
@@ -14,12 +15,12 @@ afterEach(() => {
 });
 
 test('check 10: read-aloud', async () => {
-  const app = await installApp('avregs://section/14CFR-9000.21');
+  const app = await installApp(SECTION);
   await app.press('Read aloud');
   await app.choose(/Lifetime/);
   expect(speaking()).toBeUndefined();
   await app.press(/^Buy for/);
-  await app.press('Read aloud');
+  await app.find('button', { name: 'Pause' });
   expect(speaking()).toBe('section 9000 point 21, Searching by words.');
 
   // The screen locks, and with it every JavaScript timer stops.
@@ -39,19 +40,22 @@ test('check 10: read-aloud', async () => {
   expect(speaking()).toBe(sentence);
 
   await app.press('Speed 1×');
-  expect(speech.queue[0]).toMatchObject({ text: sentence, rate: 1.25 });
+  expect(speech.queue[0]).toMatchObject({ text: sentence, speed: 1.25 });
   await app.press('Skip back');
   expect(speaking()).toMatch(/^section 9000 point 21/);
   await app.press('Pause');
   expect([speaking(), audio.keepsAppAwake]).toEqual([undefined, false]);
   await app.press('Stop reading aloud');
-  expect([app.isShown('1.25×'), audio.player]).toEqual([false, undefined]);
+  expect([app.isShown('1.25×'), audio.keepsAppAwake]).toEqual([false, false]);
 
   await app.press('Read aloud');
   await app.press('Back');
   expect(speaking()).toMatch(/^section 9000 point 21/);
   await app.closeWindow();
-  expect([speaking(), audio.player]).toEqual([undefined, undefined]);
+  expect([speaking(), audio.keepsAppAwake]).toEqual([undefined, false]);
+
+  await openApp(SECTION, reopenWindow).press('Read aloud');
+  expect(speaking()).toMatch(/^section 9000 point 21/);
 });
 
 test('Settings offers the English voices that work offline, and says when one has gone', async () => {

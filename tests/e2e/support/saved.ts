@@ -42,3 +42,11 @@ export async function swipeLeft(page, row, distance = 200) {
   await page.waitForTimeout(200);
   await page.mouse.up();
 }
+
+/** Two taps on one spot, far enough apart for the screen to change between them. */
+export async function doubleTap(page, control) {
+  await control.click();
+  await page.waitForTimeout(150);
+  await page.mouse.down();
+  await page.mouse.up();
+}

@@ -2,6 +2,9 @@ import { phone } from './phone';
 
 let running;
 
+const renderApp = () =>
+  running.render(require('react').createElement(require('../../App').default));
+
 export function quitApp() {
   running?.cleanup();
   running = undefined;
@@ -20,6 +23,13 @@ export function launchApp(link = null) {
   require('react-native').Linking.getInitialURL.mockResolvedValue(link);
   running = require('@testing-library/react-native/pure');
   running.configure({ asyncUtilTimeout: 40_000 });
-  running.render(require('react').createElement(require('../../App').default));
+  renderApp();
   return running;
+}
+
+/** Opens a second window in the same process, which starts afresh only if the app asks to reload. */
+export function reopenWindow(link) {
+  const reload = (globalThis.expo.reloadAppAsync = jest.fn());
+  renderApp();
+  return reload.mock.calls.length > 0 ? launchApp(link) : running;
 }

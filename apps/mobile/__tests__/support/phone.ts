@@ -7,6 +7,7 @@ import { fixtureStore } from '../../../../tests/support/shared';
 import { audio } from './native/audio';
 import { build, bundle } from './native/bundle';
 import { disk } from './native/disk';
+import { drive } from './native/documents';
 import { speech } from './native/speech';
 import { dropConnections } from './native/sqlite';
 import { dropTimers } from './native/timers';
@@ -16,6 +17,7 @@ export const phone = {
   audio,
   build,
   disk,
+  drive,
   speech,
   storage,
 
@@ -37,7 +39,12 @@ export const phone = {
     phone.endProcess();
     disk.format();
     speech.reset();
-    Object.assign(build, { backendUrl: undefined, sentryDsn: undefined });
+    Object.assign(build, {
+      backendUrl: undefined,
+      sentryDsn: undefined,
+      privacyUrl: undefined,
+      termsUrl: undefined,
+    });
     phone.installBuild(fixtureStore('sample'));
     await storage.clear();
   },

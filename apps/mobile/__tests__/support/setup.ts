@@ -3,6 +3,7 @@ import { BOOKS } from '@avregs/edition/format';
 
 import { audioModule } from './native/audio';
 import { assetModule, assetRegistry, registerBook } from './native/bundle';
+import { documentPickerModule, sharingModule } from './native/documents';
 import { cryptoModule, fileSystemModule } from './native/files';
 import { speechModule } from './native/speech';
 import { sqliteModule } from './native/sqlite';
@@ -12,6 +13,8 @@ const NATIVE_MODULES = {
   ExpoAsset: assetModule,
   ExpoAudio: audioModule,
   ExpoCrypto: cryptoModule,
+  ExpoDocumentPicker: documentPickerModule,
+  ExpoSharing: sharingModule,
   ExpoSpeech: speechModule,
   ExpoSQLite: sqliteModule,
   FileSystem: fileSystemModule,

@@ -1,9 +1,10 @@
 import { launchApp } from './launch';
-import { nativeTurns } from './native/nativeModule';
+import { isAndroid, nativeTurns } from './native/nativeModule';
+import { phone } from './phone';
 
 /** Launches the app, by a link if one is given, and works it as a user does. */
-export function openApp(link = undefined) {
-  const { act, fireEvent, screen, waitFor } = launchApp(link);
+export function openApp(link = undefined, launch = launchApp) {
+  const { act, fireEvent, screen, waitFor } = launch(link);
 
   /** Does something outside the app, or on its screen, and lets all that follows from it happen. */
   const perform = (action) =>
@@ -20,7 +21,11 @@ export function openApp(link = undefined) {
   return {
     perform,
     /** As when Android destroys the activity and keeps the process. */
-    closeWindow: () => perform(screen.unmount),
+    closeWindow: () =>
+      perform(() => {
+        phone.speech.isShutDown = isAndroid;
+        screen.unmount();
+      }),
     /** Sends the app to the background. */
     leave: () =>
       perform(() => {

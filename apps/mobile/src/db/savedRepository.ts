@@ -1,6 +1,6 @@
 import type { Anchor } from '@avregs/edition/anchors';
 import {
-  exportSaved,
+  gatherSaved,
   importSaved,
   type HighlightColor,
   type HighlightStyle,
@@ -43,6 +43,7 @@ export interface SectionHighlight {
 }
 
 export interface NewHighlight extends Anchor, HighlightStyle {
+  id: string;
   sectionId: string;
   start: number;
   end: number;
@@ -75,14 +76,23 @@ export const listSectionBookmarks = (sectionId: string) =>
   database.all<{ id: string }>('SELECT id FROM bookmark WHERE section_id = ?', [sectionId]);
 
 /** Counts and inserts in one transaction, so that quick taps can't pass what `mayAdd` allows. */
-export function toggleBookmark(sectionId: string, mayAdd: (count: number) => boolean) {
+export function addBookmark(sectionId: string, mayAdd: (count: number) => boolean) {
   return database.transaction(async (tx) => {
-    if (await tx.get('DELETE FROM bookmark WHERE section_id = ? RETURNING id', [sectionId])) return;
+    if (await tx.get('SELECT id FROM bookmark WHERE section_id = ?', [sectionId])) return true;
     const kept = await tx.get<{ count: number }>('SELECT count(*) AS count FROM bookmark');
-    if (!mayAdd(kept?.count ?? 0)) return;
+    if (!mayAdd(kept?.count ?? 0)) return false;
     await tx.run('INSERT INTO bookmark VALUES (?, ?, ?)', [randomUUID(), sectionId, Date.now()]);
+    return true;
   });
 }
+
+/** The bookmarks and highlights of the section that a change removed. */
+export const listSavedOnRemoved = (changeId: number) =>
+  database.all<{ id: string }>(
+    `SELECT id FROM (SELECT id, section_id FROM bookmark UNION ALL SELECT id, section_id FROM highlight)
+     WHERE section_id IN (SELECT id FROM absent_section WHERE change_id = ?)`,
+    [changeId],
+  );
 
 /** A quote may be a whole appendix, so the list holds only the start of each. */
 export const listHighlights = () =>
@@ -96,16 +106,18 @@ export const findHighlight = (id: string) =>
 export const listSectionHighlights = (sectionId: string) =>
   database.all<SectionHighlight>(
     `SELECT id, start_offset AS start, end_offset AS "end", color FROM highlight
-     WHERE section_id = ? AND NOT orphaned ORDER BY created_at, rowid`,
+     WHERE section_id = ? AND NOT orphaned ORDER BY start_offset - end_offset, created_at, rowid`,
     [sectionId],
   );
 
-export function addHighlight(highlight: NewHighlight): Promise<void> {
-  const { sectionId, start, end, quote, textBefore, textAfter, color, note } = highlight;
+/** Saved again, it takes the new colour and note. */
+export function saveHighlight(highlight: NewHighlight): Promise<void> {
+  const { id, sectionId, start, end, quote, textBefore, textAfter, color, note } = highlight;
   return database.run(
     `INSERT INTO highlight (id, section_id, start_offset, end_offset, quote, text_before,
-       text_after, color, note, created_at) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [randomUUID(), sectionId, start, end, quote, textBefore, textAfter, color, note, Date.now()],
+       text_after, color, note, created_at) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET color = excluded.color, note = excluded.note`,
+    [id, sectionId, start, end, quote, textBefore, textAfter, color, note, Date.now()],
   );
 }
 
@@ -123,6 +135,6 @@ export function deleteSaved(ids: string[]): Promise<void> {
   });
 }
 
-export const gatherSavedFile = () => exportSaved(database);
+export const gatherSavedFile = () => gatherSaved(database);
 
 export const mergeSavedFile = (file: SavedFile) => importSaved(database, file);

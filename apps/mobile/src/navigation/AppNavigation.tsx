@@ -10,6 +10,7 @@ import { LookupScreen } from '../screens/LookupScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { ReaderScreen } from '../screens/ReaderScreen';
 import { usePalette, useScheme, useThemeName } from '../theme/palette';
+import { ToastHost } from '../ui/ToastHost';
 import { createPaneStack } from './createPaneStack';
 import { linking } from './linking';
 import type { AppRoutes } from './routes';
@@ -59,6 +60,7 @@ export function AppNavigation() {
           <Screens.Screen name="Diff" getComponent={() => DiffScreen} />
           <Screens.Screen name="Paywall" getComponent={() => PaywallScreen} />
         </Screens.Navigator>
+        <ToastHost />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import type { TrackId } from '@avregs/edition/format';
 import { StackActions, useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
@@ -14,6 +15,8 @@ export interface ReaderParams {
   query?: string;
   /** That search as the user typed it, before repairs and equivalents. */
   typed?: string;
+  /** The study track that Previous, Next and reading aloud follow, in place of the book. */
+  track?: TrackId;
 }
 
 export type LibraryRoutes = {

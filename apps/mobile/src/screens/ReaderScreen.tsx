@@ -1,11 +1,18 @@
+import { useState } from 'react';
+
 import { NotInEdition } from '../features/library/NotInEdition';
+import { useTurnWithVoice } from '../features/reader/followVoice';
 import { Reader } from '../features/reader/Reader';
 import { useSection } from '../features/reader/useSection';
-import type { RouteProps } from '../navigation/routes';
+import type { ReaderParams, RouteProps } from '../navigation/routes';
 import { Page } from '../ui/Page';
 
 export function ReaderScreen({ route: { params }, navigation }: RouteProps<'Reader'>) {
-  const section = useSection(params.id);
+  const section = useSection(params.id, params.track);
+  const [isHeld, setIsHeld] = useState(false);
+  const turn = (to: ReaderParams) => navigation.replaceParams(to);
+  useTurnWithVoice(params.id, isHeld, turn);
+
   if (section === null) return <NotInEdition />;
   if (!section) return <Page />;
   return (
@@ -14,7 +21,8 @@ export function ReaderScreen({ route: { params }, navigation }: RouteProps<'Read
       key={JSON.stringify(params)}
       section={section}
       params={params}
-      onTurn={(to) => navigation.replaceParams(to)}
+      onTurn={turn}
+      onHold={setIsHeld}
     />
   );
 }

@@ -9,14 +9,20 @@ import { TrackView } from '../features/study/TrackView';
 import { Page } from '../ui/Page';
 import { PillButton } from '../ui/PillButton';
 import { TabTitle } from '../ui/TabTitle';
+import { holdTaps } from '../ui/TapShield';
 
 export function StudyScreen() {
   const trackId = useActiveTrackId();
   const [isSwitching, setIsSwitching] = useState(false);
 
+  function showPicker(isShown: boolean) {
+    holdTaps();
+    setIsSwitching(isShown);
+  }
+
   function pick(activeTrackId: TrackId) {
     usePreferences.setState({ activeTrackId });
-    setIsSwitching(false);
+    showPicker(false);
   }
 
   return (
@@ -27,13 +33,13 @@ export function StudyScreen() {
             <PillButton
               icon="chevron-back"
               label="Keep current track"
-              onPress={() => setIsSwitching(false)}
+              onPress={() => showPicker(false)}
             />
           </View>
         )}
       </TabTitle>
       {trackId && !isSwitching ? (
-        <TrackView trackId={trackId} onSwitch={() => setIsSwitching(true)} />
+        <TrackView key={trackId} trackId={trackId} onSwitch={() => showPicker(true)} />
       ) : (
         <RatingPicker onPick={pick} />
       )}

@@ -7,6 +7,13 @@ export interface Toast {
 
 export const TOAST_MS = 5000;
 
-export const useToast = create<{ toast?: Toast }>(() => ({}));
+/** `spent` keeps the room of a toast whose button has just gone, so that a late tap hits nothing. */
+export const useToast = create<{ toast?: Toast; spent?: Toast }>(() => ({}));
 
-export const showToast = (toast: Toast) => useToast.setState({ toast });
+export const showToast = (toast: Toast) => useToast.setState({ toast, spent: undefined });
+
+/** Leaves a later toast alone. */
+export function hideToast(toast: Toast): void {
+  if (useToast.getState().toast !== toast) return;
+  useToast.setState({ toast: undefined, spent: toast.action && toast });
+}

@@ -1,3 +1,4 @@
+export * from './citing';
 export { writeOutDictation } from './dictation';
 export { findCitations, type Citation } from './findCitations';
 export { findOtherDocuments, type OtherDocument } from './otherDocuments';

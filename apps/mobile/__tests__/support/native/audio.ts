@@ -7,6 +7,8 @@ export const audio = {
   /** Android tells only the holder of the audio focus about a call. */
   hasFocus: false,
   isInCall: false,
+  /** On iOS each activation adds a set of lock-screen handlers, and none is ever removed. */
+  handlerSets: 0,
 
   /** Whether the system lets the app go on running with the screen locked. */
   get keepsAppAwake() {
@@ -36,8 +38,19 @@ export const audio = {
   /** The lock screen works the player directly, which asks for no focus. */
   pressOnLockScreen: (button) => audio.player.become(button === 'play'),
 
+  async pressHeadsetButton() {
+    const toggle = () => audio.player.become(!audio.player.playing);
+    await Promise.all(Array.from({ length: audio.handlerSets }, toggle));
+  },
+
   reset: () =>
-    Object.assign(audio, { mode: {}, player: undefined, hasFocus: false, isInCall: false }),
+    Object.assign(audio, {
+      mode: {},
+      player: undefined,
+      hasFocus: false,
+      isInCall: false,
+      handlerSets: 0,
+    }),
 };
 
 class AudioPlayer extends globalThis.expo.SharedObject {
@@ -83,6 +96,7 @@ class AudioPlayer extends globalThis.expo.SharedObject {
   }
 
   setActiveForLockScreen(isActive, metadata) {
+    if (isActive) audio.handlerSets = isAndroid ? 1 : audio.handlerSets + 1;
     this.lockScreen = isActive ? metadata : undefined;
   }
 

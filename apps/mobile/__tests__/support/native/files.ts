@@ -6,6 +6,7 @@ import {
   readFileSync,
   rmSync,
   statSync,
+  writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -41,6 +42,10 @@ class FileSystemPath {
 
   async bytes() {
     return new Uint8Array(readFileSync(fileURLToPath(this.uri)));
+  }
+
+  write(text) {
+    writeFileSync(fileURLToPath(this.uri), text);
   }
 
   delete() {

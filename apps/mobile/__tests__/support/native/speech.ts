@@ -25,10 +25,13 @@ async function send(event, { id }) {
 /** The phone's speech engine. An utterance lasts until the test ends it. */
 export const speech = {
   voices: installedVoices(),
-  /** `{ text, rate, voice }` of the utterance being spoken, then of those waiting. */
+  /** `{ text, speed, voice }` of the utterance being spoken, then of those waiting. */
   queue: [],
   /** Those that were spoken to their end. */
   heard: [],
+
+  /** On Android the engine ends with the activity, and only a new native module starts another. */
+  isShutDown: false,
 
   async finishUtterance() {
     const utterance = speech.queue.shift();
@@ -41,19 +44,25 @@ export const speech = {
   reset: () => Object.assign(speech, { voices: installedVoices(), queue: [], heard: [] }),
 };
 
+/** iOS gets half the rate, on a scale where 0.5 is normal and 1 is about five times that. */
+const speedOf = (rate) => (isAndroid || rate <= 1 ? rate : 1 + (rate / 2 - 0.5) * 8);
+
 export function speechModule() {
+  speech.isShutDown = false;
   module = nativeModule({
     maxSpeechInputLength: isAndroid ? ANDROID_LIMIT : undefined,
-    getVoices: async () => speech.voices,
+    getVoices: async () =>
+      speech.isShutDown ? Promise.reject(new Error('Unable to get voices')) : speech.voices,
 
     /** A refusal sends no event, and expo-speech drops the promise: the text is just not spoken. */
     speak(id, text, options) {
+      if (speech.isShutDown) return;
       const isKnown = speech.voices.some(({ identifier }) => identifier === options.voice);
       if (isAndroid ? text.length > ANDROID_LIMIT : options.voice && !isKnown) return;
       speech.queue.push({
         id,
         text,
-        rate: options.rate,
+        speed: speedOf(options.rate),
         voice: isKnown ? options.voice : undefined,
       });
     },

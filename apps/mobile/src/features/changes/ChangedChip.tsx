@@ -13,7 +13,7 @@ const LABELS: Partial<Record<ChangeExtent, string>> = {
 
 export function ChangedChip({ sectionId }: { sectionId: string }) {
   const open = useOpen();
-  const allow = useProGate();
+  const withPro = useProGate();
   const change = useRecentChange(sectionId);
   if (!change) return null;
   return (
@@ -21,7 +21,7 @@ export function ChangedChip({ sectionId }: { sectionId: string }) {
       active={change.extent === 'text'}
       icon="git-compare"
       label={LABELS[change.extent] ?? 'Changed'}
-      onPress={() => allow('changes') && open('Diff', { changeId: change.id })}
+      onPress={() => withPro('changes', () => open('Diff', { changeId: change.id }))}
     />
   );
 }

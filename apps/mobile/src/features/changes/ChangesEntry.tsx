@@ -6,7 +6,7 @@ import { usePairs } from './changes';
 
 export function ChangesEntry() {
   const open = useOpen();
-  const allow = useProGate();
+  const withPro = useProGate();
   const latest = usePairs()
     ?.map(({ toDate }) => toDate)
     .sort()
@@ -16,7 +16,7 @@ export function ChangesEntry() {
       icon="git-compare"
       title="What changed"
       subtitle={latest ? `Up to the edition of ${formatDay(latest)}` : 'No updates yet'}
-      onPress={() => allow('changes') && open('Changes')}
+      onPress={() => withPro('changes', () => open('Changes'))}
     />
   );
 }

@@ -7,6 +7,7 @@ import { useRouteState } from '../../navigation/panes';
 import { LabelButton } from '../../ui/LabelButton';
 import { usePageColumn } from '../../ui/pageColumn';
 import { PageList } from '../../ui/PageList';
+import { useIsPro } from '../pro/entitlement';
 import { useTextScale } from '../settings/preferences';
 import { ChangeBar } from './ChangeBar';
 import { useMarkSeen } from './changes';
@@ -34,6 +35,7 @@ interface Props {
 
 export function DiffView({ change, onTurn }: Props) {
   useMarkSeen(change.id);
+  const isPro = useIsPro();
   // An added, removed or merely renumbered section has one text, which is shown whole and unmarked.
   const isComparison = change.kind === 'amended' && change.extent !== 'number';
   const roomForTwo = usePageColumn(WIDEST).width >= SIDE_BY_SIDE_FROM * Math.max(1, useTextScale());
@@ -86,7 +88,7 @@ export function DiffView({ change, onTurn }: Props) {
         }
         contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: 24 }}
       />
-      <DiffControls changeId={change.id} steps={steps} onTurn={onTurn} />
+      {isPro && <DiffControls changeId={change.id} steps={steps} onTurn={onTurn} />}
     </>
   );
 }

@@ -17,7 +17,6 @@ export function CheckoutControls({ checkout, children }: Props) {
   const { accent } = usePalette();
   const { isWaiting, notice, restore, cancel } = checkout;
 
-  // Cancel takes the place of the second button, so that a double tap on the first does nothing.
   if (isWaiting) {
     return (
       <View className="gap-1">

@@ -2,22 +2,24 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../ui/AppText';
 import { BottomDock } from '../../ui/BottomDock';
 import { Callout } from '../../ui/Callout';
-import { AppIcon } from '../../ui/AppIcon';
+import { LabelButton } from '../../ui/LabelButton';
 import { Page } from '../../ui/Page';
 import { PageScroll } from '../../ui/PageScroll';
-import { LabelButton } from '../../ui/LabelButton';
+import { Pane, usePane } from '../../ui/Pane';
 import { TopBar } from '../../ui/TopBar';
-import type { ProFeature } from './access';
+import { useIsShort } from '../../ui/windowShape';
+import { isRunning, type ProFeature } from './access';
+import { Benefits } from './Benefits';
 import type { Product, ProductId } from './billing';
 import { CheckoutControls } from './CheckoutControls';
 import { useEntitlement } from './entitlement';
 import { billing } from './localBilling';
 import { PlanChoice } from './PlanChoice';
+import { SmallPrint } from './SmallPrint';
 import { useCheckout } from './useCheckout';
-import { FEATURE_WORDS, PLAN_WORDS } from './wording';
+import { PLAN_WORDS } from './wording';
 
 const buyLabel = ({ id, price, trialDays }: Product) =>
   trialDays ? `Start ${trialDays}-day free trial` : `Buy for ${price} ${PLAN_WORDS[id].period}`;
@@ -30,74 +32,83 @@ interface Props {
 
 export function Paywall({ feature, onUnlocked }: Props) {
   const checkout = useCheckout(onUnlocked);
+  const { entitlement } = useEntitlement();
+  const isShort = useIsShort();
+  const { width, insets } = usePane();
   const products = useQuery({
-    queryKey: ['products'],
+    // A purchase ends the offer of a trial.
+    queryKey: ['products', entitlement.productId],
     queryFn: () => billing.getProducts(),
     throwOnError: false,
   });
   const [chosenId, setChosenId] = useState<ProductId>('annual');
   const chosen = products.data?.find(({ id }) => id === chosenId);
-  const ownsLifetime = useEntitlement(
-    ({ entitlement }) => entitlement.pro && entitlement.productId === 'lifetime',
-  );
+  const currentId = isRunning(entitlement, Date.now()) ? entitlement.productId : null;
+  const refusal =
+    (currentId === 'lifetime' && 'You have Pro for life') ||
+    (currentId === chosenId && !entitlement.isTrial && 'This is your current plan');
 
   return (
     <Page>
       <TopBar title="Pro" />
-      <PageScroll>
-        <View className="gap-1 pt-4">
-          <AppText role="heading" kind="title">
-            Unlock Pro
-          </AppText>
-          <AppText tone="muted">
-            {feature && FEATURE_WORDS[feature]?.locked.concat(' ')}
-            Reading, search and updates are always free.
-          </AppText>
-        </View>
-        <View className="gap-1.5 py-2">
-          {Object.values(FEATURE_WORDS).map(({ benefit }) => (
-            <View key={benefit} className="flex-row items-center gap-2">
-              <AppIcon name="checkmark" tone="accent" size={18} />
-              <AppText className="flex-1">{benefit}</AppText>
+      {/* A short window has two columns, so that prices stand in view above the button. */}
+      <Pane right={isShort ? insets.right + width / 2 : 0}>
+        <View className="flex-1 flex-row">
+          {isShort && (
+            <View className="flex-1 border-r border-line">
+              <PageScroll>
+                <Benefits feature={feature} />
+                <SmallPrint />
+              </PageScroll>
             </View>
-          ))}
+          )}
+          <View className="flex-1">
+            <PageScroll>
+              {!isShort && <Benefits feature={feature} />}
+              {products.isError && (
+                <Callout
+                  tone="danger"
+                  icon="alert-circle"
+                  text="The plans could not be loaded."
+                  action={
+                    <LabelButton look="quiet" label="Retry" onPress={() => products.refetch()} />
+                  }
+                />
+              )}
+              <View
+                role="radiogroup"
+                aria-label="Plan"
+                className={isShort ? 'gap-1 pt-2' : 'gap-2'}
+              >
+                {products.data?.map((product) => (
+                  <PlanChoice
+                    key={product.id}
+                    product={product}
+                    chosen={product === chosen}
+                    isCurrent={product.id === currentId}
+                    disabled={checkout.isWaiting}
+                    onPress={() => setChosenId(product.id)}
+                  />
+                ))}
+              </View>
+              {!isShort && <SmallPrint />}
+            </PageScroll>
+            <BottomDock>
+              <View className="px-2 pb-1 pt-2">
+                <CheckoutControls checkout={checkout}>
+                  {chosen && (
+                    <LabelButton
+                      label={refusal || buyLabel(chosen)}
+                      disabled={!!refusal}
+                      onPress={() => checkout.buy(chosen.id)}
+                    />
+                  )}
+                </CheckoutControls>
+              </View>
+            </BottomDock>
+          </View>
         </View>
-        {products.isError && (
-          <Callout
-            tone="danger"
-            icon="alert-circle"
-            text="The plans could not be loaded."
-            action={<LabelButton look="quiet" label="Retry" onPress={() => products.refetch()} />}
-          />
-        )}
-        <View role="radiogroup" aria-label="Plan" className="gap-2">
-          {products.data?.map((product) => (
-            <PlanChoice
-              key={product.id}
-              product={product}
-              chosen={product === chosen}
-              disabled={checkout.isWaiting}
-              onPress={() => setChosenId(product.id)}
-            />
-          ))}
-        </View>
-        <AppText kind="small" tone="muted" className="pt-1 text-center">
-          This version charges nothing. Purchases are simulated on this device and do not renew.
-        </AppText>
-      </PageScroll>
-      <BottomDock>
-        <View className="px-2 pb-1 pt-2">
-          <CheckoutControls checkout={checkout}>
-            {chosen && (
-              <LabelButton
-                label={ownsLifetime ? 'You have Pro for life' : buyLabel(chosen)}
-                disabled={ownsLifetime}
-                onPress={() => checkout.buy(chosen.id)}
-              />
-            )}
-          </CheckoutControls>
-        </View>
-      </BottomDock>
+      </Pane>
     </Page>
   );
 }

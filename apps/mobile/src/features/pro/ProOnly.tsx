@@ -5,10 +5,17 @@ import type { ProFeature } from './access';
 import { useEntitlementLoaded, useIsPro } from './entitlement';
 import { Paywall } from './Paywall';
 
+interface Props {
+  feature: ProFeature;
+  /** What the screen shows this time needs no Pro. */
+  isFree?: boolean;
+  children: ReactNode;
+}
+
 /** Wraps a whole screen that a link can open. Without Pro, the paywall stands in its place. */
-export function ProOnly({ feature, children }: { feature: ProFeature; children: ReactNode }) {
+export function ProOnly({ feature, isFree, children }: Props) {
   const loaded = useEntitlementLoaded();
   const isPro = useIsPro();
   if (!loaded) return <Page />;
-  return isPro ? children : <Paywall feature={feature} />;
+  return isPro || isFree ? children : <Paywall feature={feature} />;
 }

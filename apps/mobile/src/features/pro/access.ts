@@ -27,6 +27,10 @@ export function hasPro(entitlement: Entitlement, now: number): boolean {
   return kind !== 'free' && kind !== 'lapsed';
 }
 
+/** Unlike `hasPro`, this leaves out the days of grace. */
+export const isRunning = (entitlement: Entitlement, now: number) =>
+  hasPro(entitlement, now) && standingOf(entitlement, now).kind !== 'grace';
+
 /** Whether a user who has `used` of a feature may have one more. Seeing and deleting never ask. */
 export const allows = (entitlement: Entitlement, now: number, feature: ProFeature, used: number) =>
   hasPro(entitlement, now) || used < FREE_LIMITS[feature];

@@ -1,8 +1,10 @@
 import { messageOf } from '@avregs/edition/errors';
 import { useEffect, useState } from 'react';
 
+import { formatDay } from '../../ui/formatDay';
+import { holdTaps } from '../../ui/TapShield';
 import { showToast } from '../../ui/toast';
-import { hasPro } from './access';
+import { isRunning } from './access';
 import type { BillingResult, ProductId } from './billing';
 import { useEntitlement } from './entitlement';
 import { billing } from './localBilling';
@@ -18,8 +20,12 @@ const CANCELLED: Notice = { tone: 'warning', text: 'Cancelled. Your plan is unch
 
 function noticeOf(result: BillingResult): Notice {
   switch (result.status) {
-    case 'success':
-      return { tone: 'warning', text: 'No active purchase was found.' };
+    case 'success': {
+      const { pro, expiresAt, isTrial } = result.entitlement;
+      const last = isTrial ? 'free trial' : 'plan';
+      const ending = pro && expiresAt ? ` Your ${last} ended on ${formatDay(expiresAt)}.` : '';
+      return { tone: 'warning', text: `No active purchase was found.${ending}` };
+    }
     case 'cancelled':
       return CANCELLED;
     case 'pending':
@@ -42,6 +48,8 @@ export function useCheckout(onUnlocked?: () => void) {
 
   async function run(call: Call, successText: string) {
     const wait = new AbortController();
+    // Cancel takes the place of Restore, and then gives way to whatever comes next.
+    holdTaps();
     setWaiting(wait);
     setNotice(undefined);
     const result = await call(wait.signal).catch((error: unknown): BillingResult => ({
@@ -50,13 +58,14 @@ export function useCheckout(onUnlocked?: () => void) {
     }));
 
     // The store may have charged before it heard of a cancel, so a success always counts.
-    const unlocked = result.status === 'success' && hasPro(result.entitlement, Date.now());
+    const unlocked = result.status === 'success' && isRunning(result.entitlement, Date.now());
     if (unlocked) {
       useEntitlement.setState({ entitlement: result.entitlement });
       setNotice(undefined);
       showToast({ text: successText });
     }
     if (wait.signal.aborted) return;
+    holdTaps();
     setWaiting(undefined);
     if (unlocked) onUnlocked?.();
     else setNotice(noticeOf(result));
@@ -68,6 +77,7 @@ export function useCheckout(onUnlocked?: () => void) {
     buy: (id: ProductId) => run((signal) => billing.purchase(id, signal), 'Pro is unlocked.'),
     restore: () => run((signal) => billing.restore(signal), 'Your purchase is restored.'),
     cancel() {
+      holdTaps();
       setWaiting(undefined);
       setNotice(CANCELLED);
     },

@@ -2,10 +2,12 @@ import { useEffect, useRef } from 'react';
 
 import { useRouteState } from '../../navigation/panes';
 import type { ReaderParams } from '../../navigation/routes';
+import { holdTaps } from '../../ui/TapShield';
 import { useProGate } from '../pro/useProGate';
 import { BookmarkButton } from '../saved/BookmarkButton';
 import { OutdatedStrip } from '../updates/ReaderCurrency';
 import { FindBar } from './find/FindBar';
+import { useScrollWithVoice } from './followVoice';
 import { TextInteractionContext } from './html/textInteraction';
 import { openingGoal } from './place/openingGoal';
 import { createReaderPlace } from './place/readerPlace';
@@ -29,12 +31,14 @@ interface Props {
   section: OpenSection;
   params: ReaderParams;
   onTurn(to: ReaderParams): void;
+  /** Tells whether the user is selecting or has a sheet open, so that the page must stay. */
+  onHold(isHeld: boolean): void;
 }
 
-export function Reader({ section, params, onTurn }: Props) {
+export function Reader({ section, params, onTurn, onHold }: Props) {
   const { id, blocks, plainText } = section;
   const isBuried = useIsBuried();
-  const passesGate = useProGate();
+  const withPro = useProGate();
 
   const target = params.path ? blocks.find((block) => block.path === params.path) : undefined;
   const asked = params.offset || (target?.start ?? params.offset);
@@ -51,6 +55,10 @@ export function Reader({ section, params, onTurn }: Props) {
   const leftOffAt = useReadingPlace(id, place);
   useRecordPlace(section, place);
 
+  const isHeld = !!(selection || overlay);
+  useEffect(() => onHold(isHeld), [isHeld, onHold]);
+  useScrollWithVoice(id, isHeld, place);
+
   const hitOffset = find.current?.start;
   const shownHit = useRef(hitOffset);
   useEffect(() => {
@@ -59,18 +67,22 @@ export function Reader({ section, params, onTurn }: Props) {
   }, [hitOffset, place]);
 
   const findFromHere = (typed: string) => find.type(typed, place.getState().offset);
+  const closeSelectionBar = () => {
+    holdTaps();
+    endSelection();
+  };
   const highlight = () => {
-    if (!selection || !passesGate('highlights')) return;
+    if (!selection) return;
     const { start, end } = selection;
     setOverlay({ kind: 'highlight', subject: { sectionId: id, plainText, start, end } });
-    endSelection();
+    closeSelectionBar();
   };
 
   // After many links, a rotation or a new text size would otherwise redraw every reader.
   if (isBuried) return null;
   return (
     <ReaderFrame
-      sectionId={id}
+      section={section}
       title={
         <ReaderTitle
           section={section}
@@ -84,11 +96,12 @@ export function Reader({ section, params, onTurn }: Props) {
             active={find.isOpen}
             onPress={find.isOpen ? find.close : () => findFromHere('')}
           />
-          <BookmarkButton sectionId={id} />
+          <BookmarkButton section={section} />
         </>
       }
       controls={
         <ReaderControls
+          place={place}
           section={section}
           onTurn={onTurn}
           onSheet={(kind) => setOverlay({ kind })}
@@ -99,8 +112,8 @@ export function Reader({ section, params, onTurn }: Props) {
           <SelectionBar
             section={section}
             selection={selection}
-            onHighlight={highlight}
-            onDone={endSelection}
+            onHighlight={() => withPro('highlights', highlight)}
+            onDone={closeSelectionBar}
           />
         )
       }

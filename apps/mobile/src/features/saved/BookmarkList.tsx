@@ -19,11 +19,7 @@ export function BookmarkList() {
     <PageList
       data={bookmarks}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <SavedRow item={item} noun="Bookmark" onPress={openerFor(item)}>
-          <AppText kind="strong">{item.heading}</AppText>
-        </SavedRow>
-      )}
+      renderItem={({ item }) => <SavedRow item={item} noun="Bookmark" onPress={openerFor(item)} />}
       ListFooterComponent={
         isPro ? null : (
           <AppText kind="small" tone="muted" className="pt-4 text-center">

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { findHighlight, restyleHighlight } from '../../db/savedRepository';
+import { findHighlight, restyleHighlight, type Highlight } from '../../db/savedRepository';
 import { useOpen } from '../../navigation/routes';
 import { PillButton } from '../../ui/PillButton';
 import { deleteWithUndo } from './deletions';
@@ -9,6 +9,7 @@ import { HighlightForm } from './HighlightForm';
 import { SAVED_KEY } from './savedCache';
 import { StatusTags } from './StatusTags';
 import { useOpenSaved } from './useOpenSaved';
+import { useSavedName } from './useSavedName';
 
 interface Props {
   id: string;
@@ -17,18 +18,25 @@ interface Props {
   onClose(): void;
 }
 
-export function HighlightEditor({ id, offersSection, onClose }: Props) {
-  const open = useOpen();
-  const openerFor = useOpenSaved();
+export function HighlightEditor({ id, ...props }: Props) {
   const { data: highlight } = useQuery({
     queryKey: [SAVED_KEY, 'highlight', id],
     queryFn: async () => (await findHighlight(id)) ?? null,
     // The form takes its note once, so it must never start from a cached one.
     gcTime: 0,
   });
-  if (!highlight) return null;
+  return highlight ? <LoadedEditor highlight={highlight} {...props} /> : null;
+}
 
-  const { amendmentId } = highlight;
+function LoadedEditor({
+  highlight,
+  offersSection,
+  onClose,
+}: Omit<Props, 'id'> & { highlight: Highlight }) {
+  const open = useOpen();
+  const openerFor = useOpenSaved();
+  const name = useSavedName(highlight);
+  const { id, amendmentId } = highlight;
   const openSection = openerFor(highlight, highlight.orphaned ? undefined : highlight.start);
   const closeAnd = (action: () => void) => () => {
     onClose();
@@ -37,11 +45,11 @@ export function HighlightEditor({ id, offersSection, onClose }: Props) {
 
   return (
     <HighlightForm
-      title={highlight.citation}
+      title={name}
       quote={highlight.quote}
       initial={highlight}
       write={(style) => restyleHighlight(id, style)}
-      onDelete={closeAnd(() => deleteWithUndo(id, 'Highlight'))}
+      onDelete={closeAnd(() => deleteWithUndo(id, 'Highlight', name))}
       onClose={onClose}
       tags={
         <>

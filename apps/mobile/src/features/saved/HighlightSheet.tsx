@@ -1,11 +1,52 @@
 import { anchorAt } from '@avregs/edition/anchors';
+import type { HighlightStyle } from '@avregs/edition/saved';
+import { randomUUID } from 'expo-crypto';
+import { useMemo, useState } from 'react';
 
-import { addHighlight } from '../../db/savedRepository';
+import { saveHighlight } from '../../db/savedRepository';
+import { finishDeletions } from './deletions';
 import { HighlightEditor } from './HighlightEditor';
 import { HighlightForm } from './HighlightForm';
+import { useSectionHighlights } from './useSectionHighlights';
 
-export type HighlightSubject =
-  { highlightId: string } | { sectionId: string; plainText: string; start: number; end: number };
+interface Passage {
+  sectionId: string;
+  plainText: string;
+  start: number;
+  end: number;
+}
+
+export type HighlightSubject = { highlightId: string } | Passage;
+
+function PassageSheet({
+  sectionId,
+  plainText,
+  start,
+  end,
+  onClose,
+}: Passage & { onClose(): void }) {
+  const highlights = useSectionHighlights(sectionId);
+  const [existing] = useState(highlights.find((each) => each.start === start && each.end === end));
+  const [id] = useState(() => randomUUID());
+  const anchor = useMemo(() => anchorAt(plainText, start, end), [plainText, start, end]);
+  if (existing) return <HighlightEditor id={existing.id} onClose={onClose} />;
+
+  async function write(style: HighlightStyle) {
+    // An Undo could otherwise put a second highlight on these very words.
+    await finishDeletions();
+    await saveHighlight({ id, sectionId, start, end, ...anchor, ...style });
+  }
+
+  return (
+    <HighlightForm
+      title="New highlight"
+      quote={anchor.quote}
+      initial={{ color: 'yellow', note: '' }}
+      write={write}
+      onClose={onClose}
+    />
+  );
+}
 
 interface Props {
   subject: HighlightSubject;
@@ -13,20 +54,6 @@ interface Props {
 }
 
 export function HighlightSheet({ subject, onClose }: Props) {
-  if ('highlightId' in subject) {
-    const id = subject.highlightId;
-    return <HighlightEditor key={id} id={id} onClose={onClose} />;
-  }
-  const { sectionId, plainText, start, end } = subject;
-  return (
-    <HighlightForm
-      title="New highlight"
-      quote={plainText.slice(start, end)}
-      initial={{ color: 'yellow', note: '' }}
-      write={(style) =>
-        addHighlight({ sectionId, start, end, ...anchorAt(plainText, start, end), ...style })
-      }
-      onClose={onClose}
-    />
-  );
+  if ('sectionId' in subject) return <PassageSheet {...subject} onClose={onClose} />;
+  return <HighlightEditor key={subject.highlightId} id={subject.highlightId} onClose={onClose} />;
 }

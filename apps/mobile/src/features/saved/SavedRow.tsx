@@ -1,14 +1,18 @@
+import { traitsOf } from '@avregs/edition/format';
 import { useRef, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { SavedItem } from '../../db/savedRepository';
+import { useTextBeside } from '../../navigation/panes';
 import { AppText } from '../../ui/AppText';
 import { formatDay } from '../../ui/formatDay';
 import { AppIcon } from '../../ui/AppIcon';
+import { selectedProps } from '../../ui/selectedProps';
 import { ToolButton } from '../../ui/ToolButton';
 import { deleteWithUndo } from './deletions';
 import { StatusTags } from './StatusTags';
+import { useSavedName } from './useSavedName';
 
 /** How far a row must be dragged to delete it, in points. */
 const DELETE_DISTANCE = 96;
@@ -23,11 +27,15 @@ interface Props {
   item: SavedItem;
   noun: 'Bookmark' | 'Highlight';
   onPress?(): void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function SavedRow({ item, noun, onPress, children }: Props) {
-  const remove = () => deleteWithUndo(item.id, noun);
+  const name = useSavedName(item);
+  const book = traitsOf(item.sectionId);
+  const beside = useTextBeside();
+  const selected = !!beside && (beside.id === item.sectionId || beside.changeId === item.changeId);
+  const remove = () => deleteWithUndo(item.id, noun, name);
   // A mouse that lets go of a dragged row also clicks it.
   const dragged = useRef(false);
 
@@ -41,17 +49,21 @@ export function SavedRow({ item, noun, onPress, children }: Props) {
       onSwipeableOpenStartDrag={() => (dragged.current = true)}
       onSwipeableWillOpen={remove}
     >
-      <View className="flex-row items-center overflow-hidden rounded-xl border border-line bg-surface pr-1">
+      <View
+        className={`flex-row items-center overflow-hidden rounded-xl border pr-1 ${selected ? 'border-accentFill bg-accentSoft' : 'border-line bg-surface'}`}
+      >
         <Pressable
           role="button"
           disabled={!onPress}
+          {...selectedProps(selected)}
           onPressIn={() => (dragged.current = false)}
           onPress={() => dragged.current || onPress?.()}
           className="flex-1 gap-1 p-3 active:bg-raised"
         >
           <AppText kind="smallStrong" tone="accent">
-            {item.citation}
+            {book.isAlphabetical ? book.name : name}
           </AppText>
+          <AppText kind="strong">{item.heading}</AppText>
           {children}
           <StatusTags item={item} />
           <AppText kind="small" tone="muted">
@@ -60,7 +72,7 @@ export function SavedRow({ item, noun, onPress, children }: Props) {
         </Pressable>
         <ToolButton
           icon="trash-outline"
-          label={`Delete ${noun.toLowerCase()} in ${item.citation}`}
+          label={`Delete ${noun.toLowerCase()} in ${name}`}
           onPress={remove}
         />
       </View>

@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { deleteSaved } from '../../db/savedRepository';
-import { showToast, TOAST_MS, useToast, type Toast } from '../../ui/toast';
+import { holdTaps } from '../../ui/TapShield';
+import { hideToast, showToast, TOAST_MS, type Toast } from '../../ui/toast';
 import { refreshSaved } from './savedCache';
 
 /**
@@ -27,9 +28,10 @@ function bringBack(ids: string[]) {
   }));
 }
 
-/** Ends the chance to undo. */
-export async function finishDeletions(): Promise<void> {
-  const ids = takeUndoable();
+/** Ends the chance to undo. The item `sparedId` comes back instead. */
+export async function finishDeletions(sparedId?: string): Promise<void> {
+  const ids = takeUndoable().filter((id) => id !== sparedId);
+  if (sparedId) bringBack([sparedId]);
   if (ids.length === 0) return;
   try {
     await deleteSaved(ids);
@@ -41,16 +43,17 @@ export async function finishDeletions(): Promise<void> {
 }
 
 /** Deletions in a row share one Undo, whose time starts again with each. */
-export function deleteWithUndo(id: string, noun: 'Bookmark' | 'Highlight'): void {
+export function deleteWithUndo(id: string, noun: 'Bookmark' | 'Highlight', name: string): void {
   if (useDeleted.getState().deleted.has(id)) return;
+  holdTaps();
   useDeleted.setState(({ deleted }) => ({ deleted: new Set(deleted).add(id) }));
 
   const ids = [...takeUndoable(), id];
   const toast: Toast = {
-    text: ids.length === 1 ? `${noun} deleted` : `${ids.length} items deleted`,
+    text: `${noun} deleted: ${name}${ids.length > 1 ? `, and ${ids.length - 1} more` : ''}`,
     action: { label: 'Undo', onPress: () => bringBack(takeUndoable()) },
   };
-  const timer = setTimeout(finishDeletions, TOAST_MS);
+  const timer = setTimeout(() => finishDeletions(), TOAST_MS);
   // Timers stop in the background, and the app may not come back from there.
   const listener = AppState.addEventListener('change', (state) => {
     if (state === 'background') void finishDeletions();
@@ -60,7 +63,7 @@ export function deleteWithUndo(id: string, noun: 'Bookmark' | 'Highlight'): void
     end() {
       clearTimeout(timer);
       listener.remove();
-      if (useToast.getState().toast === toast) useToast.setState({ toast: undefined });
+      hideToast(toast);
     },
   };
   showToast(toast);

@@ -3,7 +3,7 @@ import { useSavedRows } from './useSavedRows';
 
 const NONE: SectionHighlight[] = [];
 
-/** The highlights to paint in a section, oldest first. Orphans are left out. */
+/** The highlights to paint in a section, longest first so that none hides a shorter one. */
 export function useSectionHighlights(sectionId: string): SectionHighlight[] {
   const rows = useSavedRows(['painted', sectionId], () => listSectionHighlights(sectionId));
   // One empty list, so that a section with no highlights isn't drawn a second time.

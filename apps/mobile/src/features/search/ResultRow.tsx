@@ -1,10 +1,10 @@
+import { shortCitation } from '@avregs/edition/citations';
 import { BOOK_TRAITS } from '@avregs/edition/format';
 import type { Quotation, SearchResult } from '@avregs/edition/search';
 import { View } from 'react-native';
 
 import { useTextBeside } from '../../navigation/panes';
 import { EntryRow } from '../../ui/EntryRow';
-import { shortCitation } from '../reader/citation';
 import { TrackMark } from '../study/TrackMark';
 import { SnippetText } from './SnippetText';
 

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useOpen } from '../../navigation/routes';
+import { useReturnToReader } from '../../navigation/useReturnToReader';
 import { AppText } from '../../ui/AppText';
+import { holdTaps } from '../../ui/TapShield';
 import { ToolButton } from '../../ui/ToolButton';
 import { useProGate } from '../pro/useProGate';
 import { attachControls, pause, play, resume, stop, usePlayer } from './player';
@@ -10,14 +11,19 @@ import { SpeedButton } from './SpeedButton';
 
 /** `className` replaces the spacing and the line that part it from the next bar of a dock. */
 export function ReadAloudBar({ className = 'border-b border-line py-1' }) {
-  const open = useOpen();
-  const passes = useProGate();
+  const returnToReader = useReturnToReader();
+  const withPro = useProGate();
   const { section, isPlaying } = usePlayer();
   useEffect(attachControls, []);
   if (!section) return null;
 
-  const { id, citation, heading, previousId, nextId } = section;
-  const skipTo = (target?: string) => target && passes('readAloud') && play(target);
+  const { id, track, citation, heading, previousId, nextId } = section;
+  const skipTo = (target?: string) =>
+    target && withPro('readAloud', () => play({ id: target, track }));
+  const close = () => {
+    holdTaps();
+    stop();
+  };
   return (
     <View
       role="toolbar"
@@ -26,7 +32,7 @@ export function ReadAloudBar({ className = 'border-b border-line py-1' }) {
     >
       <Pressable
         role="button"
-        onPress={() => open('Reader', { id })}
+        onPress={() => returnToReader({ id, track, offset: usePlayer.getState().offset })}
         className="min-h-11 flex-1 justify-center rounded-xl pl-2 active:bg-raised"
       >
         <AppText kind="smallStrong" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -46,7 +52,7 @@ export function ReadAloudBar({ className = 'border-b border-line py-1' }) {
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause' : 'Play'}
         active
-        onPress={() => (isPlaying ? pause() : passes('readAloud') && resume())}
+        onPress={() => (isPlaying ? pause() : withPro('readAloud', resume))}
       />
       <ToolButton
         icon="play-skip-forward"
@@ -55,7 +61,7 @@ export function ReadAloudBar({ className = 'border-b border-line py-1' }) {
         onPress={() => skipTo(nextId)}
       />
       <SpeedButton />
-      <ToolButton icon="close" label="Stop reading aloud" onPress={stop} />
+      <ToolButton icon="close" label="Stop reading aloud" onPress={close} />
     </View>
   );
 }

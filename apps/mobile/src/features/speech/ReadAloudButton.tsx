@@ -1,23 +1,26 @@
 import { ToolButton } from '../../ui/ToolButton';
 import { useProGate } from '../pro/useProGate';
-import { pause, play, resume, usePlayer } from './player';
+import { pause, play, resume, usePlayer, type Cue } from './player';
 
-export function ReadAloudButton({ sectionId }: { sectionId: string }) {
-  const passes = useProGate();
+interface Props {
+  sectionId: string;
+  /** Where the reader stands. */
+  here(): Cue;
+  isInView(offset: number): boolean;
+}
+
+export function ReadAloudButton({ sectionId, here, isInView }: Props) {
+  const withPro = useProGate();
   const isLoaded = usePlayer(({ section }) => section?.id === sectionId);
   const isHeard = usePlayer(({ isPlaying }) => isPlaying) && isLoaded;
-
-  function onPress() {
-    if (isHeard) pause();
-    else if (passes('readAloud')) void (isLoaded ? resume() : play(sectionId));
-  }
+  const start = () => (isLoaded && isInView(usePlayer.getState().offset) ? resume() : play(here()));
 
   return (
     <ToolButton
       icon={isHeard ? 'headset' : 'headset-outline'}
       label={isHeard ? 'Pause reading aloud' : 'Read aloud'}
       active={isHeard}
-      onPress={onPress}
+      onPress={() => (isHeard ? pause() : withPro('readAloud', start))}
     />
   );
 }

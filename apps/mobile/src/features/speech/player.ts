@@ -2,25 +2,33 @@ import { messageOf } from '@avregs/edition/errors';
 import type { Voice } from 'expo-speech';
 import { create } from 'zustand';
 
-import { findNeighbour, findSection, type SectionName } from '../../db/sectionRepository';
+import { findSection, type SectionName } from '../../db/sectionRepository';
 import {
   allowBackgroundAudio,
   openAudioSession,
   type AudioSession,
 } from '../../device/audioSession';
+import { engineRate } from '../../device/speechEngine';
+import type { ReaderParams } from '../../navigation/routes';
 import { showToast } from '../../ui/toast';
 import { usePreferences } from '../settings/preferences';
+import { neighboursOf } from '../study/neighbours';
 import { useUpdates } from '../updates/updates';
 import { recite, type Delivery, type Recital } from './recital';
 import { sectionScript } from './script/sectionScript';
 import { findVoice, listEnglishVoices, NO_VOICE } from './voices';
 
-interface Loaded extends SectionName {
+/** Where a reading starts, and the track that it then follows. */
+export type Cue = Pick<ReaderParams, 'id' | 'offset' | 'track'>;
+
+interface Loaded extends SectionName, Pick<Cue, 'track'> {
   previousId?: string;
   nextId?: string;
 }
 
-export const usePlayer = create<{ section?: Loaded; isPlaying: boolean }>(() => ({
+/** `offset` is the place in `plainText` of the paragraph or table row being heard. */
+export const usePlayer = create<{ section?: Loaded; offset: number; isPlaying: boolean }>(() => ({
+  offset: 0,
   isPlaying: false,
 }));
 
@@ -63,30 +71,30 @@ function followSystem(isPlaying: boolean) {
 
 function delivery(): Delivery {
   const { voiceId, speechRate } = usePreferences.getState();
-  return { voice: findVoice(voices, voiceId)?.identifier, rate: speechRate };
+  return { voice: findVoice(voices, voiceId)?.identifier, rate: engineRate(speechRate) };
 }
 
-async function load(id: string) {
+async function load({ id, track, offset }: Cue) {
   const found = await findSection(id);
   if (!found) throw new Error('That section is not in this edition.');
-  const previous = await findNeighbour(found, 'previous');
-  const next = await findNeighbour(found, 'next');
+  const { previous, next } = await neighboursOf(found, track);
   const { citation, heading } = found;
   return {
-    section: { id, citation, heading, previousId: previous?.id, nextId: next?.id },
-    recital: recite(sectionScript(found), {
-      onEnd: () => (next ? void play(next.id) : stop()),
+    section: { id, track, citation, heading, previousId: previous?.id, nextId: next?.id },
+    recital: recite(sectionScript(found, offset), {
+      onPiece: (piece) => usePlayer.setState({ offset: piece.offset }),
+      onEnd: () => (next ? void play({ id: next.id, track }) : stop()),
       onError: () => pauseWith('The voice failed; try another in Settings.'),
     }),
   };
 }
 
-/** Reads a section from its start, or with no id goes on with the one that is loaded. */
-async function start(id?: string) {
+/** With no cue, it goes on with the section that is loaded. */
+async function start(cue?: Cue) {
   const thisRequest = ++request;
   try {
     const [loaded, found] = await Promise.all([
-      id === undefined ? undefined : load(id),
+      cue && load(cue),
       listEnglishVoices(),
       session ?? allowBackgroundAudio(),
     ]);
@@ -100,7 +108,7 @@ async function start(id?: string) {
     if (!section) return;
     if (loaded) void recital?.hush();
     recital = loaded?.recital ?? recital;
-    usePlayer.setState({ section, isPlaying: true });
+    usePlayer.setState({ section, isPlaying: true, ...(cue && { offset: cue.offset ?? 0 }) });
     session ??= openAudioSession(followSystem);
     // Also after Play on the lock screen, where Android takes no audio focus and would miss a call.
     session.play({ title: section.heading, artist: section.citation });
@@ -110,7 +118,7 @@ async function start(id?: string) {
   }
 }
 
-export const play = (id: string) => start(id);
+export const play = (cue: Cue) => start(cue);
 
 export const resume = () => start();
 
@@ -130,7 +138,9 @@ export function attachControls(): () => void {
 export async function previewVoice(): Promise<void> {
   voices = await listEnglishVoices();
   if (usePlayer.getState().isPlaying) return;
-  await recite(['Sections will be read in this voice.'].values()).speak(delivery());
+  await recite([{ text: 'Sections will be read in this voice.', offset: 0 }].values()).speak(
+    delivery(),
+  );
 }
 
 usePreferences.subscribe((now, before) => {

@@ -1,6 +1,7 @@
 import * as Speech from 'expo-speech';
 
 import { ENGLISH } from '../../device/installedVoices';
+import type { Spoken } from './script/sentences';
 
 /** The engine always holds the next piece too, so that nothing waits for JavaScript. */
 const PIECES_IN_ENGINE = 3;
@@ -19,10 +20,10 @@ export interface Recital {
 
 /** Feeds pieces to the engine. It uses no timer: Android stops those when the screen is locked. */
 export function recite(
-  pieces: Iterator<string>,
-  listener?: { onEnd(): void; onError(): void },
+  pieces: IterableIterator<Spoken>,
+  listener?: { onPiece(piece: Spoken): void; onEnd(): void; onError(): void },
 ): Recital {
-  const unfinished: string[] = [];
+  const unfinished: Spoken[] = [];
   // Engines report on stopped utterances, some as finished. Only the latest take's reports count.
   let take = 0;
 
@@ -37,7 +38,7 @@ export function recite(
     await stopped;
     if (take !== thisTake) return;
 
-    const utter = (text: string) =>
+    const utter = ({ text }: Spoken) =>
       Speech.speak(text, {
         ...delivery,
         language: ENGLISH,
@@ -56,7 +57,8 @@ export function recite(
         unfinished.push(next.value);
         utter(next.value);
       }
-      if (unfinished.length === 0) listener?.onEnd();
+      if (unfinished[0]) listener?.onPiece(unfinished[0]);
+      else listener?.onEnd();
     }
 
     unfinished.forEach(utter);

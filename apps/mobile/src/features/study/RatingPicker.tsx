@@ -35,7 +35,7 @@ export function RatingPicker({ onPick }: { onPick(trackId: TrackId): void }) {
   const activeId = useActiveTrackId();
   const tallies = useTallies();
   const isPro = useIsPro();
-  const passesGate = useProGate();
+  const withPro = useProGate();
   if (!tallies) return null;
 
   return (
@@ -54,6 +54,7 @@ export function RatingPicker({ onPick }: { onPick(trackId: TrackId): void }) {
         const progress = tallies.find((tally) => tally.trackId === trackId);
         // What was begun stays visible after Pro has lapsed.
         const isBegun = trackId === activeId || !!progress?.studied;
+        const pick = () => onPick(trackId);
         return (
           <EntryRow
             key={trackId}
@@ -64,9 +65,7 @@ export function RatingPicker({ onPick }: { onPick(trackId: TrackId): void }) {
             trailing={
               isPro || isBegun ? undefined : <AppIcon name="lock-closed-outline" size={18} />
             }
-            onPress={() => {
-              if (isBegun || passesGate('study')) onPick(trackId);
-            }}
+            onPress={isBegun ? pick : () => withPro('study', pick)}
           />
         );
       })}

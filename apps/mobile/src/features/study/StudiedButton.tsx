@@ -1,6 +1,7 @@
 import { TRACK_NAMES } from '@avregs/edition/format';
 import { Pressable } from 'react-native';
 
+import type { SectionName } from '../../db/sectionRepository';
 import { AppText } from '../../ui/AppText';
 import { useIsShort } from '../../ui/windowShape';
 import { StudiedIcon } from './StudiedIcon';
@@ -8,7 +9,8 @@ import { useTrackStanding } from './tracks';
 import { useSetStudied } from './useSetStudied';
 
 /** In the reader's bars, so that it is in reach however long the section is. */
-export function StudiedButton({ sectionId }: { sectionId: string }) {
+export function StudiedButton({ section }: { section: SectionName }) {
+  const { id: sectionId, citation } = section;
   const standing = useTrackStanding(sectionId);
   const setStudied = useSetStudied();
   const isInTopBar = useIsShort();
@@ -34,7 +36,7 @@ export function StudiedButton({ sectionId }: { sectionId: string }) {
             {isStudied ? 'Studied' : 'Mark studied'}
           </AppText>
           <AppText kind="small" tone="muted" className="shrink">
-            {TRACK_NAMES[trackId]} track
+            {citation} · {TRACK_NAMES[trackId]}
           </AppText>
         </>
       )}

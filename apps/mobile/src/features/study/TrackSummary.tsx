@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import type { Tally, TrackSection } from '../../db/studyRepository';
-import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
 import { Callout } from '../../ui/Callout';
 import { Panel } from '../../ui/Panel';
@@ -14,15 +13,18 @@ interface Props {
   name: string;
   progress: Tally;
   next?: TrackSection;
+  onOpen(id: string): void;
   onSwitch(): void;
 }
 
-export function TrackSummary({ name, progress, next, onSwitch }: Props) {
-  const open = useOpen();
+export function TrackSummary({ name, progress, next, onOpen, onSwitch }: Props) {
   const isPro = useIsPro();
 
   return (
     <Panel>
+      <AppText kind="smallStrong" tone="warning">
+        This list was made by AI. No instructor has reviewed it.
+      </AppText>
       <View className="flex-row flex-wrap items-center gap-4">
         <ProgressRing percent={percentOf(progress)} />
         <View className="min-w-32 flex-1 gap-1">
@@ -47,7 +49,7 @@ export function TrackSummary({ name, progress, next, onSwitch }: Props) {
           <AppText kind="small" tone="muted" numberOfLines={2}>
             Next: {next.citation} {next.heading}
           </AppText>
-          <LabelButton label="Continue" onPress={() => open('Reader', { id: next.id })} />
+          <LabelButton label="Continue" onPress={() => onOpen(next.id)} />
         </>
       )}
       <LabelButton

@@ -1,18 +1,19 @@
 import { TRACK_NAMES, type TrackId } from '@avregs/edition/format';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useTextBeside } from '../../navigation/panes';
 import { useOpen } from '../../navigation/routes';
 import { AppText } from '../../ui/AppText';
 import { CenteredMessage } from '../../ui/CenteredMessage';
 import { EntryRow } from '../../ui/EntryRow';
-import { GroupTitle } from '../../ui/GroupTitle';
 import { PageList } from '../../ui/PageList';
 import { PageScroll } from '../../ui/PageScroll';
 import { LabelButton } from '../../ui/LabelButton';
 import { Tag } from '../../ui/Tag';
 import { isSection, nextUnstudied, tally, topicRows, type TopicRow } from './progress';
 import { StudiedIcon } from './StudiedIcon';
+import { TopicHead } from './TopicHead';
 import { useTrackSections } from './tracks';
 import { TrackSummary } from './TrackSummary';
 import { useSetStudied } from './useSetStudied';
@@ -22,7 +23,10 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
   const setStudied = useSetStudied();
   const sections = useTrackSections(trackId);
   const rows = useMemo(() => topicRows(sections ?? []), [sections]);
+  const [openTopics, setOpenTopics] = useState<Record<string, boolean>>({});
+  const besideId = useTextBeside()?.id;
   const name = TRACK_NAMES[trackId];
+  const openSection = (id: string) => open('Reader', { id, track: trackId });
 
   if (!sections) return null;
   if (sections.length === 0) {
@@ -40,7 +44,11 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
   }
 
   function renderRow({ item: row }: { item: TopicRow }) {
-    if (!isSection(row)) return <GroupTitle title={`${row.topic} · ${row.studied}/${row.total}`} />;
+    if (!isSection(row)) {
+      const isOpen = !!openTopics[row.topic];
+      const toggle = () => setOpenTopics((topics) => ({ ...topics, [row.topic]: !isOpen }));
+      return <TopicHead {...row} isOpen={isOpen} onPress={toggle} />;
+    }
     const { id, citation, heading, studied, changedSince } = row;
     return (
       <View>
@@ -48,7 +56,8 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
           lead={citation}
           title={heading}
           trailing={<View className="w-8" />}
-          onPress={() => open('Reader', { id })}
+          selected={id === besideId}
+          onPress={() => openSection(id)}
         >
           {!!changedSince && <Tag tone="warning" text="Changed since you studied it" />}
         </EntryRow>
@@ -68,7 +77,7 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
 
   return (
     <PageList
-      data={rows}
+      data={rows.filter((row) => !isSection(row) || openTopics[row.topic])}
       renderItem={renderRow}
       keyExtractor={(row) => (isSection(row) ? row.id : row.topic)}
       getItemType={(row) => (isSection(row) ? 'section' : 'topic')}
@@ -77,13 +86,14 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
           name={name}
           progress={tally(sections)}
           next={nextUnstudied(rows)}
+          onOpen={openSection}
           onSwitch={onSwitch}
         />
       }
       ListFooterComponent={
         <AppText kind="small" tone="muted" className="px-1 pt-4">
-          This list is model-labelled and is not the FAA’s. It covers the regulations and the manual
-          only; your instructor and the test standards decide when you are ready.
+          This list is not the FAA’s. It covers the regulations and the manual only; your instructor
+          and the test standards decide when you are ready.
         </AppText>
       }
     />

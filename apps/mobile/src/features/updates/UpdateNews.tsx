@@ -6,17 +6,21 @@ import { queryCache } from '../../db/queryCache';
 import { listNews, markNewsTold } from '../../db/updateRepository';
 import { useOpen } from '../../navigation/routes';
 import { LabelButton } from '../../ui/LabelButton';
+import { holdTaps } from '../../ui/TapShield';
 import { useProGate } from '../pro/useProGate';
 import { EditionsPanel } from './EditionsPanel';
 
 const NEWS_KEY = ['news'];
 
-const dismiss = () => queryCache.setQueryData(NEWS_KEY, []);
+function dismiss() {
+  holdTaps();
+  queryCache.setQueryData(NEWS_KEY, []);
+}
 
 /** Says that a swap changed the books. Once seen, it lasts until it is dismissed or the app ends. */
 export function UpdateNews() {
   const open = useOpen();
-  const allow = useProGate();
+  const withPro = useProGate();
   const news = useQuery({ queryKey: NEWS_KEY, queryFn: listNews }).data ?? [];
   const isInView = useIsFocused() && news.length > 0;
   useEffect(() => {
@@ -25,7 +29,6 @@ export function UpdateNews() {
   }, [isInView]);
 
   function showChanges() {
-    if (!allow('changes')) return;
     open('Changes');
     dismiss();
   }
@@ -38,7 +41,7 @@ export function UpdateNews() {
       editions={news}
       onDismiss={dismiss}
     >
-      <LabelButton label="See what changed" onPress={showChanges} />
+      <LabelButton label="See what changed" onPress={() => withPro('changes', showChanges)} />
     </EditionsPanel>
   );
 }

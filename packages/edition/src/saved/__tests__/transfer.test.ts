@@ -8,7 +8,7 @@ import {
 } from '../../../../../tests/support/device';
 import { regulations, rule, scratchFolders } from '../../../../../tests/support/drafts';
 import { manualOf } from '../../install/__tests__/texts';
-import { assertFileFits, exportSaved, importSaved, readSavedFile } from '..';
+import { assertFileFits, gatherSaved, importSaved, readSavedFile } from '..';
 
 const newFolder = scratchFolders();
 const NOTHING_NEW = { bookmarks: 0, highlights: 0, studied: 0 };
@@ -19,7 +19,7 @@ async function deviceWith(...drafts) {
   return device;
 }
 
-const fileOf = async ({ db }) => JSON.stringify(await exportSaved(db));
+const fileOf = async ({ db }) => JSON.stringify(await gatherSaved(db));
 const importTo = ({ db }, text) => importSaved(db, readSavedFile(text));
 const notesOf = async ({ db }) =>
   (await db.all('SELECT note FROM highlight ORDER BY rowid')).map(({ note }) => note);

@@ -1,14 +1,13 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { phone } from '../../../../__tests__/support/phone';
 import { NO_ENTITLEMENT } from '../billing';
 import { useEntitlement, useEntitlementChecks, useIsPro } from '../entitlement';
 import { billing } from '../localBilling';
 import { Paywall } from '../Paywall';
-
-jest.mock('../../../ui/TopBar', () => ({ TopBar: () => null }));
 
 const DAY = 24 * 60 * 60 * 1000;
 const LIFETIME = { ...NO_ENTITLEMENT, pro: true, productId: 'lifetime' };
@@ -21,7 +20,9 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 async function openPaywall() {
   render(
     <QueryClientProvider client={new QueryClient()}>
-      <Paywall onUnlocked={onUnlocked} />
+      <NavigationContainer>
+        <Paywall onUnlocked={onUnlocked} />
+      </NavigationContainer>
     </QueryClientProvider>,
   );
   await pass(10);
@@ -101,6 +102,58 @@ test('Restore brings back a purchase that the app had lost', async () => {
   await pass(1000);
   expect(stored()).toMatchObject({ pro: true, productId: 'lifetime', expiresAt: null });
   expect(screen.getByRole('button', { name: 'You have Pro for life' })).toBeDisabled();
+});
+
+async function buy(productId) {
+  const buying = billing.purchase(productId);
+  await pass(1000);
+  const { entitlement } = await buying;
+  useEntitlement.setState({ entitlement });
+  return entitlement;
+}
+
+test('the paywall marks the current plan, and the next one starts where it ends', async () => {
+  await buy('sixMonth');
+  await openPaywall();
+  expect(screen.queryByText(/free trial/)).toBeNull();
+  fireEvent.press(screen.getByRole('radio', { name: /6 months.*Current plan/ }));
+  expect(screen.getByRole('button', { name: 'This is your current plan' })).toBeDisabled();
+  fireEvent.press(screen.getByRole('radio', { name: /Annual/ }));
+  press('Buy for $29.99 a year');
+  await pass(1000);
+  expect(new Date(stored().expiresAt).toDateString()).toBe('Thu Jul 10 2031');
+});
+
+const PLANS = ['monthly', 'sixMonth', 'annual', 'lifetime'];
+
+test.each(PLANS.flatMap((first) => PLANS.map((second) => [first, second])))(
+  'after %s, %s is no trial and shortens nothing',
+  async (first, second) => {
+    const [before, after] = [await buy(first), await buy(second)];
+    expect(after.expiresAt ?? Infinity).toBeGreaterThanOrEqual(before.expiresAt ?? Infinity);
+    expect(after.isTrial).toBe(false);
+  },
+);
+
+test.each([8, 30])('%i days after a trial began, Restore says that it has ended', async (days) => {
+  await buy('annual');
+  await pass(days * DAY);
+  await openPaywall();
+  press('Restore purchases');
+  await pass(1000);
+  expect(screen.getByText(/No active purchase.*trial ended on Jan 17, 2030/)).toBeTruthy();
+  expect(screen.queryByText(/7-day/)).toBeNull();
+  expect(onUnlocked).not.toHaveBeenCalled();
+});
+
+test('the paywall links to the build’s privacy policy and terms', async () => {
+  const urls = { privacyUrl: 'https://example.org/privacy', termsUrl: 'https://example.org/terms' };
+  Object.assign(phone.build, urls);
+  Linking.openURL.mockResolvedValue(true);
+  await openPaywall();
+  for (const name of ['Privacy policy', 'Terms of use'])
+    fireEvent.press(screen.getByRole('link', { name }));
+  expect(Linking.openURL.mock.calls.flat()).toEqual(Object.values(urls));
 });
 
 test('offline, Pro lasts through the grace, and the store renews it when back', async () => {

@@ -1,6 +1,6 @@
+import { commonPath, fullCitation } from '@avregs/edition/citations';
 import { readBlocks, readTable } from '@avregs/edition/markup';
 
-import { commonPath, fullCitation } from '../citation';
 import { pathAt } from '../place/offsets';
 import { DEEPEST_INDENT, measureOf } from '../text/measure';
 

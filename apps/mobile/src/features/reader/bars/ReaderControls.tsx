@@ -4,20 +4,24 @@ import type { ReaderParams } from '../../../navigation/routes';
 import { ToolButton } from '../../../ui/ToolButton';
 import { useIsShort } from '../../../ui/windowShape';
 import { ReadAloudButton } from '../../speech/ReadAloudButton';
+import { isInView } from '../followVoice';
+import type { ReaderPlace } from '../place/readerPlace';
 import type { OpenSection } from '../useSection';
 import { TurnButton } from './TurnButton';
 import { useOpenLookup } from './useOpenLookup';
 
 interface Props {
   section: OpenSection;
+  place: ReaderPlace;
   onTurn(to: ReaderParams): void;
   onSheet(kind: 'places' | 'display'): void;
 }
 
 /** One line of 44 pt that fits any width from 288 pt, or a column in a short window. */
-export function ReaderControls({ section, onTurn, onSheet }: Props) {
+export function ReaderControls({ section, place, onTurn, onSheet }: Props) {
   const openLookup = useOpenLookup();
-  const turn = ({ id }: { id: string }) => onTurn({ id });
+  const { id, track } = section;
+  const turn = (to: { id: string }) => onTurn({ id: to.id, track });
   return (
     <View
       className={useIsShort() ? 'w-20 flex-1 items-center justify-evenly' : 'flex-row items-center'}
@@ -25,7 +29,11 @@ export function ReaderControls({ section, onTurn, onSheet }: Props) {
       <TurnButton side="Previous" to={section.previous} onPress={turn} />
       <ToolButton icon="search" label="Search the books" onPress={openLookup} />
       <ToolButton icon="time-outline" label="Recent places" onPress={() => onSheet('places')} />
-      <ReadAloudButton sectionId={section.id} />
+      <ReadAloudButton
+        sectionId={id}
+        here={() => ({ id, track, offset: place.getState().wayBack && place.getState().offset })}
+        isInView={(offset) => isInView(place, offset)}
+      />
       <ToolButton icon="text" label="Text size and theme" onPress={() => onSheet('display')} />
       <TurnButton side="Next" to={section.next} onPress={turn} />
     </View>

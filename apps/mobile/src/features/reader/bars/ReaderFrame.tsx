@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { SectionName } from '../../../db/sectionRepository';
 import { BottomDock } from '../../../ui/BottomDock';
 import { Page } from '../../../ui/Page';
 import { usePane } from '../../../ui/Pane';
@@ -11,7 +12,7 @@ import { ReadAloudBar } from '../../speech/ReadAloudBar';
 import { StudiedButton } from '../../study/StudiedButton';
 
 interface Props {
-  sectionId: string;
+  section: SectionName;
   title: ReactNode;
   tools: ReactNode;
   controls: ReactNode;
@@ -21,10 +22,10 @@ interface Props {
 }
 
 /** The bars around the text. A short window has none below it: they move to the top and the side. */
-export function ReaderFrame({ sectionId, title, tools, controls, selectionBar, children }: Props) {
+export function ReaderFrame({ section, title, tools, controls, selectionBar, children }: Props) {
   const isShort = useIsShort();
   const { right, bottom } = usePane().insets;
-  const studied = <StudiedButton sectionId={sectionId} />;
+  const studied = <StudiedButton section={section} />;
   return (
     <Page>
       <TopBar title={title}>

@@ -1,3 +1,4 @@
+import { abridgedCitation } from '@avregs/edition/citations';
 import { exhibitName } from '@avregs/edition/markup';
 import { useMemo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
@@ -7,7 +8,6 @@ import { AppIcon } from '../../../ui/AppIcon';
 import { AppText } from '../../../ui/AppText';
 import { useIsTestContent } from '../../library/editions';
 import { TEST_CONTENT } from '../../library/TestContentNotice';
-import { abridgedCitation } from '../citation';
 import type { ReaderPlace } from '../place/readerPlace';
 import { hasOutline } from '../sheets/outline';
 import type { OpenSection } from '../useSection';

@@ -1,6 +1,7 @@
+import { commonPath, fullCitation } from '@avregs/edition/citations';
+
 import { formatDay } from '../../../ui/formatDay';
 import { useActiveEdition, useIsTestContent } from '../../library/editions';
-import { commonPath, fullCitation } from '../citation';
 import { pathAt } from '../place/offsets';
 import type { OpenSection } from '../useSection';
 import { quotedText } from './quotedText';

@@ -1,10 +1,10 @@
+import { shortCitation } from '@avregs/edition/citations';
 import { View } from 'react-native';
 
 import { RECENT_PLACE_COUNT, type RecentPlace } from '../../../db/recentPlaceRepository';
 import type { ReaderParams } from '../../../navigation/routes';
 import { AppSheet } from '../../../ui/AppSheet';
 import { AppText } from '../../../ui/AppText';
-import { shortCitation } from '../citation';
 import { useRecentPlaces } from '../recent/recentPlaces';
 import { SheetRow } from './SheetRow';
 

@@ -1,8 +1,8 @@
+import { fullCitation, shortCitation } from '@avregs/edition/citations';
 import { BOOK_TRAITS, DEFINITIONS_SECTION_ID, traitsOf } from '@avregs/edition/format';
 import { readBlocks, type LinkTarget } from '@avregs/edition/markup';
 
 import { findSection } from '../../../db/sectionRepository';
-import { fullCitation, shortCitation } from '../citation';
 import { sectionLinksIn, type SectionLink } from '../sectionLinks';
 import { citedBlocks, type CitedBlocks } from './citedBlocks';
 

@@ -1,3 +1,4 @@
+import { shortCitation } from '@avregs/edition/citations';
 import type { LinkTarget } from '@avregs/edition/markup';
 import { useContext, useState } from 'react';
 import { Pressable, View } from 'react-native';
@@ -6,7 +7,6 @@ import { useStore } from 'zustand';
 import { AppIcon } from '../../../ui/AppIcon';
 import { AppSheet } from '../../../ui/AppSheet';
 import { AppText } from '../../../ui/AppText';
-import { shortCitation } from '../citation';
 import { TextInteractionContext } from '../html/textInteraction';
 import { LEAD_IN_BAR_HEIGHT } from '../place/landing';
 import { indexAt } from '../place/offsets';

@@ -1,3 +1,4 @@
+import { commonPath } from '@avregs/edition/citations';
 import { BOOK_TRAITS, traitsOf } from '@avregs/edition/format';
 import { owningPaths, readBlocks } from '@avregs/edition/markup';
 import { useContext } from 'react';
@@ -5,7 +6,6 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { findSection } from '../../../db/sectionRepository';
 import { AppText } from '../../../ui/AppText';
-import { commonPath } from '../citation';
 import { TextInteractionContext } from '../html/textInteraction';
 import { isManual, sectionLinksIn } from '../sectionLinks';
 import type { OpenSection } from '../useSection';

@@ -1,7 +1,9 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { database } from '../../../db/database';
+import { queryCache } from '../../../db/queryCache';
 import { startApp } from '../../startup/startup';
 import { HighlightSheet } from '../HighlightSheet';
 
@@ -12,9 +14,11 @@ test("the phone's sheet saves the quote, its context, the colour and the note", 
   const [start, end] = [plainText.indexOf('line'), plainText.lastIndexOf(' the')];
   const onClose = jest.fn();
   render(
-    <BottomSheetModalProvider>
-      <HighlightSheet subject={{ sectionId: 'a', plainText, start, end }} onClose={onClose} />
-    </BottomSheetModalProvider>,
+    <QueryClientProvider client={queryCache}>
+      <BottomSheetModalProvider>
+        <HighlightSheet subject={{ sectionId: 'a', plainText, start, end }} onClose={onClose} />
+      </BottomSheetModalProvider>
+    </QueryClientProvider>,
   );
 
   const note = await screen.findByLabelText('Note', {}, { timeout: 20_000 });

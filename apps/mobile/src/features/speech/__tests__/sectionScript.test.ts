@@ -1,17 +1,17 @@
-import { escapeHtml } from '@avregs/edition/markup';
+import { escapeHtml, toPlainText } from '@avregs/edition/markup';
 import fc from 'fast-check';
 
 import { sectionScript } from '../script/sectionScript';
 import { LONGEST_PIECE } from '../script/sentences';
 
-const script = (...blocks) => [
-  ...sectionScript({
-    book: 'REG',
-    citation: '§ 901.1',
-    heading: 'Kites.',
-    bodyHtml: blocks.join('\n'),
-  }),
-];
+const sectionOf = (...blocks) => ({
+  book: 'REG',
+  citation: '§ 901.1',
+  heading: 'Kites.',
+  bodyHtml: blocks.join('\n'),
+});
+const textsOf = (section, from) => [...sectionScript(section, from)].map(({ text }) => text);
+const script = (...blocks) => textsOf(sectionOf(...blocks));
 const said = (...blocks) => script(...blocks).slice(1);
 const labelled = (path, depth, label) =>
   `<p data-depth="${depth}" data-path="${path}"><span class="label">${label}</span> Text.</p>`;
@@ -24,7 +24,7 @@ test('a section opens with its citation and heading', () => {
 
 test('a section of Title 49 names its title', () => {
   const section = { book: 'REG', citation: '49 CFR § 830.5', heading: 'Kites.', bodyHtml: '' };
-  expect([...sectionScript(section)]).toEqual(['49 CFR section 830 point 5, Kites.']);
+  expect(textsOf(section)).toEqual(['49 CFR section 830 point 5, Kites.']);
 });
 
 test('an (i) under a number is a letter once there has been an (h)', () => {
@@ -56,6 +56,26 @@ test.each([
   ['47°41′30″ N', '47 degrees 41 minutes 30 seconds N'],
   ['&lt;5% of $1,500.', 'less than 5 percent of 1,500 dollars.'],
   ['ADS−B', 'ADS-B'],
+  ['29.92″ Hg', '29.92 inches of mercury'],
+  ["5′2″ at 750' AGL", '5 feet 2 inches at 750 feet AGL'],
+  ["160°00'00''W", '160 degrees 00 minutes 00 seconds W'],
+  ['+/- 5 at -25C', 'plus or minus 5 at minus 25 degrees Celsius'],
+  ['+3,500 and -3,000 feet', 'plus 3,500 and minus 3,000 feet'],
+  ['Kite behind kite -3 miles', 'Kite behind kite dash 3 miles'],
+  ['airspeed−10 kt, 10−7', 'airspeed minus 10 kt, 10 to the power of minus 7'],
+  ['the letter I (●●)', 'the letter I (dot dot)'],
+  ['code (- ● ●●● -)', 'code (dash, dot, dot dot dot, dash)'],
+  ['− −×−', 'dash dash dash'],
+  ['— ● ●', 'dash dot dot'],
+  ['—', 'dash'],
+  ['• ◆ or ✬', 'diamond or star'],
+  ['in 91.215(a), 121.345(c)', 'in 91 point 215 A, 121 point 345 C'],
+  ['14 CFR SECTION 91.155', '14 CFR SECTION 91 point 155'],
+  ['§§ 25.341 (a) and (b), 25.349', 'sections 25 point 341 A and B, 25 point 349'],
+  ['see <a href="/section/14CFR-29.60">29.60</a>', 'see 29 point 60'],
+  ['(b)(3)(i) through (v)', 'B, 3, Roman 1 through Roman 5'],
+  ['between (i) and (ii)', 'between Roman 1 and Roman 2'],
+  ['paragraphs (i) and (l)', 'paragraphs I and L'],
   ['x = <img data-figure="f" alt="">', 'x equals (see the figure)'],
 ])('%s is said in one piece as "%s"', (html, words) => {
   expect(said(`<p>${html}</p>`)).toEqual([words]);
@@ -74,6 +94,43 @@ test('a label is a letter or a numeral according to its place', () => {
     labelled('c3', 1, '3.'),
   ];
   expect(said(...blocks)).toEqual(['Roman 1: Text.', 'Paragraph I: Text.', '3: Text.']);
+});
+
+test.each([
+  ['i ii', ['Roman 1', 'Roman 2']],
+  ['iv v', ['Roman 4', 'Roman 5']],
+  ['u v', ['U', 'V']],
+  ['hh ii jj', ['H H', 'I I', 'J J']],
+])('the list %s is said as %s', (list, names) => {
+  const blocks = list.split(' ').map((label) => labelled(`(Kite)(${label})`, 1, `(${label})`));
+  expect(said(...blocks)).toEqual(names.map((name) => `${name}: Text.`));
+});
+
+test('a reading starts with the paragraph or row that holds its place, and keeps its warnings', () => {
+  const section = sectionOf(
+    '<p>Now.</p>',
+    '<p data-apparatus="pending">Soon.</p>',
+    '<p data-apparatus="pending">Later on.</p>',
+    `<table><thead>${row('th', 'Kite', 'Wind')}</thead><tbody>${row('td', 'Box', '5')}${row('td', 'Sled', '9')}</tbody></table>`,
+  );
+  const from = (word) => textsOf(section, toPlainText(section.bodyHtml).indexOf(word));
+  expect(from(' on').slice(0, 2)).toEqual(['The following text is not yet in force.', 'Later on.']);
+  expect(from('Sled')).toEqual([
+    'Table.',
+    'Columns: Kite; Wind.',
+    'Kite: Sled; Wind: 9.',
+    'End of table.',
+  ]);
+});
+
+test('headings that stand in a table’s body name its cells, and a title above them names none', () => {
+  const body =
+    row('td', '<b>Flag</b>', '<b>Aground</b>', '<b>Aloft</b>') + row('td', 'Red', 'Wait', 'Land');
+  expect(
+    said(
+      `<table><thead><tr><th colspan="3">Meaning</th></tr></thead><tbody>${body}</tbody></table>`,
+    ),
+  ).toContain('Flag: Red; Aground: Wait; Aloft: Land.');
 });
 
 test('sentences are pieces, and abbreviations end none', () => {

@@ -1,5 +1,11 @@
 import { sentencesOf } from '@avregs/edition/markup';
 
+/** Words to say, with the place in `plainText` of their paragraph or table row. */
+export interface Spoken {
+  text: string;
+  offset: number;
+}
+
 /** Far below Android's limit of 4,000, since play goes back to the start of a piece. */
 export const LONGEST_PIECE = 400;
 

@@ -1,44 +1,51 @@
-import { readTable, type BodyBlock, type GridCell, type GridRow } from '@avregs/edition/markup';
+import {
+  labelTable,
+  readTable,
+  type BodyBlock,
+  type HtmlSpan,
+  type LabelledCell,
+} from '@avregs/edition/markup';
 
-const cellsOf = (columns: GridRow['columns']) =>
-  [...new Set(columns)].filter((cell) => cell !== undefined);
+import type { Spoken } from './sentences';
 
 const joined = (parts: string[], gap: string) =>
   parts
-    .map((part) => part.replace(/[.:;]$/, ''))
+    .map((part) => part.replace(/[.:;—]$/, ''))
     .filter(Boolean)
     .join(gap);
 
-/** A line a row, in which each cell is named by its column, since a listener can't look up. */
-export function* tableLines(block: BodyBlock, say: (html: string) => string): Generator<string> {
-  const { caption, rows, columnCount } = readTable(block);
-  const head = rows.filter((row) => row.group === 'thead');
-  const sayAll = (cells: GridCell[], gap: string) =>
+/**
+ * A line a row, from the row that holds `from`. Each cell is named by its column, since a listener
+ * can't look up.
+ */
+export function* tableLines(
+  block: BodyBlock,
+  say: (html: string) => string,
+  from: number,
+): Generator<Spoken> {
+  const grid = readTable(block);
+  const { titles, headings, rows } = labelTable(grid);
+  const sayAll = (spans: HtmlSpan[], gap: string) =>
     joined(
-      cells.map((cell) => say(cell.html)),
+      spans.map(({ html }) => say(html)),
       gap,
     );
-
-  const headingOf = ({ column, colSpan }: Pick<GridCell, 'column' | 'colSpan'>) => {
-    if (colSpan > 1 && colSpan === columnCount) return '';
-    return sayAll(
-      cellsOf(head.flatMap((row) => row.columns.slice(column, column + colSpan))),
-      ', ',
-    );
-  };
-  const sayCell = (cell: GridCell, row: GridRow) => {
+  const sayCell = ({ cell, headings }: LabelledCell) => {
     const words = say(cell.html);
-    return words && row.group === 'tbody' ? joined([headingOf(cell), words], ': ') : words;
+    return words && joined([sayAll(headings, ', '), words], ': ');
   };
 
-  const title = say(caption?.html ?? '');
-  yield /^table\b/i.test(title) ? title : `Table. ${title}`;
-  const headings = sayAll(cellsOf(head.flatMap((row) => row.columns)), '; ');
-  if (headings) yield `Columns: ${headings}.`;
-  for (const row of rows) {
-    if (row.group === 'thead') continue;
-    const cells = cellsOf(row.columns).map((cell) => sayCell(cell, row));
-    yield `${joined(cells, '; ')}.`;
+  const caption = say(grid.caption?.html ?? '');
+  const opening = /^table\b/i.test(caption) ? [caption] : ['Table', caption];
+  const columns = [...new Set(headings.flat())].sort((a, b) => a.start - b.start);
+  const ahead = rows.filter(({ row }) => row.end >= from);
+  const offset = Math.max(block.start, from);
+  yield { offset, text: `${joined([...opening, sayAll(titles, '. ')], '. ')}.` };
+  if (columns.length > 0) yield { offset, text: `Columns: ${sayAll(columns, '; ')}.` };
+  // From the top, the groups are heard as rows of their own.
+  if (ahead.length < rows.length) yield { offset, text: sayAll(ahead[0]?.groups ?? [], '; ') };
+  for (const { row, labels, values } of ahead) {
+    yield { offset: row.start, text: `${joined([...labels, ...values].map(sayCell), '; ')}.` };
   }
-  yield 'End of table.';
+  yield { offset: ahead.at(-1)?.row.start ?? offset, text: 'End of table.' };
 }

@@ -1,6 +1,6 @@
 import { toPlainText } from '@avregs/edition/markup';
 
-import { speakCitations } from './citations';
+import { speakCitations, withSectionPoints } from './citations';
 import { FRACTION_SLASH, speakFractions } from './fractions';
 import { spokenSuperscript } from './superscripts';
 import { speakSymbols } from './symbols';
@@ -10,6 +10,8 @@ const LOOK_BACK = 16;
 
 /** The manual sets some fractions by hand, with the slash raised or not. */
 const RAISED_FRACTION = /<sup>(\d+)(?:<\/sup>\/|\/<\/sup>)<sub>(\d+)s?([.,]?)<\/sub>/g;
+
+const RULE_LINK = /<a href="\/section\/\d+CFR.*?<\/a>/g;
 
 const tidy = (text: string) =>
   text
@@ -26,6 +28,7 @@ export function textToWords(text: string): string {
 /** Inline markup as it is said aloud. `footnotes` are the markers that the section explains. */
 export function markupToWords(html: string, footnotes: Set<string>): string {
   const spelledOut = html
+    .replace(RULE_LINK, withSectionPoints)
     .replace(/<\/?(?:a|b|i)(?: [^>]*)?>/g, '')
     .replace(/<span class="fraction">([^<]*)<\/span>/g, (_, fraction: string) =>
       ` ${fraction}`.replace('/', FRACTION_SLASH),

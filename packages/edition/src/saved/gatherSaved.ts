@@ -50,4 +50,4 @@ async function readSaved(sql: Sql): Promise<SavedFile> {
 }
 
 /** Every bookmark, highlight and studied mark, with what finds its text in another edition. */
-export const exportSaved = (db: Database) => db.transaction(readSaved);
+export const gatherSaved = (db: Database) => db.transaction(readSaved);

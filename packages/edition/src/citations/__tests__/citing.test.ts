@@ -1,4 +1,4 @@
-import { abridgedCitation, commonPath, fullCitation } from '../citation';
+import { abridgedCitation, commonPath, fullCitation } from '../citing';
 
 test.each([
   ['§ 91.303', '', '14 CFR § 91.303'],

@@ -1,9 +1,11 @@
-import { BOOK_TRAITS } from '@avregs/edition/format';
-import { exhibitName, stepsOf } from '@avregs/edition/markup';
+import { BOOK_TRAITS, type Book } from '../format';
+import { exhibitName, stepsOf } from '../markup';
 
-import type { Section } from '../../db/sectionRepository';
-
-type Cited = Pick<Section, 'book' | 'citation' | 'heading'>;
+interface Cited {
+  book: Book;
+  citation: string;
+  heading: string;
+}
 
 /** Any other step of a path is a name: a defined term, or a division of an appendix. */
 const LABEL = /^\((?:\d+|[ivxlc]+|[IVXLC]+|([A-Za-z])\1*)\)$/;
