@@ -50,7 +50,7 @@ export function Reader({ section, params, onTurn, onHold }: Props) {
   );
 
   const [place] = useRouteState('place', () =>
-    createReaderPlace(blocks, openingGoal(asked, find.current)),
+    createReaderPlace(blocks, openingGoal(blocks, asked, find.current)),
   );
   const leftOffAt = useReadingPlace(id, place);
   useRecordPlace(section, place);

@@ -2,6 +2,13 @@ import { snippetRuns, type Snippet } from '@avregs/edition/search';
 import { Text } from 'react-native';
 
 import { AppText, type Tone } from '../../ui/AppText';
+import { shiftText } from '../reader/html/scripts';
+
+/** Parts a row's cells, and raises a footnote's number. */
+const printed = (text: string) =>
+  text
+    .replace(/\s*\t\s*/g, ' · ')
+    .replace(/\^(\d)(?![\d/])/g, (mark, digit: string) => shiftText(digit, 'sup') ?? mark);
 
 function linesOf({ text, bold }: Snippet): Snippet[] {
   return Array.from(text.matchAll(/.+/g), ({ index, 0: line }) => ({
@@ -21,7 +28,7 @@ export function SnippetText({ snippet, tone }: { snippet: Snippet; tone: Tone })
     <AppText key={place} kind="small" tone={tone}>
       {snippetRuns(line).map(({ text, bold }, index) => (
         <Text key={index} className={bold ? 'font-bold text-ink' : undefined}>
-          {text.replace(/\s*\t\s*/g, ' · ')}
+          {printed(text)}
         </Text>
       ))}
     </AppText>
