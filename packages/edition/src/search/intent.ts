@@ -4,7 +4,8 @@ import { keyWords, type ParsedQuery, type QueryWord } from './parseQuery';
 
 /** What a query says about where its answer is, apart from its subject. */
 export interface Intent {
-  wantsDefinition: boolean;
+  /** From 0 to 1: "what is …" may as well ask for a rule. */
+  wantsDefinition: number;
   book?: Book;
   divisionIds: string[];
   /** Sections cited among the words. */
@@ -20,8 +21,9 @@ const KNOWN_PARTS = /^(?:43|61|91|103|107|117|119|121|125|133|135|137|139|141|14
 const UNITS = /^(?:days?|degrees?|feet|foot|ft|hours?|knots?|kts|miles?|minutes?|pounds?|lbs)$/;
 const BEFORE_A_NUMBER = /^(?:part|far|cfr|section|sec|aim)$/;
 const DEFINING = /^(?:define|defined|definition|meaning|means?|stands?)$/;
-const ASKS_FOR_DEFINITION =
-  /^\s*(?:what(?:['’]?s| is| are)|define|definition of|meaning of)\b|\b(?:means?|meaning|defined|definition|stands? for)\W*$/i;
+const ASKS_WHAT = /^\s*what(?:['’]?s| is| are)\b/i;
+const ASKS_FOR_MEANING =
+  /^\s*define\b|\b(?:definition|meaning) of\b|\b(?:means?|meaning|defined|definition|stands? for)\W*$/i;
 
 /** A number that happens to be a part's, but that nobody would take for one. */
 export const isBareNumber = (query: string) =>
@@ -30,7 +32,7 @@ export const isBareNumber = (query: string) =>
 export function intentOf(query: string, parsed: ParsedQuery): Intent {
   const { words } = parsed;
   const beside = (word: QueryWord, step: number) => words[words.indexOf(word) + step]?.text ?? '';
-  const wantsDefinition = ASKS_FOR_DEFINITION.test(query);
+  const wantsDefinition = ASKS_FOR_MEANING.test(query) ? 1 : Number(ASKS_WHAT.test(query)) / 2;
 
   const partNumbers = words.filter(
     (word) =>
@@ -39,7 +41,7 @@ export function intentOf(query: string, parsed: ParsedQuery): Intent {
   );
   const namesManual = (word: QueryWord) => word.text === 'aim' && !/^point/.test(beside(word, 1));
   const isFraming = (word: QueryWord) =>
-    (wantsDefinition && DEFINING.test(word.text)) ||
+    (wantsDefinition > 0 && DEFINING.test(word.text)) ||
     (BEFORE_A_NUMBER.test(word.text) && /^\d/.test(beside(word, 1))) ||
     (word.text === '14' && beside(word, 1) === 'cfr') ||
     namesManual(word);

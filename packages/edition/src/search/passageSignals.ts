@@ -56,7 +56,7 @@ export function passageSignals(matches: Match[], phrases: FittedPhrases, gauges:
     if (!quoted || text & quoted) passages.push({ index, signals });
     if (reach === 0) continue;
     leadIns.push(leadIn);
-    leadIn = { last: index + reach, text: text | leadIn.text, asked: asked | leadIn.asked, fit };
+    leadIn = { last: index + reach, text: text | leadIn.text, asked: asked | leadIn.asked, fit: Math.max(fit, leadIn.fit) };
   }
   return passages;
 }

@@ -2,6 +2,7 @@ import type { Sql } from '../sql';
 import { intentOf, type Intent } from './intent';
 import { parseQuery, quotesIn, spellings, type QueryWord } from './parseQuery';
 import { lookUp, phraseTerm, wordTerm, type QueryTerm, type Respellings } from './terms';
+import { TUNING } from './tuning';
 import type { Form } from './words';
 
 export interface Plan {
@@ -32,6 +33,16 @@ function chooseTerms(quoted: QueryTerm[], words: QueryTerm[]): QueryTerm[] {
     : terms.map((term) => ({ ...term, inText: true }));
 }
 
+/** For an offset, how many sentences away the nearest question is: the rest is its back story. */
+function sentencesFromQuestion(query: string) {
+  const ends = [...query.matchAll(/\?+|\w\w[.!]+(?= )/g)];
+  const questions = ends.flatMap(([mark], sentence) => (mark.startsWith('?') ? sentence : []));
+  return (offset: number) => {
+    const sentence = ends.filter(({ index, 0: mark }) => index + mark.length <= offset).length;
+    return questions.length && Math.min(...questions.map((one) => Math.abs(one - sentence)));
+  };
+}
+
 /** `respellings` gives doubtful words a second form. */
 export async function planQuery(sql: Sql, query: string, respellings?: Respellings): Promise<Plan> {
   const parsed = parseQuery(query);
@@ -39,11 +50,16 @@ export async function planQuery(sql: Sql, query: string, respellings?: Respellin
   const { subject, partNumbers, wantsDefinition } = intent;
   const known = await lookUp(sql, parsed, subject, respellings);
   const read = subject.map((word) => wordTerm(word, parsed, known));
+  const fromQuestion = sentencesFromQuestion(query);
   const terms = chooseTerms(
     parsed.phrases.map((forms) => phraseTerm(forms, known)),
     read
       .filter(({ isUnknown }) => !isUnknown)
-      .map(({ word, term }) => (partNumbers.includes(word) ? { ...term, inText: false } : term)),
+      .map(({ word, term }) => ({
+        ...term,
+        weight: term.weight * TUNING.storyWord ** fromQuestion(word.start),
+        inText: term.inText && !partNumbers.includes(word),
+      })),
   );
 
   const between = (first?: QueryWord, last?: QueryWord) => query.slice(first?.start, last?.end);

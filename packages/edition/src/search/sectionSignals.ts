@@ -44,7 +44,7 @@ export function sectionSignals(
     samePhrase: fit ** 3,
     support: Math.log(1 + 5 * support) / 3,
     wordForWord: isWordForWord ? sentence : 0,
-    defined: intent.wantsDefinition ? bestFit(phrases, defines) ** 3 : 0,
+    defined: intent.wantsDefinition && intent.wantsDefinition * bestFit(phrases, defines) ** 2,
     named: Number(isSteered) + 2 * Number(intent.sectionIds.includes(section.id)),
     // The fewer the words, the more sections they fit equally well.
     use: section.use / 3 / Math.sqrt(shares.length),
