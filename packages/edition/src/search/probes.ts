@@ -15,13 +15,16 @@ export interface Probe {
 
 /** Up to this many words may all be in one row, which then counts however common each of them is. */
 const FEW_TERMS = 5;
+/** Each word of a phrase costs a scan, and this many tell any wording from another. */
+const LONGEST_PHRASE = 30;
 
 /** The longer the query, the less likely it is to be found word for word by chance. */
 export const sentenceStrength = ({ sentence: [form = ''] }: Plan) =>
   Math.min(2, Math.max(0, (form.split(' ').length - 1.5) / 5));
 
 /** Forms hold letters, digits and spaces only, and are quoted, so none is ever FTS5 syntax. */
-export const anyOf = (forms: Form[]) => `(${forms.map((form) => `"${form}"`).join(' OR ')})`;
+export const anyOf = (forms: Form[]) =>
+  `(${forms.map((form) => `"${form.split(' ', LONGEST_PHRASE).join(' ')}"`).join(' OR ')})`;
 
 /** The rarest term, as many of the next as the budget allows, and every quoted phrase. */
 function rarestOf(terms: QueryTerm[], rows: SearchIndex['list']): QueryTerm[] {
