@@ -28,11 +28,14 @@ export interface Candidate extends Shortlisted {
 function keysByPull({ keyShift }: SearchIndex, postings: Postings[]): number[] {
   const keySize = 2 ** keyShift;
   const pulls = new Map<number, number>();
-  for (const { rowids, pull } of postings) {
+  for (const { rowids, pull, fills } of postings) {
     for (let from = 0, to = 0; from < rowids.length; from = to) {
       const key = Math.floor((rowids[from] as number) / keySize);
-      while ((rowids[to] ?? Infinity) < (key + 1) * keySize) to++;
-      pulls.set(key, (pulls.get(key) ?? 0) + (pull * (to - from)) / (to - from + 1));
+      let filled = 0;
+      for (const end = (key + 1) * keySize; (rowids[to] ?? end) < end; to++) {
+        if (fills && ((rowids[to] as number) & PHRASE_CODE.maxMass) <= fills) filled = 1;
+      }
+      pulls.set(key, (pulls.get(key) ?? 0) + pull * (filled + (to - from) / (to - from + 1)));
     }
   }
   return [...pulls].sort((a, b) => b[1] - a[1]).map((entry) => entry[0]);

@@ -51,13 +51,14 @@ export async function planQuery(sql: Sql, query: string, respellings?: Respellin
   const known = await lookUp(sql, parsed, subject, respellings);
   const read = subject.map((word) => wordTerm(word, parsed, known));
   const fromQuestion = sentencesFromQuestion(query);
+  const fading = Math.max(TUNING.storyWord, Math.min(1, MAX_TERMS / subject.length));
   const terms = chooseTerms(
     parsed.phrases.map((forms) => phraseTerm(forms, known)),
     read
       .filter(({ isUnknown }) => !isUnknown)
       .map(({ word, term }) => ({
         ...term,
-        weight: term.weight * TUNING.storyWord ** fromQuestion(word.start),
+        weight: term.weight * fading ** fromQuestion(word.start),
         inText: term.inText && !partNumbers.includes(word),
       })),
   );

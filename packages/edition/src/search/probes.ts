@@ -11,6 +11,8 @@ export interface Probe {
   mask: number;
   /** What it counts towards the shortlist. At 0 it is run only on the sections already there. */
   pull: number;
+  /** A matching phrase of no more than this mass is the query itself, and pulls twice. */
+  fills?: number;
 }
 
 /** Up to this many words may all be in one row, which then counts however common each of them is. */
@@ -40,10 +42,11 @@ function rarestOf(terms: QueryTerm[], rows: SearchIndex['list']): QueryTerm[] {
 export function probesOf(plan: Plan, rows: SearchIndex['list']): Probe[] {
   const sought = plan.terms.filter((term) => term.inText || rows === 'phrases');
   const rarest = rarestOf(sought, rows);
+  const mass = rows === 'phrases' ? plan.terms.reduce((sum, term) => sum + term.mass, 0) : 0;
   const probes = plan.terms.flatMap((term, i): Probe[] => {
     const pull = rarest.includes(term) ? term.weight : 0;
     if (!sought.includes(term) || (pull === 0 && term[rows] > BUDGET.commonest)) return [];
-    const exact = { match: anyOf(term.exact), mask: anyFormBit(i) | exactBit(i), pull };
+    const exact = { match: anyOf(term.exact), mask: anyFormBit(i) | exactBit(i), pull, fills: plan.terms.length === 1 ? mass : 0 };
     const loose = { match: anyOf(term.loose), mask: anyFormBit(i), pull: pull / 2 };
     return term.loose.length > 0 ? [exact, loose] : [exact];
   });
@@ -53,6 +56,6 @@ export function probesOf(plan: Plan, rows: SearchIndex['list']): Probe[] {
     probes.push({ match, mask: 0, pull: whole });
   }
   const pull = 2 * whole * sentenceStrength(plan);
-  if (pull > 0) probes.push({ match: anyOf(plan.sentence), mask: SENTENCE_BIT, pull });
+  if (pull > 0) probes.push({ match: anyOf(plan.sentence), mask: SENTENCE_BIT, pull, fills: mass });
   return probes;
 }

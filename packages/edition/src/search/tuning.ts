@@ -4,8 +4,8 @@ export const TUNING = {
   looseMatch: 0.75,
   /** A word that only shapes the question, against 1 for a word of its subject. */
   minorWord: 0.55,
-  /** What a word keeps of its weight for each sentence between it and the question. */
-  storyWord: 0.7,
+  /** In a long post, what a word keeps of its weight for each sentence from the question. */
+  storyWord: 0.45,
   /** What the uses of equivalents, uses in the text, and a floor add to a word's count. */
   looseUses: 0.5,
   textUses: 0.02,
