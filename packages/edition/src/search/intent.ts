@@ -1,11 +1,14 @@
 import { findCitations } from '../citations';
 import { tocIds, type Book } from '../format';
 import { keyWords, type ParsedQuery, type QueryWord } from './parseQuery';
+import { ASKING_WORDS } from './words';
 
 /** What a query says about where its answer is, apart from its subject. */
 export interface Intent {
   /** From 0 to 1: "what is …" may as well ask for a rule. */
   wantsDefinition: number;
+  /** It is worded as somebody would ask it, and is no mere list of key words. */
+  isSentence: boolean;
   book?: Book;
   divisionIds: string[];
   /** Sections cited among the words. */
@@ -29,6 +32,9 @@ const ASKS_FOR_MEANING =
 export const isBareNumber = (query: string) =>
   /^\d{3,}$/.test(query.trim()) && !KNOWN_PARTS.test(query.trim());
 
+const shapesSentence = ({ text, stop }: QueryWord) =>
+  (stop || ASKING_WORDS.has(text)) && !/^(?:and|for|of|or)$/.test(text);
+
 export function intentOf(query: string, parsed: ParsedQuery): Intent {
   const { words } = parsed;
   const beside = (word: QueryWord, step: number) => words[words.indexOf(word) + step]?.text ?? '';
@@ -51,6 +57,7 @@ export function intentOf(query: string, parsed: ParsedQuery): Intent {
   const subject = all.filter((word) => !isFraming(word));
   return {
     wantsDefinition,
+    isSentence: words.filter(shapesSentence).length > 1,
     book: subject.length > 0 && all.some(namesManual) ? 'AIM' : undefined,
     divisionIds: [
       ...partNumbers.map((word) => tocIds.part(word.text)),
