@@ -32,7 +32,7 @@ export interface PhraseFit {
 }
 
 /** How a section's phrases fit the query, and the masks of those that only say whom it is for. */
-export function fitPhrases(matches: Match[], { cover, mass }: Gauges) {
+export function fitPhrases(matches: Match[], { cover, mass, intent }: Gauges) {
   const fits: PhraseFit[] = [];
   let [audience, titles] = [0, 0];
   for (const { passage, code, mask } of matches) {
@@ -41,7 +41,9 @@ export function fitPhrases(matches: Match[], { cover, mass }: Gauges) {
     if (kind === PHRASE_KINDS.heading || kind >= PHRASE_KINDS.audience) titles |= mask;
     if (kind >= PHRASE_KINDS.audience) continue;
     const filled = Math.min(1, mass(mask) / (code & PHRASE_CODE.maxMass));
-    fits.push({ kind, passage: passage - 1, mask, fit: cover(mask) * filled });
+    // A section of definitions names every subject, and would win on all of them.
+    const worth = kind === PHRASE_KINDS.definedTerm && !intent.wantsDefinition ? 0.7 : 1;
+    fits.push({ kind, passage: passage - 1, mask, fit: worth * cover(mask) * filled });
   }
   return { fits, audience, titles };
 }

@@ -51,12 +51,17 @@ export function passageSignals(matches: Match[], phrases: FittedPhrases, gauges:
       wordForWord: text & SENTENCE_BIT ? gauges.sentence : 0,
       // The general rule comes first and stands high; its exceptions come later and deeper.
       late: Math.log(1 + index) / 4,
-      deep: leadIns.length / 4,
+      deep: Math.min(leadIns.length, 3) / 3,
     };
     if (!quoted || text & quoted) passages.push({ index, signals });
     if (reach === 0) continue;
     leadIns.push(leadIn);
-    leadIn = { last: index + reach, text: text | leadIn.text, asked: asked | leadIn.asked, fit: Math.max(fit, leadIn.fit) };
+    leadIn = {
+      last: index + reach,
+      text: text | leadIn.text,
+      asked: asked | leadIn.asked,
+      fit: Math.max(fit, leadIn.fit),
+    };
   }
   return passages;
 }

@@ -46,7 +46,12 @@ export function probesOf(plan: Plan, rows: SearchIndex['list']): Probe[] {
   const probes = plan.terms.flatMap((term, i): Probe[] => {
     const pull = rarest.includes(term) ? term.weight : 0;
     if (!sought.includes(term) || (pull === 0 && term[rows] > BUDGET.commonest)) return [];
-    const exact = { match: anyOf(term.exact), mask: anyFormBit(i) | exactBit(i), pull, fills: plan.terms.length === 1 ? mass : 0 };
+    const exact = {
+      match: anyOf(term.exact),
+      mask: anyFormBit(i) | exactBit(i),
+      pull,
+      fills: plan.terms.length === 1 ? mass : 0,
+    };
     const loose = { match: anyOf(term.loose), mask: anyFormBit(i), pull: pull / 2 };
     return term.loose.length > 0 ? [exact, loose] : [exact];
   });

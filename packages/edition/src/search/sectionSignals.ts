@@ -36,12 +36,11 @@ export function sectionSignals(
   const { isCode, isAlphabetical } = BOOK_TRAITS[section.book];
   const isSteered = intent.divisionIds.includes(section.divisionId) || section.book === intent.book;
   const defines = isAlphabetical ? PHRASE_KINDS.heading : PHRASE_KINDS.definedTerm;
-  // Key words are more often after some far corner of the books than questions are.
-  const everyday = intent.isSentence ? 1 : 0.4;
   return {
     passage: passage?.withTerms ?? cover(phrases.titles),
     anywhere: cover(anywhere),
-    about: about * everyday,
+    // Key words are after a section without index terms more often than questions are.
+    about: intent.isSentence ? about : about / 2,
     phraseFit: Math.sqrt(fit),
     samePhrase: fit ** 3,
     support: Math.log(1 + 5 * support) / 3,
@@ -50,7 +49,7 @@ export function sectionSignals(
     named: Number(isSteered) + 2 * Number(intent.sectionIds.includes(section.id)),
     // The fewer the words, the more sections they fit equally well.
     use: section.use / 3 / Math.sqrt(shares.length),
-    niche: phrases.audience || isSteered ? 0 : section.niche * everyday,
+    niche: phrases.audience || isSteered ? 0 : section.niche,
     rule: Number(isCode),
     glossary: Number(isAlphabetical),
     // A long section, or one with many terms, has some of any query by chance.

@@ -1,4 +1,34 @@
 // Written by `npm run fit`.
 
 /** What each signal adds to the score of a passage, and to that of a section. */
-export const WEIGHTS = {"passage":{"ownText":1.6,"withLeadIns":3.9,"withTerms":4.9,"own":1,"termFit":2.8,"termSupport":0.8,"leadInFit":2.1,"wordForWord":3.9,"late":-0.4,"deep":-1.5},"section":{"passage":10,"anywhere":4,"about":6.1,"phraseFit":1.7,"samePhrase":4.6,"support":4.4,"wordForWord":7.1,"defined":5.1,"named":2,"use":3.5,"niche":-2.5,"rule":1,"glossary":-1.7,"manyTerms":-3.8,"longText":-0.9}};
+export const WEIGHTS = {
+  passage: {
+    ownText: 1.3,
+    withLeadIns: 4.1,
+    withTerms: 4.6,
+    own: 1.3,
+    termFit: 2.4,
+    termSupport: 0.8,
+    leadInFit: 2.4,
+    wordForWord: 3.1,
+    late: -0.4,
+    deep: -1.6,
+  },
+  section: {
+    passage: 9.7,
+    anywhere: 5,
+    about: 6.5,
+    phraseFit: 2,
+    samePhrase: 4,
+    support: 5.5,
+    wordForWord: 6.4,
+    defined: 4.8,
+    named: 2,
+    use: 2.6,
+    niche: -1.2,
+    rule: 1,
+    glossary: -2.2,
+    manyTerms: -3.5,
+    longText: -2.1,
+  },
+};
