@@ -15,7 +15,7 @@ export interface Entry {
 }
 
 /** The glossary's pointers and ICAO twins stand behind its definitions. */
-const GLOSSARY_USE = { definition: 1, other: 0 };
+const GLOSSARY_STANDING = { definition: { use: 1, niche: 0 }, other: { use: 0, niche: 1 } };
 const POINTER = /^\(See ([^\n]+?)\.?\)$/;
 
 function termsBySection(sections: SectionText[], written: IndexTerms[], report: Reporter) {
@@ -82,13 +82,13 @@ export function glossaryEntries(
   const entries = new Map(
     sections.map((section) => {
       const isMinor = POINTER.test(section.plain) || section.heading.includes('[ICAO]');
-      const use = isMinor ? GLOSSARY_USE.other : GLOSSARY_USE.definition;
+      const standing = isMinor ? GLOSSARY_STANDING.other : GLOSSARY_STANDING.definition;
       const terms = termsOf.get(section.id) ?? [];
       const phrases = [
         ...headingPhrases(section),
         ...terms.flatMap((one) => indexPhrases(section, one, report)),
       ];
-      return [section.id, { section, use, niche: 0, phrases }];
+      return [section.id, { section, ...standing, phrases }];
     }),
   );
   const byName = new Map([...entries].map(([id, entry]) => [id.replace(/ \(.*\)$/, ''), entry]));

@@ -31,11 +31,9 @@ function readJsonLines<Row>(file: string, schema: z.ZodType<Row>): Row[] {
 }
 
 export function readIndexTerms(): IndexTerms[] {
-  return ['index-terms', 'questions']
-    .flatMap((folder) =>
-      readdirSync(path.join(DATA_DIR, folder)).map((name) => `${folder}/${name}`),
-    )
+  return readdirSync(path.join(DATA_DIR, 'index-terms'))
     .sort()
+    .map((name) => `index-terms/${name}`)
     .flatMap((file) => parseIndexTerms(file, linesOf(file)));
 }
 

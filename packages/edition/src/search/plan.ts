@@ -25,11 +25,11 @@ export const MAX_TERMS = 15;
 
 /** The quoted phrases, then the weightiest words, each once. One at least is sought in the text. */
 function chooseTerms(quoted: QueryTerm[], words: QueryTerm[]): QueryTerm[] {
-  const distinct = (some: QueryTerm[]) => [
-    ...new Map(some.map((term) => [term.exact.join(), term])).values(),
-  ];
-  const weightiest = distinct(words).sort((a, b) => b.weight - a.weight);
-  const terms = [...distinct(quoted), ...weightiest].slice(0, MAX_TERMS);
+  const distinct = new Map<string, QueryTerm>();
+  for (const term of [...quoted, ...[...words].sort((a, b) => b.weight - a.weight)]) {
+    if (!distinct.has(term.exact.join())) distinct.set(term.exact.join(), term);
+  }
+  const terms = [...distinct.values()].slice(0, MAX_TERMS);
   return terms.some((term) => term.inText)
     ? terms
     : terms.map((term) => ({ ...term, inText: true }));

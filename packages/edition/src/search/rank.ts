@@ -41,8 +41,8 @@ export function rankCandidates(plan: Plan, candidates: Candidate[], weights = WE
         score: scoreOf(signals, weights.section),
         signals,
         passages,
-        /** One of its own phrases holds the whole query. */
-        isExact: phrases.fits.some(({ mask }) => gauges.cover(mask) > 0.99),
+        /** One of its own phrases holds the whole query, and little else. */
+        isExact: phrases.fits.some(({ mask, fit }) => fit > 0.5 && gauges.cover(mask) > 0.99),
         isNamed: isNamed(section, phrases, gauges),
       };
     })

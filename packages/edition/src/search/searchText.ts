@@ -14,7 +14,8 @@ function worthListing(ranked: Ranked[]): Ranked[] {
   const least = LEAST_COVER * (ranked[0]?.signals.passage ?? 0);
   return ranked
     .filter(
-      ({ signals, isExact }, place) => place < ALWAYS_LISTED || isExact || signals.passage >= least,
+      ({ signals }, place) =>
+        place < ALWAYS_LISTED || signals.anywhere > 0.99 || signals.passage >= least,
     )
     .slice(0, MAX_RESULTS);
 }
@@ -32,7 +33,6 @@ export async function searchText(sql: Sql, asked: Plan, options: SearchOptions) 
   return {
     ...(await textResults(sql, ranked, plan, options)),
     notices: missing.map((phrase): Notice => ({ kind: 'phraseNotFound', phrase })),
-    /** One of the first section's own phrases holds the whole query. */
     isExact: ranked[0]?.isExact ?? false,
   };
 }

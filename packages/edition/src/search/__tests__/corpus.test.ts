@@ -79,6 +79,7 @@ describeWithCorpus('search of the corpus', () => {
     ['how long is my written test good for', '14CFR-61.39', '(a)(1)', '24-calendar-month'],
     ['how fast can I fly in a holding pattern', 'AIM-5-3-8', 'j2', '\t230'],
     ['what counts as cross country time', '14CFR-61.1', '(b)(Cross-country time)', 'a landing'],
+    ['class g night visibility', '14CFR-91.155', '(a)', 'other than helicopters:\nNight'],
     ['flashing red light gun', '14CFR-91.125', '', 'do not land'],
     ['minimum safe altitudes', '14CFR-91.119', '', '(a) Anywhere'],
     ['medical duration', '14CFR-61.23', '(d)', 'expires'],
