@@ -117,8 +117,53 @@ test('a rotation keeps the line of a tall paragraph', async ({ app, page }) => {
   await scrollBy(page, y - (await list(page).boundingBox()).y - 36);
   await app.button('Close find').click();
   for (const size of [{ width: 568, height: 320 }, SMALL_AT_200.size]) {
+    const before = await list(page).elementHandle();
     await page.setViewportSize(size);
-    await expect.poll(async () => (await list(page).boundingBox())?.width).toBe(size.width);
+    await before.waitForElementState('hidden');
     await expectShown(page, { words: 'either aviation red' });
+  }
+});
+
+test('coming back from a link keeps the place, and Resume returns to a row', async ({
+  app,
+  page,
+}) => {
+  const row = { words: '(3) A third-class medical certificate' };
+  await app.openSection('14CFR-61.23', { query: `"${row.words}"` });
+  await expectShown(page, { within: CURRENT_HIT });
+  await app.button('Back').click();
+  await openFromSearch(app, '61.23');
+  await app.button('Resume at (d)').click();
+  await expectShown(page, row);
+
+  await app.button('Back').click();
+  await openFromSearch(app, '61.57(c)(2)');
+  await page.getByRole('link', { name: 'paragraph (c)(1)', exact: true }).first().click();
+  await expect(title(page, '§ 61.57(c)(1)')).toBeVisible();
+  await scrollBy(page, 2000);
+  await app.button('Back').click();
+  await expectShown(page, { words: '(2) Use of a full flight simulator' });
+  await app.button('Back').click();
+  await openFromSearch(app, '61.57');
+  await expect(app.button('Resume at (c)(2)')).toBeVisible();
+});
+
+test('scrolling back from a deep place skips nothing', async ({ app, page }) => {
+  await useScreen(app, SMALL_AT_200);
+  await app.openSection('AIM-5-4-5', { path: 'i' });
+  await expectShown(page, { words: 'A visual segment' });
+  for (let step = 0; step < 25; step += 1) {
+    const { x, y, height } = await list(page).boundingBox();
+    const piece = await page.evaluateHandle(
+      (point) => document.elementFromPoint(...point).closest('[data-testid^=piece]'),
+      [x + 160, y + height / 3],
+    );
+    const top = (await piece.boundingBox()).y;
+    await page.mouse.move(x + 160, y + height / 2);
+    await page.mouse.wheel(0, -200);
+    await page.waitForTimeout(100);
+    await expect
+      .poll(async () => Math.abs((await piece.boundingBox()).y - top - 200))
+      .toBeLessThan(3);
   }
 });

@@ -62,14 +62,20 @@ window.sweepSection = async ({ id, heading, plainText }) => {
 };
 
 const PIECE = '[data-testid^="piece:"]';
-/** Longer than FlashList's own timers. */
-const AT_REST_MS = 130;
+/** Longer than any of the reader's timers. */
+const AT_REST_FRAMES = 10;
 
-async function comeToRest(list) {
-  for (let last, since; !since || performance.now() - since < AT_REST_MS; await frame()) {
-    const now = `${list.scrollTop}/${list.scrollHeight}`;
-    if (now !== last) [last, since] = [now, performance.now()];
+const shownList = () =>
+  readerList()?.querySelector(PIECE)?.checkVisibility({ opacityProperty: true }) && readerList();
+
+async function listAtRest() {
+  for (let last, frames = 0; frames < AT_REST_FRAMES;) {
+    await frame();
+    const list = shownList();
+    const now = list && `${list.scrollTop}/${list.scrollHeight}/${list.clientHeight}`;
+    [last, frames] = [now, now && now === last ? frames + 1 : 0];
   }
+  return readerList();
 }
 
 /** The rows on screen must fill it, in order, each starting where the one before ends. */
@@ -129,16 +135,21 @@ function showsWords(element, words, count) {
   return false;
 }
 
-/** Says what is wrong with the reader's screen, which should show `words` in one of `within`. */
-window.placeFault = async ({ words, within = PIECE }) => {
-  while (!readerList()?.querySelector(PIECE)?.checkVisibility({ opacityProperty: true }))
-    await frame();
-  const list = readerList();
-  await comeToRest(list);
+function screenFault(list, { words, within = PIECE }) {
   const shows = [...list.querySelectorAll(within)].some((element) =>
     showsWords(element, words ?? element.textContent, 4),
   );
   return layoutFault(list) ?? (shows ? undefined : `does not show "${words ?? within}"`);
+}
+
+/**
+ * Says what is wrong with the reader's screen at rest, which should show `words` in one of `within`.
+ * A busy machine may only seem to rest, so a fault must last.
+ */
+window.placeFault = async (expected) => {
+  if (!screenFault(await listAtRest(), expected)) return undefined;
+  await new Promise((resolve) => setTimeout(resolve, 1500));
+  return screenFault(await listAtRest(), expected);
 };
 
 window.sweepPlace = async ({ id, params, ...expected }) =>

@@ -26,6 +26,7 @@ const linesOf = ({ start }) =>
 function openList(place) {
   const phone = { scrolled: 0, headHeight: 100, hasLines: false };
   const scrollTo = (offset) => steering.onScroll((phone.scrolled = offset), SCREEN);
+  const rowAt = (y) => Math.max(0, Math.floor((y - phone.headHeight) / ROW) + 1);
   const list = {
     getAbsoluteLastScrollOffset: () => phone.scrolled,
     getWindowSize: () => ({ height: SCREEN }),
@@ -34,16 +35,21 @@ function openList(place) {
       index === 0
         ? { y: 0, height: phone.headHeight }
         : { y: phone.headHeight + (index - 1) * ROW, height: ROW },
-    computeVisibleIndices: () => ({ startIndex: 0 }),
+    computeVisibleIndices: () => ({
+      startIndex: rowAt(phone.scrolled),
+      endIndex: rowAt(phone.scrolled + SCREEN),
+    }),
     scrollToOffset: ({ offset }) => setTimeout(() => scrollTo(offset), 40),
   };
+  const shift = (_, by) => setTimeout(() => scrollTo(phone.scrolled + by), 10);
   const onOutOfReach = jest.fn();
   const steering = steerList({
     list: { current: list },
     rows,
     place,
+    shift,
     onOutOfReach,
-    onArrival() {},
+    onInView() {},
   });
   for (const row of rows.slice(1)) {
     steering.drawnRows.set(row, () => (phone.hasLines ? linesOf(row) : []));
@@ -73,10 +79,11 @@ it('waits for the lines of a tall paragraph, and holds one while the rows above 
   expect(place.getState()).toMatchObject({ offset: 855, path: '(c)', hasReadOn: false });
 });
 
-it('lets the user take over, and a new list returns to the very spot', () => {
+it('lets the user take over, keeps their text still, and a new list returns to the very spot', () => {
   const place = createReaderPlace(blocks, { offset: 600 });
   const first = openList(place);
   first.scrollTo(1007);
+  first.phone.headHeight += 2000;
   first.steering.onLayout();
   expect(first.screenYOf(470)).toBe(33);
   expect(place.getState()).toMatchObject({ offset: 470, path: '(b)', hasReadOn: true });

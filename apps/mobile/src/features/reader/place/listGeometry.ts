@@ -33,6 +33,11 @@ export interface Anchor {
   edge: number;
 }
 
+export interface RowPosition {
+  index: number;
+  y: number;
+}
+
 const ROW_TOP: LineBox = { top: 0, bottom: 0, passageTop: 0 };
 
 /** A row with less than this still showing no longer counts as the one at the top. */
@@ -47,6 +52,7 @@ export function listGeometry(list: List, rows: TextRow[], drawn: DrawnRows, plac
   const scrolled = list.getAbsoluteLastScrollOffset();
   const listHeight = list.getWindowSize().height;
   const boxOf = (index: number) => list.getLayout(index + 1) ?? { y: 0, height: 0 };
+  const positionOf = (index: number): RowPosition => ({ index, y: boxOf(index).y });
   const bottomOf = (index: number) => boxOf(index).y + boxOf(index).height;
   const { pinnedHeights } = place.getState();
   const coverOf = ({ slice }: TextRow) =>
@@ -86,6 +92,15 @@ export function listGeometry(list: List, rows: TextRow[], drawn: DrawnRows, plac
 
   return {
     scrolled,
+    positionOf,
+
+    /** None while the heading shows, which may grow without the list scrolling. */
+    firstDrawnRow(): RowPosition | undefined {
+      const { startIndex, endIndex } = list.computeVisibleIndices();
+      const first = startIndex - 1;
+      const found = first < 0 ? -1 : rows.slice(first, endIndex).findIndex((row) => drawn.has(row));
+      return found < 0 ? undefined : positionOf(first + found);
+    },
 
     scrollFor({ index, edge }: Anchor, height = listHeight) {
       const furthest = list.getChildContainerDimensions().height - height;

@@ -1,6 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 
-import { listGeometry, type Anchor, type DrawnRows, type TextRow } from './listGeometry';
+import {
+  listGeometry,
+  type Anchor,
+  type DrawnRows,
+  type RowPosition,
+  type TextRow,
+} from './listGeometry';
 import { indexAt } from './offsets';
 import type { Goal, ReaderPlace } from './readerPlace';
 
@@ -15,20 +21,26 @@ interface Setup<Row> {
   list: { current: FlashListRef<Row> | null };
   rows: TextRow[];
   place: ReaderPlace;
-  onArrival(): void;
+  /** Moves the scroll position along with rows that have just moved. */
+  shift(from: number, by: number): void;
+  /** The goal is on screen, or the user has taken over, so the list may be seen. */
+  onInView(): void;
   /** The goal's row is not drawn, so the list knows only an estimate of its position. */
   onOutOfReach(): void;
 }
 
 /** Keeps a list and its place in step: the list follows a goal, and the place follows the user. */
-export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: Setup<Row>) {
+export function steerList<Row>({ list, rows, place, shift, onInView, onOutOfReach }: Setup<Row>) {
   const drawnRows: DrawnRows = new Map();
   const measure = () => list.current && listGeometry(list.current, rows, drawnRows, place);
 
   let held = place.getState().wayBack;
   let anchor: Anchor | undefined;
+  /** The row that must not move on screen, and where in the list it last was. */
+  let stillRow: RowPosition | undefined;
   let nextFrame: ReturnType<typeof setTimeout> | undefined;
-  let lastScrolled = 0;
+  /** The scroll position last reported or asked for. */
+  let position = 0;
   let travelled = 0;
 
   function pause() {
@@ -39,7 +51,7 @@ export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: S
   function letGo() {
     pause();
     held = anchor = undefined;
-    onArrival();
+    onInView();
   }
 
   function report() {
@@ -47,8 +59,8 @@ export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: S
     if (!geometry) return;
     const { top, end, isAtHeading, passingTable } = geometry.view();
     const shown = { start: top.offset, end };
-    lastScrolled = geometry.scrolled;
     if (held) return place.setState({ shown, passingTable });
+    stillRow = geometry.firstDrawnRow();
     place.setState({
       shown,
       passingTable,
@@ -59,24 +71,22 @@ export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: S
     });
   }
 
-  /** Scrolling takes effect later, and draws rows that move the goal, so it takes some frames. */
+  /** A scroll takes effect later, as a phone's lines are reported later, so it takes some frames. */
   function settle(frame = 0, steady = 0) {
     pause();
     const geometry = measure();
     if (!geometry || !held) return;
+    const index = indexAt(rows, held.offset);
     anchor = geometry.anchorFor(held) ?? anchor;
-    const offset = geometry.scrollFor(anchor ?? { index: indexAt(rows, held.offset), edge: 0 });
-    const isThere = Math.abs(offset - geometry.scrolled) <= TOLERANCE;
-    if (!isThere) list.current?.scrollToOffset({ offset, animated: false });
+    stillRow = geometry.positionOf(index);
+    position = geometry.scrollFor(anchor ?? { index, edge: 0 });
+    const isThere = frame > 0 && Math.abs(position - geometry.scrolled) <= TOLERANCE;
+    if (!isThere) list.current?.scrollToOffset({ offset: position, animated: false });
     const hasArrived = isThere && !!anchor;
-    if (frame < MOST_FRAMES && !(hasArrived && steady >= STEADY_FRAMES)) {
-      const again = () => settle(frame + 1, hasArrived ? steady + 1 : 0);
-      nextFrame = setTimeout(again, frame === 0 ? 0 : FRAME_MS);
-    }
-    if (hasArrived || frame === MOST_FRAMES) {
-      report();
-      onArrival();
-    }
+    const isOver = frame === MOST_FRAMES || (hasArrived && steady === STEADY_FRAMES);
+    if (!isOver) nextFrame = setTimeout(settle, FRAME_MS, frame + 1, hasArrived ? steady + 1 : 0);
+    if (anchor || isOver) onInView();
+    if (hasArrived || isOver) report();
   }
 
   function follow(goal: Goal) {
@@ -86,6 +96,15 @@ export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: S
     anchor = undefined;
     place.setState({ wayBack: held });
     settle();
+  }
+
+  /** Makes up for rows above that have been measured since they were estimated. */
+  function keepStill() {
+    const before = stillRow;
+    stillRow = before && measure()?.positionOf(before.index);
+    if (!before || !stillRow || stillRow.y === before.y) return;
+    shift(position, stillRow.y - before.y);
+    position += stillRow.y - before.y;
   }
 
   return {
@@ -104,15 +123,20 @@ export function steerList<Row>({ list, rows, place, onArrival, onOutOfReach }: S
     },
 
     onLayout() {
-      if (held) settle();
-      else if (!place.getState().shown) report();
+      keepStill();
+      if (!place.getState().wayBack) report();
+      if (!held) return;
+      pause();
+      // The shift must take effect first. In a new list, so must FlashList's timers for its first scroll.
+      nextFrame = setTimeout(settle, anchor ? STEADY_FRAMES * FRAME_MS : 0, anchor ? 1 : 0);
     },
 
     onScroll(scrolled: number, listHeight: number) {
-      if (nextFrame !== undefined) return;
       const expected = anchor && measure()?.scrollFor(anchor, listHeight);
-      if (expected !== undefined && Math.abs(expected - scrolled) <= TOLERANCE) return;
-      travelled += Math.abs(scrolled - lastScrolled);
+      if (expected !== undefined && Math.abs(expected - scrolled) <= TOLERANCE) return report();
+      if (nextFrame !== undefined) return;
+      travelled += Math.abs(scrolled - position);
+      position = scrolled;
       letGo();
       report();
       if (travelled > listHeight / 2) place.setState({ hasReadOn: true });

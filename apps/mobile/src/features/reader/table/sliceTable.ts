@@ -56,13 +56,10 @@ function indentByGroups({ rows }: LabelledTable) {
   }
 }
 
-function layoutOf(grid: Grid, room: TableRoom): TableLayout {
-  const { width, em, onlyCards } = room;
-  const table = labelTable(grid);
-  indentByGroups(table);
-  const layout = { table, head: grid.rows.slice(0, table.headRowCount), ...room };
+function columnsOf(grid: Grid, layout: TableLayout): Columns | undefined {
+  const { table, width, em, onlyCards } = layout;
   const columns = !onlyCards && fitColumns(grid, table, width, em);
-  if (!columns) return layout;
+  if (!columns) return undefined;
 
   const { fontSize, lineHeight } = pinnedType(em);
   const lines = headingRowsOf(layout).map((row) => {
@@ -72,7 +69,19 @@ function layoutOf(grid: Grid, room: TableRoom): TableLayout {
       ...own.map((cell) => lineCount(cell.text, widthOf(cell, columns.widths) / fontSize)),
     );
   });
-  return sum(lines) * lineHeight > TALLEST_PINNED_HEADINGS ? layout : { ...layout, columns };
+  return sum(lines) * lineHeight > TALLEST_PINNED_HEADINGS ? undefined : columns;
+}
+
+function layoutOf(grid: Grid, room: TableRoom): TableLayout {
+  const table = labelTable(grid);
+  indentByGroups(table);
+  const layout = { table, head: grid.rows.slice(0, table.headRowCount), ...room };
+  // Fitting reads every character, and most tables of a long appendix are never drawn.
+  let fitted: Pick<TableLayout, 'columns'> | undefined;
+  return Object.defineProperty(layout, 'columns', {
+    enumerable: true,
+    get: () => (fitted ??= { columns: columnsOf(grid, layout) }).columns,
+  });
 }
 
 export function sliceTable(grid: Grid, room: TableRoom): TableSlice[] {

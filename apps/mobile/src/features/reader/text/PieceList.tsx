@@ -7,12 +7,14 @@ import { MeasuredRow } from '../place/MeasuredRow';
 import { indexAt } from '../place/offsets';
 import type { ReaderPlace } from '../place/readerPlace';
 import { steerList } from '../place/steerList';
+import { useScrollShift } from '../place/useScrollShift';
 import type { OpenSection } from '../useSection';
 import type { Measure } from './measure';
 import type { Piece } from './pieces';
 import { PieceView } from './PieceView';
 import { SectionFoot } from './SectionFoot';
 import { SectionHead } from './SectionHead';
+import { useGrowingReach } from './useGrowingReach';
 
 interface Props {
   section: OpenSection;
@@ -26,9 +28,6 @@ interface Props {
 
 type Row = Piece | 'head' | 'foot';
 
-/** The phones' default. The browser's is twice that. */
-const DRAW_DISTANCE = 250;
-
 /** Opens at `place` and keeps in step with it. Its pieces must not change while it is mounted. */
 export function PieceList(props: Props) {
   const { section, pieces, measure, margin, place, targetOffset, onOutOfReach } = props;
@@ -38,10 +37,19 @@ export function PieceList(props: Props) {
   const openingPiece = indexAt(pieces, opening?.offset ?? 0);
   const openingRow = openingPiece > 0 ? openingPiece + 1 : 0;
 
+  const { maxHeight, drawDistance } = useGrowingReach(!!opening);
+  const { shift, listProps, scrollProps } = useScrollShift(list);
   const [isDrawn, setIsDrawn] = useState(openingRow === 0);
-  const [hasArrived, setHasArrived] = useState(!opening?.offset);
+  const [isInView, setIsInView] = useState(!opening?.offset);
   const [steering] = useState(() =>
-    steerList({ list, rows: pieces, place, onOutOfReach, onArrival: () => setHasArrived(true) }),
+    steerList({
+      list,
+      rows: pieces,
+      place,
+      shift,
+      onOutOfReach,
+      onInView: () => setIsInView(true),
+    }),
   );
   useLayoutEffect(() => steering.start(), [steering]);
 
@@ -68,13 +76,14 @@ export function PieceList(props: Props) {
 
   return (
     <FlashList
+      {...listProps}
       ref={list}
       testID="section-text"
       data={rows}
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       // While this is set, FlashList keeps scrolling back to the top of that row.
       initialScrollIndex={isDrawn ? undefined : openingRow}
       onCommitLayoutEffect={() => {
@@ -85,12 +94,12 @@ export function PieceList(props: Props) {
         steering.onScroll(contentOffset.y, layoutMeasurement.height)
       }
       onScrollBeginDrag={steering.letGo}
-      overrideProps={{ onWheel: steering.letGo }}
+      overrideProps={{ ...scrollProps, onWheel: steering.letGo }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       // A fixed width keeps a rotation from moving the text, and so the place, under the old list.
-      style={{ width: measure.width + 2 * margin, opacity: hasArrived ? 1 : 0 }}
+      style={{ width: measure.width + 2 * margin, maxHeight, opacity: isInView ? 1 : 0 }}
       contentContainerStyle={{ paddingHorizontal: margin }}
     />
   );

@@ -18,7 +18,9 @@ interface Props {
 export const PieceView = memo(function PieceView({ piece, measure, isTarget }: Props) {
   const palette = usePalette();
   const { depth, frame } = piece;
-  const gap = piece.spaced ? Math.round(measure.em * 0.6) : 0;
+  const continuesGrid =
+    piece.type === 'table' && !piece.slice.isFirst && piece.slice.layout.columns;
+  const gap = continuesGrid ? 0 : Math.round(measure.em * 0.6);
   const content =
     piece.type === 'table' ? (
       <TableSliceView slice={piece.slice} />

@@ -16,8 +16,6 @@ export type Piece = Content & {
   /** Indent outside and inside the frame. */
   depth: number;
   innerDepth: number;
-  /** Whether space goes above it. The rows of a grid touch. */
-  spaced: boolean;
   frame?: { kind: Frame; opens: boolean; closes: boolean };
 };
 
@@ -79,7 +77,6 @@ export function toPieces(blocks: BodyBlock[], measure: Measure): Piece[] {
       ...part,
       depth: frameDepth,
       innerDepth: Math.max(0, ownDepth - frameDepth),
-      spaced: part.type === 'text' || part.slice.isFirst || !part.slice.layout.columns,
       frame: kind && {
         kind,
         opens: opens && place === 0,
