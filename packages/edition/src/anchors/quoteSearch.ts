@@ -12,6 +12,7 @@ import {
 } from './foldedText';
 
 const OPENING_LABELS = new RegExp(LABELS, 'gm');
+const NEIGHBOUR_LENGTH = 6;
 
 export const withoutOpeningLabels = (text: string) =>
   foldPunctuation(text).replace(OPENING_LABELS, '');
@@ -20,8 +21,13 @@ const runsOnBefore = (text: string, { start }: Span) =>
   /(?:[A-Za-z0-9]{2}|\d[.,]\d)$/.test(text.slice(Math.max(0, start - 2), start + 1));
 const runsOnAfter = (text: string, { end }: Span) =>
   /^[A-Za-z0-9](?:[A-Za-z0-9]|[.,]\d)/.test(text.slice(end - 1, end + 2));
-const numbersIn = (text: string, { start, end }: Span) =>
-  text.slice(start, end).match(/\d+/g)?.join();
+
+/** Whole, where the span cuts into one. */
+function numbersIn(text: string, { start, end }: Span) {
+  const isInNumber = (at: number) => /^\d\d$/.test(text.slice(Math.max(0, at - 1), at + 1));
+  const words = text.slice(start - Number(isInNumber(start)), end + Number(isInNumber(end)));
+  return words.match(/\d+/g)?.join();
+}
 
 export function linesAround(text: string, { start, end }: Span): Span {
   const lineEnd = text.indexOf('\n', end);
@@ -47,10 +53,26 @@ export function searchQuote(span: Span, from: FoldedText, to: FoldedText) {
   const own = everywhere.find((place) => place.at === at);
   if (!own) return undefined;
 
-  /** "1,000 feet" is not to be found inside "11,000 feet", "able" in "unable", or "1 1/2" in "11/2". */
-  const keepsItsEdges = (text: string) => (place: Span) =>
-    numbersIn(text, place) === numbersIn(from.text, own) &&
-    [runsOnBefore, runsOnAfter].every((runsOn) => runsOn(from.text, own) || !runsOn(text, place));
+  /**
+   * "1,000 feet" is not to be found inside "11,000 feet", "able" in "unable", or "1 1/2" in "11/2".
+   * A word may run into the very word that stood beside it, since the FAA's pages drop spaces.
+   */
+  const keepsItsEdges = (within: FoldedText) => (place: Occurrence) => {
+    const holds = (runsOn: typeof runsOnBefore, offset: number) => {
+      const beside = ({ folded }: FoldedText, start: number) =>
+        folded.slice(Math.max(0, start + offset), start + offset + NEIGHBOUR_LENGTH);
+      return (
+        runsOn(from.text, own) ||
+        !runsOn(within.text, place) ||
+        beside(from, own.at) === beside(within, place.at)
+      );
+    };
+    return (
+      numbersIn(within.text, place) === numbersIn(from.text, own) &&
+      holds(runsOnBefore, -NEIGHBOUR_LENGTH) &&
+      holds(runsOnAfter, quote.length)
+    );
+  };
 
   /** How many characters agree, reading outwards from an old place and a new one. */
   function agreement(old: Occurrence, now: Occurrence) {
@@ -79,8 +101,8 @@ export function searchQuote(span: Span, from: FoldedText, to: FoldedText) {
   return {
     own,
     length: quote.length,
-    olds: everywhere.filter(keepsItsEdges(from.text)),
-    news: occurrencesOf(quote, to).filter(keepsItsEdges(to.text)),
+    olds: everywhere.filter(keepsItsEdges(from)),
+    news: occurrencesOf(quote, to).filter(keepsItsEdges(to)),
     agreement,
     agreesOnSentence,
   };

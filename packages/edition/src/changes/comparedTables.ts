@@ -109,6 +109,10 @@ function withHeadOf(other: Grid, grid: Grid): Grid {
 }
 
 export function comparedTables(before?: BodyBlock, after?: BodyBlock) {
+  if (after && before?.html === after.html) {
+    const table = readCompared(readTable(after), false);
+    return [table, table] as const;
+  }
   const [old, now] = [before ? readTable(before) : NO_GRID, after ? readTable(after) : NO_GRID];
   const isReshaped = old.columnCount !== now.columnCount;
   return [

@@ -4,7 +4,7 @@ import { saysTheSame } from './compareText';
 import { readWording, weigh, type DiffEntry, type Weight } from './diffEntry';
 import { isTable, linesOf, pairExhibits, type Line } from './lines';
 import { lineUp, type Versions } from './lineUp';
-import { normalise } from './normalise';
+import { SILENT } from './normalise';
 import {
   exhibitNumberOf,
   isRenumberedExhibit,
@@ -66,7 +66,7 @@ function resplitCount(pairs: Versions<Line>[], book: Book): number {
     if (before) olds.push(before.block);
     if (after) news.push(after.block);
     const [lost = 0, gained = 0] = [before, after].map(
-      (line) => normalise(line?.block.text ?? '').replace(/\0/g, '').length,
+      (line) => line?.block.text.replace(SILENT, '').length,
     );
     surplus += gained - lost;
     if (surplus === 0) return at > 0 && saysTheSame(olds, news, book) ? at + 1 : 0;

@@ -24,6 +24,12 @@ function entriesInView(entries: DiffEntry[], isMain: boolean[]): boolean[] {
   return inView;
 }
 
+/** A passage that was added or removed whole is one change, however many entries it has. */
+const goTogether = (...pair: (DiffEntry | undefined)[]) =>
+  (['before', 'after'] as const).some((side) =>
+    pair.every((entry) => entry?.cells.every((cell) => !cell[side])),
+  );
+
 /** `unfolded` holds the `start` of each fold that the user has opened. */
 export function diffRows(entries: DiffEntry[], unfolded: readonly number[]): DiffRow[] {
   const main = new Set(mainChanges(entries));
@@ -40,7 +46,8 @@ export function diffRows(entries: DiffEntry[], unfolded: readonly number[]): Dif
         type: 'entry',
         start,
         entry,
-        opensChange: !!isMain[start] && !isMain[start - 1],
+        opensChange:
+          !!isMain[start] && !(isMain[start - 1] && goTogether(entries[start - 1], entry)),
       });
     } else if (last?.type === 'fold') {
       last.count += 1;

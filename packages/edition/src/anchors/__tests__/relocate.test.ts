@@ -85,6 +85,8 @@ test.each([
   ],
   ['a number that grows', 'Under [1,000 feet] only.', 'Under 11,000 feet only.'],
   ['a number that gains a decimal', 'Within [1] mile.', 'Within 1.5 miles.'],
+  ['a space that is dropped', 'Fly [low only] when it is calm.', 'Fly [low only]when it is calm.'],
+  ['a number that joins its fraction', '[Within 1] 1/2 miles of it.', 'Within 11/2 miles of it.'],
   ['a word that is negated', 'If [able] to land.', 'If unable to land.'],
   ['part of a word', 'Un[able] to land.', 'When un{able} to land.'],
 ])('%s', (_, before, after) => {

@@ -26,6 +26,16 @@ test('changes of style are folded, unless they are all that there is', () => {
   expect(shown(body('Part', 'fly at 1'), body('part', 'fly at 1'))).toEqual(['part', 'a', 2]);
 });
 
+test('each amended paragraph is a change to step to, and an added passage is one', () => {
+  const body = (...texts) => texts.map((text) => `<p>${text}</p>`).join('\n');
+  const entries = diffSection(
+    body('fly at 1', 'land by 6'),
+    body('fly at 2', 'land by 7', 'new', 'words'),
+    'AIM',
+  );
+  expect(diffRows(entries, []).map((row) => row.opensChange)).toEqual([true, true, true, false]);
+});
+
 test('a changed row is shown with its table’s caption', () => {
   const table = (limit) =>
     `<table><caption>Limits</caption><tbody>${['a', 'b', 'c', `fly at ${limit}`].map((text) => `<tr><td>${text}</td></tr>`).join('')}</tbody></table>`;
