@@ -49,7 +49,7 @@ test('from the older corpus to the newer', async ({ app, page }) => {
   await highlightParagraph(app, 'in the opposite direction of landing');
   await app.launch('/study');
   await app.button(/^Private/).click();
-  await page.getByRole('checkbox').first().waitFor();
+  await app.button(/^Topic: /).waitFor();
   for (const id of ['14CFR-91.157', '14CFR-91.159']) {
     await app.openSection(id);
     await app.text('Mark studied').click();
@@ -101,11 +101,7 @@ test('from the older corpus to the newer', async ({ app, page }) => {
 
   await test.step('a studied section says that it changed, unless only its notes did', async () => {
     await app.launch('/study');
-    await page.getByRole('checkbox').first().hover();
-    await expect(async () => {
-      await page.mouse.wheel(0, 400);
-      await expect(app.button(/91\.157/)).toBeVisible({ timeout: 300 });
-    }).toPass({ intervals: [0] });
+    await app.button(/^Topic: .*1 changed/).click();
     await expect(app.button(/91\.157/)).toContainText('Changed since you studied it');
     await expect(page.getByRole('checkbox', { name: '§ 91.157 studied' })).toBeChecked();
   });

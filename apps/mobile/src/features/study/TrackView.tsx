@@ -47,7 +47,10 @@ export function TrackView({ trackId, onSwitch }: { trackId: TrackId; onSwitch():
     if (!isSection(row)) {
       const isOpen = !!openTopics[row.topic];
       const toggle = () => setOpenTopics((topics) => ({ ...topics, [row.topic]: !isOpen }));
-      return <TopicHead {...row} isOpen={isOpen} onPress={toggle} />;
+      const changed = rows.filter(
+        (each) => isSection(each) && each.topic === row.topic && each.changedSince,
+      );
+      return <TopicHead {...row} changed={changed.length} isOpen={isOpen} onPress={toggle} />;
     }
     const { id, citation, heading, studied, changedSince } = row;
     return (
