@@ -27,6 +27,8 @@ test('appendices, closing text and Title 49 are reached and cited exactly', asyn
   await test.step('a reference opens the section of the appendix that it names', async () => {
     await app.openSection('14CFR-91.157');
     await link(page, /^appendix\sD/).click();
+    await app.button('Go there').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
     await expect(app.text(/Locations at which fixed-wing Special VFR/)).toBeInViewport();
     expect(await copied(app, /^Buffalo, NY/)).toContain(
       '— 14 CFR Part 91, Appendix D, Section 3, ',

@@ -49,7 +49,7 @@ function offsetIn({ id, plainText }, span, pick) {
 }
 
 /** As a search result opens it. */
-function hitIn({ id, plainText }, span, pick) {
+export function hitIn({ id, plainText }, span, pick) {
   const { words, offset } = wordsIn(span, pick) ?? {};
   const query = `"${words}"`;
   const isHit = words && findHits(plainText, query).some(({ start }) => start === offset);

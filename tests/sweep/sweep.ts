@@ -1,5 +1,6 @@
 // Opens the corpus in the production web build. `text` compares every section with its stored text,
-// and `places` judges the geometry of the screen at seeded places.
+// `places` judges the geometry of the screen at seeded places, and `tables` looks for the labels and
+// headings of seeded values.
 import { availableParallelism } from 'node:os';
 
 import { chromium } from '@playwright/test';
@@ -11,10 +12,12 @@ import { chromiumOptions } from '../e2e/support/browser';
 import { webBuild } from '../e2e/support/builds';
 import { storedSections } from './corpus';
 import { IN_PAGE, samplePlaces, sweepPlaces } from './places';
+import { sampleValues } from './values';
 
 // A phone's width, but tall enough to draw most sections without scrolling.
 const VIEWPORT = { width: 390, height: 4000 };
 const PARAGRAPHS = 2048;
+const VALUES_A_TABLE = 3;
 const PAGES = Math.max(1, Math.min(availableParallelism() - 1, 4));
 
 async function sweepText({ page }, sections, onFault) {
@@ -30,11 +33,15 @@ const SWEEPS = {
     list: async (seed = '1') => samplePlaces(await storedSections(), PARAGRAPHS, Number(seed)),
     run: sweepPlaces,
   },
+  tables: {
+    list: async (seed = '1') => sampleValues(await storedSections(), VALUES_A_TABLE, Number(seed)),
+    run: sweepPlaces,
+  },
 };
 
 runScript(async () => {
   const [name, choice] = process.argv.slice(2);
-  if (!Object.hasOwn(SWEEPS, name)) throw new Error('Say "text [id prefix]" or "places [seed]".');
+  if (!Object.hasOwn(SWEEPS, name)) throw new Error('Say "text [id prefix]", "places [seed]" or "tables [seed]".');
   const items = await SWEEPS[name].list(choice);
   const site = await serveWebExport(webBuild('newer'), 0);
   const browser = await chromium.launch(chromiumOptions);
