@@ -63,10 +63,15 @@ test('twenty places are kept, and the glossary pushes none out', async ({ app, p
   await app.openSection('PCG:HOLD FOR RELEASE');
   await turn(3);
   await app.button('Recent places').click();
-  await expect(sheetOf(page).getByRole('button', { name: /^(?!Close)/ })).toHaveText(Array(20).fill(/^§ 91\./));
+  await expect(sheetOf(page).getByRole('button', { name: /^(?!Close)/ })).toHaveText(
+    Array(20).fill(/^§ 91\./),
+  );
 });
 
-test('references, terms and the other book are read without leaving the page', async ({ app, page }) => {
+test('references, terms and the other book are read without leaving the page', async ({
+  app,
+  page,
+}) => {
   const sheet = sheetOf(page);
 
   await test.step('a reference comes with its lead-ins', async () => {
@@ -98,7 +103,10 @@ test('references, terms and the other book are read without leaving the page', a
     await app.openSection('PCG:VISUAL METEOROLOGICAL CONDITIONS');
     await link(page, 'VISUAL FLIGHT RULES').click();
     const first = await sheet.getAttribute('aria-label');
-    await sheet.getByRole('link', { name: /^INSTRUMENT/ }).last().click();
+    await sheet
+      .getByRole('link', { name: /^INSTRUMENT/ })
+      .last()
+      .click();
     await expect(sheet).not.toHaveAttribute('aria-label', first);
     await expect(sheet.getByRole('button', { name: 'Open' }).first()).toBeInViewport();
     await app.button('Back to the one before').click();
@@ -106,7 +114,10 @@ test('references, terms and the other book are read without leaving the page', a
   });
 });
 
-test('the outline opens at the current place, and definitions have a letter index', async ({ app, page }) => {
+test('the outline opens at the current place, and definitions have a letter index', async ({
+  app,
+  page,
+}) => {
   await app.openSection('14CFR-61.51', { path: '(i)(2)(ii)' });
   await app.button('Outline').click();
   await expect(app.button(/^\(2\) A student pilot.*…, you are here$/)).toBeInViewport();

@@ -14,15 +14,23 @@ const SCREENS = [
 const VALUES = [
   ['14CFR-61.23', '60th month', ['first-class', 'Under age 40', 'Then your medical']],
   ['14CFR-61.23', '24th month', ['first-class', 'Age 40 or older', 'Then your medical']],
-  ['14CFR-91.155', '2 statute mile', ['Class G', '1,200 feet or less', 'For helicopters', 'Day', 'Flight visibility']],
+  [
+    '14CFR-91.155',
+    '2 statute mile',
+    ['Class G', '1,200 feet or less', 'For helicopters', 'Day', 'Flight visibility'],
+  ],
   ['AIM-3-1-4', '5 statute miles', ['Class E', 'At or above 10,000', 'Flight Visibility']],
   ['AIM-4-3-13', 'do not land', ['Flashing red', 'Aircraft in Flight']],
+  ['AIM-4-2-12', 'Add 7', ['Mountain Standard']],
   ['AIM-1-1-17', 'C4', ['Class C', 'Equipment Class']],
 ];
 
 test.beforeEach(({ page }) => page.addInitScript(IN_PAGE));
 
-test('a value at the very top of the screen still has its labels and heading', async ({ app, page }) => {
+test('a value at the very top of the screen still has its labels and heading', async ({
+  app,
+  page,
+}) => {
   for (const screen of SCREENS) {
     await useScreen(app, screen);
     for (const [id, words, labels] of VALUES) {
@@ -33,11 +41,20 @@ test('a value at the very top of the screen still has its labels and heading', a
   }
 
   const sections = await requireWithTsx('../sweep/corpus', __filename).storedSections();
-  const sample = sampleValues(sections, 1, 27).filter((_, index) => index % 24 === 0);
+  const withTables = sections.filter(({ bodyHtml }) => bodyHtml.includes('<table'));
+  const sample = sampleValues(
+    withTables.filter((_, index) => index % 16 === 0),
+    1,
+    27,
+  );
   expect(await sweepPlaces(app, sample)).toEqual([]);
 });
 
-test('a row is copied with all that it inherits, and reading resumes at it', async ({ app, page, context }) => {
+test('a row is copied with all that it inherits, and reading resumes at it', async ({
+  app,
+  page,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.openSection('14CFR-91.155', { query: '"For helicopters"' });
   await app.button('Close find').click();
@@ -66,7 +83,10 @@ test('a row is copied with all that it inherits, and reading resumes at it', asy
   await app.button('Back').click();
   await app.button(/§ 61\.23/).click();
   const age = row.split(' › ').at(-1);
-  const card = page.getByTestId('table-card').filter({ hasText: '(2) A second-class' }).filter({ hasText: age });
+  const card = page
+    .getByTestId('table-card')
+    .filter({ hasText: '(2) A second-class' })
+    .filter({ hasText: age });
   await expect(card).toBeInViewport();
 });
 

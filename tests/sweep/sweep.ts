@@ -41,7 +41,8 @@ const SWEEPS = {
 
 runScript(async () => {
   const [name, choice] = process.argv.slice(2);
-  if (!Object.hasOwn(SWEEPS, name)) throw new Error('Say "text [id prefix]", "places [seed]" or "tables [seed]".');
+  if (!Object.hasOwn(SWEEPS, name))
+    throw new Error('Say "text [id prefix]", "places [seed]" or "tables [seed]".');
   const items = await SWEEPS[name].list(choice);
   const site = await serveWebExport(webBuild('newer'), 0);
   const browser = await chromium.launch(chromiumOptions);

@@ -7,6 +7,7 @@ import { sum } from '../table/columnWidths';
 import { pairedLines } from '../table/pairedLines';
 import { trail } from '../table/pinnedText';
 import { sliceTable } from '../table/sliceTable';
+import { topCellOf } from '../table/topCell';
 
 const cellsOf = (line) =>
   `<tr>${line
@@ -102,6 +103,12 @@ it.each([
   expect(pairs?.map((pair) => pair.map(({ text }) => text).join('='))).toEqual(expected);
   for (const [{ start, text }] of pairs ?? [])
     expect(toPlainText(left).substr(start, text.length)).toBe(text);
+});
+
+it('pins the line beside a packed value as its label', () => {
+  const html = table('Code|Kite', 'A<br>B<br>C|Arch<br>Box<br>Cone');
+  const { steps } = topCellOf(slicesOf(html, 300)[0], [toPlainText(html).indexOf('Box')]);
+  expect(steps.map(({ text }) => text)).toEqual(['B']);
 });
 
 it('cuts the longest labels first, so that each keeps its start', () => {

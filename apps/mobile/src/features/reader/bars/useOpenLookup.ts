@@ -11,7 +11,8 @@ export function useOpenLookup() {
     navigation.dispatch((state) => {
       if (!state.routes.some(({ name }) => name === 'Lookup')) return StackActions.push('Lookup');
       const kept = state.routes.filter(({ key }, index) => index === 0 || key === reader.key);
-      const routes = [...kept, { name: 'Lookup' }];
+      // With a key of its own it mounts anew, and so takes the focus.
+      const routes = [...kept, { name: 'Lookup', key: `Lookup-${Date.now()}` }];
       return CommonActions.reset({ ...state, index: kept.length, routes });
     });
 }

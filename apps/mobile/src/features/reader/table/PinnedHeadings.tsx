@@ -1,10 +1,10 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Text, View, type TextProps } from 'react-native';
 
 import { usePalette } from '../../../theme/palette';
 import { AppIcon } from '../../../ui/AppIcon';
 import { shownText } from '../html/shownText';
-import { labelSteps, pinnedRoom, pinnedType, trail } from './pinnedText';
+import { pinnedRoom, pinnedType, trail } from './pinnedText';
 import { headingRowsOf, type TableLayout } from './sliceTable';
 import { TableRow } from './TableRow';
 import type { TopCell } from './topCell';
@@ -44,7 +44,7 @@ function ColumnHeadings({ layout }: { layout: TableLayout }) {
 }
 
 /** What the values at the top of the screen belong to, once their own labels have scrolled away. */
-export const PinnedHeadings = memo(function PinnedHeadings({ layout, record, headings }: TopCell) {
+export function PinnedHeadings({ layout, steps, headings }: TopCell) {
   const { table, columns, width, em, indent } = layout;
   const { lineLength, lines } = useMemo(
     () => pinnedRoom(table, !columns, width - ICON_ROOM, em),
@@ -53,7 +53,7 @@ export const PinnedHeadings = memo(function PinnedHeadings({ layout, record, hea
   const columnHeadings = useMemo(() => <ColumnHeadings layout={layout} />, [layout]);
   const { lineHeight } = pinnedType(em);
   const namesColumn = !columns && headings.length > 0 && lines > 1;
-  const labels = trail(labelSteps(record[0]), lineLength * (namesColumn ? lines - 1 : lines));
+  const labels = trail(steps, lineLength * (namesColumn ? lines - 1 : lines));
   const labelLines = namesColumn
     ? Math.min(Math.ceil(labels.length / lineLength), lines - 1)
     : lines;
@@ -83,4 +83,4 @@ export const PinnedHeadings = memo(function PinnedHeadings({ layout, record, hea
       </View>
     </View>
   );
-});
+}

@@ -23,8 +23,11 @@ function Headings({ cells, isUpper }: { cells: GridCell[]; isUpper?: boolean }) 
 function FieldValue({ field: { cell, pairs, isCarried } }: { field: CardField }) {
   const { quiet } = useTextStyles();
   if (pairs) {
-    return pairs.map(([key, meaning]) => (
-      <View key={key.start} className="flex-row flex-wrap gap-x-3 py-1">
+    return pairs.map(([key, meaning], index) => (
+      <View
+        key={key.start}
+        className={`flex-row flex-wrap gap-x-3 border-line py-1.5 ${index > 0 ? 'border-t' : 'border-t-0'}`}
+      >
         <RichText passage={key} kind="headerCell" repeated={isCarried} />
         <RichText passage={meaning} kind="cell" repeated={isCarried} />
       </View>
