@@ -95,8 +95,8 @@ test('references, terms and the other book are read without leaving the page', a
   });
 
   await test.step('a term opens at the item meant, the next at its top, and Back returns', async () => {
-    await app.openSection('PCG:CLASS D AIRSPACE');
-    await link(page, /CONTROLLED AIRSPACE/).click();
+    await app.openSection('14CFR-91.117');
+    await link(page, 'Class D airspace').click();
     await expect(sheet.getByText(/CLASS D/).last()).toBeInViewport();
     await expect(sheet).not.toContainText('CLASS B');
 

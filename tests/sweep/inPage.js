@@ -135,11 +135,36 @@ function showsWords(element, words, count) {
   return false;
 }
 
-function screenFault(list, { words, within = PIECE }) {
-  const shows = [...list.querySelectorAll(within)].some((element) =>
+const PINNED = '[data-testid=pinned-headings]';
+
+/** Scrolls a table's value as high as it can be seen, and names a label that is then out of sight. */
+async function labelFault(list, value, labels) {
+  const lowestBar = () =>
+    Math.max(
+      list.getBoundingClientRect().top,
+      ...[...document.querySelectorAll(`${PINNED}, [data-testid=lead-in]`)].map(
+        (bar) => bar.getBoundingClientRect().bottom,
+      ),
+    );
+  // A move may bring the pinned headings in, or further in.
+  for (let move = 0; move < 8; move += 1) {
+    const before = list.scrollTop;
+    list.scrollTop += value.getBoundingClientRect().top - lowestBar() - 2;
+    if (Math.abs(list.scrollTop - before) <= 1) break;
+    await listAtRest();
+  }
+  const card = value.closest('[data-testid=table-card]');
+  const holders = [document.querySelector(PINNED), card ?? list].filter(Boolean);
+  const lost = labels.find((label) => !holders.some((holder) => showsWords(holder, label, 4)));
+  return lost && `shows its value without "${lost}"`;
+}
+
+async function screenFault(list, { words, within = PIECE, labels }) {
+  const showing = [...list.querySelectorAll(within)].find((element) =>
     showsWords(element, words ?? element.textContent, 4),
   );
-  return layoutFault(list) ?? (shows ? undefined : `does not show "${words ?? within}"`);
+  if (!showing) return layoutFault(list) ?? `does not show "${words ?? within}"`;
+  return layoutFault(list) ?? (labels && labelFault(list, showing, labels));
 }
 
 /**
@@ -147,7 +172,7 @@ function screenFault(list, { words, within = PIECE }) {
  * A busy machine may only seem to rest, so a fault must last.
  */
 window.placeFault = async (expected) => {
-  if (!screenFault(await listAtRest(), expected)) return undefined;
+  if (!(await screenFault(await listAtRest(), expected))) return undefined;
   await new Promise((resolve) => setTimeout(resolve, 1500));
   return screenFault(await listAtRest(), expected);
 };

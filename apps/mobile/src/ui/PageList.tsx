@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { Ref } from 'react';
 import { View } from 'react-native';
 
+import { KEYBOARD_DISMISS_MODE } from '../device/keyboardDismissMode';
 import { usePageColumn } from './pageColumn';
 
 const Gap = () => <View className="h-2" />;
@@ -12,7 +13,7 @@ export function PageList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       maintainVisibleContentPosition={{ disabled: true }}
       // The phones' default. The browser's is twice that.
       drawDistance={250}

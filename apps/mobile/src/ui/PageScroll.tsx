@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { KEYBOARD_DISMISS_MODE } from '../device/keyboardDismissMode';
 import { usePageColumn } from './pageColumn';
 
 export function PageScroll({ children }: { children: ReactNode }) {
@@ -8,7 +9,7 @@ export function PageScroll({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       contentContainerStyle={{
         flexGrow: 1,
         gap: 8,

@@ -7,7 +7,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { findSection } from '../../../db/sectionRepository';
 import { AppText } from '../../../ui/AppText';
 import { TextInteractionContext } from '../html/textInteraction';
-import { isManual, sectionLinksIn } from '../sectionLinks';
+import { closestFirst, isManual, sectionLinksIn } from '../sectionLinks';
 import type { OpenSection } from '../useSection';
 
 /** The paragraph that holds all of `paths`, unless only the section does. */
@@ -49,7 +49,7 @@ export function OtherBookLinks({ section }: { section: OpenSection }) {
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2"
       >
-        {others.map(({ id, citation, heading }) => (
+        {closestFirst(others, section.heading).map(({ id, citation, heading }) => (
           <Pressable
             key={id}
             role="button"

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
+import { KEYBOARD_DISMISS_MODE } from '../../../device/keyboardDismissMode';
 import { ChangeBar } from '../../changes/ChangeBar';
 import { markWithin, useChangeMarks } from '../../changes/useChangeMarks';
 import { MeasuredRow } from '../place/MeasuredRow';
@@ -95,7 +96,7 @@ export function PieceList(props: Props) {
       }
       onScrollBeginDrag={steering.letGo}
       overrideProps={{ ...scrollProps, onWheel: steering.letGo }}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       // A fixed width keeps a rotation from moving the text, and so the place, under the old list.

@@ -1,0 +1,1 @@
+export const KEYBOARD_DISMISS_MODE = 'on-drag';
