@@ -34,7 +34,10 @@ test('check 10: read-aloud', async () => {
 
   await app.perform(audio.startCall);
   expect(speaking()).toBeUndefined();
+  // Once the screen is unlocked, the page catches up with the voice.
+  for (let task = 0; task < 5; task += 1) await app.perform(jest.runOnlyPendingTimers);
   jest.useRealTimers();
+  await app.see(/^Type a section number/);
   await app.find('button', { name: 'Play' });
   await app.perform(audio.endCall);
   expect(speaking()).toBe(sentence);

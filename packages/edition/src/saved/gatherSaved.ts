@@ -30,10 +30,6 @@ async function readSaved(sql: Sql): Promise<SavedFile> {
   const editions: SavedEdition[] = [];
   for (const row of await sql.all<{ editionId: string; json: string }>(SAVED_SECTIONS)) {
     const section = JSON.parse(row.json) as SavedSection;
-    for (const highlight of section.highlights) {
-      // One row that is out of step with its text must not make the whole file invalid.
-      if (!section.text.startsWith(highlight.quote, highlight.start)) highlight.state = 'orphaned';
-    }
     const [id, book] = [row.editionId, bookOf(section.id)];
     const edition = editions.find((each) => each.id === id && each.book === book);
     if (edition) edition.sections.push(section);

@@ -7,12 +7,14 @@ import type { SavedHighlight, SavedSection } from './savedFile';
 
 /** Takes each highlight to its place in `text`, or makes an orphan of it. */
 function placeIn(text: string, saved: SavedSection): SavedHighlight[] {
-  if (text === saved.text) return saved.highlights;
+  const stood = ({ state, quote, start }: SavedHighlight) =>
+    state !== 'orphaned' && saved.text.startsWith(quote, start);
+  if (text === saved.text && saved.highlights.every(stood)) return saved.highlights;
   const find = finderOf(saved.text || undefined, text);
   const folded = fold(text);
   return saved.highlights.map((highlight) => {
     const { start, quote, state } = highlight;
-    const orphaned = Number(state === 'orphaned');
+    const orphaned = Number(!stood(highlight));
     const found = find.highlight({ ...highlight, end: start + quote.length, orphaned });
     if (!found) return { ...highlight, state: 'orphaned' };
     return {

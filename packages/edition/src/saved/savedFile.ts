@@ -28,22 +28,14 @@ const highlightSchema = z.object({
 
 const name = { id: z.string(), citation: z.string(), heading: z.string() };
 
-const sectionSchema = z
-  .object({
-    ...name,
-    /** Empty for a section that the exporting device no longer had. */
-    text: z.string(),
-    bookmarkedAt: z.nullable(time),
-    studiedAt: z.partialRecord(z.enum(TRACK_IDS), time),
-    highlights: listOf(highlightSchema),
-  })
-  .check(
-    z.refine(({ text, highlights }) =>
-      highlights.every(
-        ({ state, quote, start }) => state === 'orphaned' || text.startsWith(quote, start),
-      ),
-    ),
-  );
+const sectionSchema = z.object({
+  ...name,
+  /** Empty for a section that the exporting device no longer had. */
+  text: z.string(),
+  bookmarkedAt: z.nullable(time),
+  studiedAt: z.partialRecord(z.enum(TRACK_IDS), time),
+  highlights: listOf(highlightSchema),
+});
 
 const editionSchema = z
   .object({

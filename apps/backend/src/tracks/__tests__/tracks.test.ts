@@ -129,7 +129,7 @@ describeWithCorpus('the published tracks', () => {
     ['accident reports', [...PILOTS, 'REMOTE', 'FE'], '49CFR', '830.2 830.5 830.15'],
     ['what its ACS names', ['PRIVATE', 'COMMERCIAL'], 'AIM', '2-1-6 4-1-17 4-3-19 5-6-13 6-4-1'],
     ['what its ACS names', ['REMOTE'], 'AIM', '2-3-15 3-5-4 4-2-9 7-6-5 7-6-13'],
-  ])('%s: %s', (_subject, trackIds, book, numbers) => {
+  ])('%s: %j', (_subject, trackIds, book, numbers) => {
     const listed = new Set(rowsOf('newer').map((row) => `${row.track_id} ${row.section_id}`));
     const needed = trackIds.flatMap((id) => numbers.split(/\s+/).map((n) => `${id} ${book}-${n}`));
     expect(needed.filter((row) => !listed.has(row))).toEqual([]);

@@ -31,10 +31,10 @@ function PassageSheet({
   const anchor = useMemo(() => anchorAt(plainText, start, end), [plainText, start, end]);
   if (existing) return <HighlightEditor id={existing.id} onClose={onClose} />;
 
-  async function write(style: HighlightStyle) {
+  function write(style: HighlightStyle) {
     // An Undo could otherwise put a second highlight on these very words.
-    await finishDeletions();
-    await saveHighlight({ id, sectionId, start, end, ...anchor, ...style });
+    void finishDeletions();
+    return saveHighlight({ id, sectionId, start, end, ...anchor, ...style });
   }
 
   return (

@@ -8,6 +8,7 @@ import {
   listRecentSearches,
   saveRecentSearch,
 } from '../../db/searchRepository';
+import { holdTaps } from '../../ui/TapShield';
 import { showToast } from '../../ui/toast';
 
 const queryKey = ['recentSearches'];
@@ -27,5 +28,7 @@ export function rememberSearch(typed: string) {
   refreshAfter(saveRecentSearch(query), 'This search was not added to your recent ones.');
 }
 
-export const forgetSearches = () =>
+export function forgetSearches() {
+  holdTaps();
   refreshAfter(clearRecentSearches(), 'Your recent searches were not cleared.');
+}

@@ -21,7 +21,7 @@ export function TrackSummary({ name, progress, next, onOpen, onSwitch }: Props) 
   const isPro = useIsPro();
 
   return (
-    <Panel>
+    <Panel className="mb-2">
       <AppText kind="smallStrong" tone="warning">
         This list was made by AI. No instructor has reviewed it.
       </AppText>

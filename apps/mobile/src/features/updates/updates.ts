@@ -8,6 +8,7 @@ import { UpdateFault } from '../../api/updateFault';
 import { activateReadyEditions, listEditions } from '../../db/editionRepository';
 import { queryCache } from '../../db/queryCache';
 import { confirmCurrent, markAttempt, markLaterFormat } from '../../db/updateRepository';
+import { holdTaps } from '../../ui/TapShield';
 import { showToast } from '../../ui/toast';
 import { reportCrash } from '../crashReports/startCrashReports';
 import { EDITIONS_KEY } from '../library/editions';
@@ -103,6 +104,7 @@ export function checkIfDue(): void {
 
 export async function applyUpdate(): Promise<void> {
   if (useUpdates.getState().activity !== 'idle') return;
+  holdTaps();
   useUpdates.setState({ activity: 'applying' });
   try {
     await activateReadyEditions();

@@ -137,6 +137,12 @@ describe('with one highlight', () => {
     await fc.assert(property, { seed: 1, numRuns: 30 });
   });
 
+  test('a highlight whose offset is off is found by its words', async () => {
+    const { id } = await device.db.get('DELETE FROM highlight RETURNING id');
+    await importTo(device, file.replace(/"start":\d+/, '"start":9999'));
+    expect(await device.shown(id)).toContain('pilot [picks a field] early');
+  });
+
   test('a file that is cut off anywhere is refused as such', () => {
     for (let length = 1; length < file.length; length += 1) {
       expect(() => readSavedFile(file.slice(0, length))).toThrow('cut off');

@@ -1,10 +1,11 @@
 import { describeWithCorpus, fixtureStore } from '../../../../../../tests/support/shared';
 import { nativeTurns } from '../../../../__tests__/support/native/nativeModule';
 import { phone } from '../../../../__tests__/support/phone';
+import { database } from '../../../db/database';
 import { findSection } from '../../../db/sectionRepository';
 import { useToast } from '../../../ui/toast';
 import { usePreferences } from '../../settings/preferences';
-import { repairLibrary, startApp } from '../../startup/startup';
+import { startApp } from '../../startup/startup';
 import { applyUpdate } from '../../updates/updates';
 import { pause, play, resume, stop, usePlayer } from '../player';
 import { sectionScript } from '../script/sectionScript';
@@ -143,9 +144,11 @@ test('applying an update stops the old text', async () => {
 
 describeWithCorpus('a long section', () => {
   beforeAll(async () => {
+    await database.close();
+    phone.disk.format();
     phone.installBuild(fixtureStore('newer'));
     phone.build.editions = phone.build.editions.filter(({ book }) => book === 'REG');
-    await repairLibrary();
+    await startApp();
   });
 
   test('is spoken once and in order, and play resumes at the sentence that pause cut', async () => {
