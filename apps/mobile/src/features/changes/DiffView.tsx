@@ -40,7 +40,7 @@ export function DiffView({ change, onTurn }: Props) {
   const isComparison = change.kind === 'amended' && change.extent !== 'number';
   const roomForTwo = usePageColumn(WIDEST).width >= SIDE_BY_SIDE_FROM * Math.max(1, useTextScale());
   const isSideBySide = isComparison && roomForTwo;
-  const { margin } = usePageColumn(isSideBySide ? WIDEST : undefined);
+  const { margin, bottomPadding } = usePageColumn(isSideBySide ? WIDEST : undefined);
 
   const entries = useMemo(() => {
     const text = change.newHtml ?? change.oldHtml ?? '';
@@ -86,7 +86,7 @@ export function DiffView({ change, onTurn }: Props) {
         ListHeaderComponent={
           <DiffHeader change={change} isSideBySide={isSideBySide} isChanged={isChanged} />
         }
-        contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: 24 }}
+        contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: bottomPadding }}
       />
       {isPro && <DiffControls changeId={change.id} steps={steps} onTurn={onTurn} />}
     </>
