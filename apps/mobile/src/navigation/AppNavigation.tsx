@@ -1,7 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
+import { stop } from '../features/speech/player';
 import { ChangesScreen } from '../screens/ChangesScreen';
 import { ContentsScreen } from '../screens/ContentsScreen';
 import { DiffScreen } from '../screens/DiffScreen';
@@ -38,6 +39,8 @@ export function AppNavigation() {
     }),
     [dark, palette],
   );
+  // On the recovery screen, or once Android has destroyed the activity, nothing could stop speech.
+  useEffect(() => stop, []);
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>

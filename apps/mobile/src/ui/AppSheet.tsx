@@ -103,7 +103,7 @@ export function AppSheet({ title, onClose, onBack, pinned, spot, children }: Pro
       {...ONLY_UP_OR_DOWN}
       style={{ marginLeft: marginAt('left'), marginRight: marginAt('right') }}
       topInset={insets.top}
-      maxDynamicContentSize={useIsShort() ? height - insets.top - 8 : height * 0.8}
+      maxDynamicContentSize={useIsShort() ? height - insets.top - 28 : height * 0.8}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={Background}

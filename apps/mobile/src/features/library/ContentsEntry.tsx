@@ -44,7 +44,7 @@ function Entry(row: ContentsRow) {
   const number = isGroup
     ? joined(label, sectionRange(row))
     : label.replace(/^(?:\d+ CFR )?(?:Part \w+, |AIM )?/, '');
-  const frame = isHeading ? 'mt-3 rounded-xl border' : 'mt-0 rounded-none border-b';
+  const frame = isHeading ? 'mb-1 mt-3 rounded-xl border' : 'my-0 rounded-none border-b';
   const fill = selected ? 'bg-accentSoft' : isHeading ? 'bg-surface' : 'bg-transparent';
   const isStacked = number.length > LONGEST_NUMBER;
   const lead = !traitsOf(id).isAlphabetical && (

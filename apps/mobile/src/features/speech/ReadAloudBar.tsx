@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useReturnToReader } from '../../navigation/useReturnToReader';
@@ -6,7 +5,7 @@ import { AppText } from '../../ui/AppText';
 import { holdTaps } from '../../ui/TapShield';
 import { ToolButton } from '../../ui/ToolButton';
 import { useProGate } from '../pro/useProGate';
-import { attachControls, pause, play, resume, stop, usePlayer } from './player';
+import { pause, play, resume, stop, usePlayer } from './player';
 import { SpeedButton } from './SpeedButton';
 
 /** `className` replaces the spacing and the line that part it from the next bar of a dock. */
@@ -14,7 +13,6 @@ export function ReadAloudBar({ className = 'border-b border-line py-1' }) {
   const returnToReader = useReturnToReader();
   const withPro = useProGate();
   const { section, isPlaying } = usePlayer();
-  useEffect(attachControls, []);
   if (!section) return null;
 
   const { id, track, citation, heading, previousId, nextId } = section;

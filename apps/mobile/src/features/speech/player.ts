@@ -37,7 +37,6 @@ let session: AudioSession | undefined;
 let voices: Voice[] = [];
 /** Counts presses, so that a section which is still loading gives way to a later one. */
 let request = 0;
-let attachedControls = 0;
 
 /** Stops the voice and leaves the session as it is: after a call, the system restarts that. */
 function hush() {
@@ -121,18 +120,6 @@ async function start(cue?: Cue) {
 export const play = (cue: Cue) => start(cue);
 
 export const resume = () => start();
-
-/**
- * Call while a bar is mounted. Speech ends with the last one: on the recovery screen, or when
- * Android destroys the activity and the engine with it, nothing could stop it.
- */
-export function attachControls(): () => void {
-  attachedControls += 1;
-  return () => {
-    attachedControls -= 1;
-    if (attachedControls === 0) stop();
-  };
-}
 
 /** Says a line in the chosen voice, unless a section is already being heard in it. */
 export async function previewVoice(): Promise<void> {
