@@ -69,8 +69,10 @@ const shownList = () =>
   readerList()?.querySelector(PIECE)?.checkVisibility({ opacityProperty: true }) && readerList();
 
 async function listAtRest() {
+  const deadline = Date.now() + 20_000;
   for (let last, frames = 0; frames < AT_REST_FRAMES;) {
     await frame();
+    if (Date.now() > deadline) throw new Error('never comes to rest');
     const list = shownList();
     const now = list && `${list.scrollTop}/${list.scrollHeight}/${list.clientHeight}`;
     [last, frames] = [now, now && now === last ? frames + 1 : 0];

@@ -96,7 +96,9 @@ export async function sweepPlaces(app, places, onFault = (_fault) => {}) {
   for (const [turn, screen] of SCREENS.entries()) {
     await useScreen(app, screen);
     for (const place of places.filter((_, index) => index % SCREENS.length === turn)) {
-      const fault = await app.page.evaluate((one) => globalThis.sweepPlace(one), place);
+      const fault = await app.page
+        .evaluate((one) => globalThis.sweepPlace(one), place)
+        .catch(String);
       if (!fault) continue;
       const where = `${screen.size.width} pt, ${screen.textScale * 100}%`;
       faults.push(`${place.id} ${JSON.stringify(place.params)} at ${where}: ${fault}`);

@@ -59,6 +59,7 @@ runScript(async () => {
     const app = driveApp(page, site.url);
     await app.install();
     page.on('pageerror', (error) => report(`${page.url()} threw: ${error.message}`));
+    page.on('load', () => console.log(`Page ${turn + 1} is at ${page.viewportSize().width} pt`));
     await SWEEPS[name].run(app, items.slice(turn * share, (turn + 1) * share), report);
   }
   console.log(`Opening ${items.length} in ${PAGES} pages`);
