@@ -37,8 +37,10 @@ window.sweepSection = async ({ id, heading, plainText }) => {
     return 'is blank';
   }
 
+  // Two time zones on one line of a table get a row each, and a card shows what "Do." stands for.
   let unseen = plainText
-    .split(/[\n\t]/)
+    .split(/[\n\t]|(?<=Standard Time) /)
+    .filter((line) => !/^\.*do\.?$/i.test(line))
     .map(squeezed)
     .filter(Boolean);
   let isAtEnd = false;
