@@ -26,7 +26,7 @@ const SCREENS = {
     },
   ],
   figure: [
-    '/section/AIM-2-1-2?path=a3',
+    '/section/AIM-2-1-2?path=FIG-2-1-1',
     async (app) => {
       await app.button(/Open full screen/).click();
       await app.button('Zoom in').waitFor();

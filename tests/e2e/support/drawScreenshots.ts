@@ -62,6 +62,8 @@ runScript(async () => {
   const site = await serveWebExport(webBuild('sample'), 0);
   const browser = await chromium.launch(chromiumOptions);
   const app = driveApp(await browser.newPage(), site.url);
+  // A day on which the sample is current.
+  await app.page.clock.install({ time: new Date('2025-01-10') });
   await app.install();
 
   for (const [name, shots] of Object.entries(PICTURES)) {

@@ -20,6 +20,7 @@ export const phone = {
   drive,
   speech,
   storage,
+  wakeLocks: new Set(),
 
   /** Installs a build with this store's editions over the one that is there. */
   installBuild(store) {

@@ -15,6 +15,10 @@ const NATIVE_MODULES = {
   ExpoCrypto: cryptoModule,
   ExpoDocumentPicker: documentPickerModule,
   ExpoSharing: sharingModule,
+  ExpoKeepAwake: () => ({
+    activate: async (tag) => phone.wakeLocks.add(tag),
+    deactivate: async (tag) => phone.wakeLocks.delete(tag),
+  }),
   ExpoSpeech: speechModule,
   ExpoSQLite: sqliteModule,
   FileSystem: fileSystemModule,
