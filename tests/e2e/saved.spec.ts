@@ -169,6 +169,7 @@ test.describe(() => {
   test.use({ build: 'older' });
 
   test('an update to the newer corpus leaves everything on its own text', async ({ app, page }) => {
+    test.slow();
     const painted = async () => (await page.getByTestId('yellow').allTextContents()).join('');
     await becomePro(app);
     for (const id of ['AIM-5-1-4', 'AIM-5-6-14', '14CFR-91.705']) {

@@ -37,10 +37,13 @@ let session: AudioSession | undefined;
 let voices: Voice[] = [];
 /** Counts presses, so that a section which is still loading gives way to a later one. */
 let request = 0;
+/** Kept so that a new speed, which also counts as a press, does not undo a skip. */
+let loadingCue: Cue | undefined;
 
 /** Stops the voice and leaves the session as it is: after a call, the system restarts that. */
 function hush() {
   request += 1;
+  loadingCue = undefined;
   void recital?.hush();
   usePlayer.setState({ isPlaying: false });
 }
@@ -89,8 +92,9 @@ async function load({ id, track, offset }: Cue) {
 }
 
 /** With no cue, it goes on with the section that is loaded. */
-async function start(cue?: Cue) {
+async function start(cue = loadingCue) {
   const thisRequest = ++request;
+  loadingCue = cue;
   try {
     const [loaded, found] = await Promise.all([
       cue && load(cue),
@@ -98,6 +102,7 @@ async function start(cue?: Cue) {
       session ?? allowBackgroundAudio(),
     ]);
     if (thisRequest !== request) return;
+    loadingCue = undefined;
     voices = found;
     if (voices.length === 0) {
       pause();

@@ -73,6 +73,14 @@ test('a new speed or voice takes over at the current sentence', async () => {
   expect(speech.queue[0]).toMatchObject({ text, speed: 1.5, voice });
 });
 
+test('a new speed does not undo a skip that is still loading', async () => {
+  await play({ id: FIRST });
+  void play({ id: '14CFR-9000.21' });
+  usePreferences.setState({ speechRate: 1.5 });
+  await nativeTurns();
+  expect(speaking()).toMatch(/^section 9000 point 21/);
+});
+
 test('a stored voice that has gone gives way to the system’s', async () => {
   usePreferences.setState({ voiceId: 'uninstalled' });
   await play({ id: FIRST });
