@@ -70,6 +70,14 @@ module.exports = typescript.config(
     'expo*',
     '**/apps/**',
   ]),
+  {
+    ...forbidImports(
+      ['packages/edition/**/__tests__/**'],
+      'A test that needs the backend belongs in tests/device.',
+      ['**/apps/**', '**/tests/support/**'],
+    ),
+    ignores: [],
+  },
   forbidImports([`${MOBILE}/features/**`], 'Screens compose features, not the reverse.', [
     '**/screens/**',
     '**/db/database',

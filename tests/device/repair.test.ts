@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { StorageError } from '@avregs/edition/errors';
@@ -16,7 +16,12 @@ import { queuedDatabase } from '@avregs/edition/sql';
 
 import { installEntries, installStore } from '../../apps/backend/src/device';
 import { openNodeConnection } from '../../apps/backend/src/sqlite/nodeConnection';
-import { manualOf } from '../../packages/edition/src/install/__tests__/texts';
+import {
+  expectUserData,
+  FROZEN_VERSIONS,
+  frozenBytes,
+} from '../../packages/edition/src/schema/__tests__/frozen';
+import { manualOf } from '../support/inventedManual';
 import { overwriteFirstPageOf, overwritePage, pagesOf } from '../support/damage';
 import { activeContent, highlight, saveSection } from '../support/device';
 import {
@@ -95,6 +100,9 @@ beforeAll(async () => {
   }
   await highlight(db, '14CFR-901.1', 'Fly kite 0 in steady wind. '.repeat(400).trim());
   await db.run(`INSERT INTO recent_search VALUES ('kite “tail” ✈', 1)`);
+  await db.run(
+    `INSERT INTO recent_place SELECT id, '', 0, 'Fly', body_hash, 1 FROM section WHERE id = '14CFR-901.2'`,
+  );
   await refreshSpareCopy(db, files);
   [content, saved] = [await activeContent(db), await keptRows(db)];
   await db.close();
@@ -236,6 +244,37 @@ test('after a kill during a repair, the old file opens and the new one goes', as
   expect(await killed.files.list()).toContain('avregs-1.db');
   expect(await keptRows(killed.db)).toEqual(saved);
   await expectWorkingLibrary(killed);
+});
+
+describe.each(FROZEN_VERSIONS)('a database of version %i keeps its user data', (version) => {
+  async function phoneAndLaterBooks(firstParagraph) {
+    const [phone, later] = [phoneAt(newFolder()), newFolder()];
+    writeFileSync(phone.file, frozenBytes(version));
+    await publishDrafts(later, [
+      regulations('2025-01-01', [
+        rule('901.1', 'Kites', firstParagraph, '(b) Fly it in a steady wind.'),
+        rule('901.2', 'Balloons', 'A balloon may be any colour.'),
+      ]),
+      manualOf('2020-01-01', 'Gliders'),
+      glossary('2020-01-01', [term('KITE', 'A tethered sail.')]),
+    ]);
+    return { ...phone, install: (db) => installStore(db, later) };
+  }
+
+  test('through an update', async () => {
+    const { db, install } = await phoneAndLaterBooks('(a) A kite needs a long tail.');
+    await upgradeSchema(db);
+    await install(db);
+    expect((await search(db, '"long tail"')).results).toHaveLength(1);
+    await expectUserData(db);
+  });
+
+  test('through a repair', async () => {
+    const { db, file, files, install } = await phoneAndLaterBooks('(a) A kite needs a tail.');
+    overwriteFirstPageOf(file, 'body');
+    expect(await repairDatabase(db, files, install)).toEqual({ losses: [], setbacks: [] });
+    await expectUserData(db);
+  });
 });
 
 describe('the spare copy', () => {

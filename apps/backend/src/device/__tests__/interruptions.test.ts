@@ -5,7 +5,7 @@ import path from 'node:path';
 import { activateReadyEditions } from '@avregs/edition/install';
 import { buildSync } from 'esbuild';
 
-import { manualOf, TEXTS } from '../../../../../packages/edition/src/install/__tests__/texts';
+import { manualOf, TEXTS } from '../../../../../tests/support/inventedManual';
 import {
   activeContent,
   highlight,

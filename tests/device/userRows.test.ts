@@ -1,9 +1,4 @@
-import {
-  highlight,
-  saveSection,
-  storeAndDevice,
-  userData,
-} from '../../../../../tests/support/device';
+import { highlight, saveSection, storeAndDevice, userData } from '../support/device';
 import {
   glossary,
   manual,
@@ -12,9 +7,9 @@ import {
   scratchFolders,
   term,
   topic,
-} from '../../../../../tests/support/drafts';
-import { activateReadyEditions } from '..';
-import { manualOf, TEXTS } from './texts';
+} from '../support/drafts';
+import { activateReadyEditions } from '@avregs/edition/install';
+import { manualOf, TEXTS } from '../support/inventedManual';
 
 const newFolder = scratchFolders();
 

@@ -1,13 +1,6 @@
-import { search } from '..';
-import { storeAndDevice } from '../../../../../tests/support/device';
-import {
-  glossary,
-  paragraph,
-  regulations,
-  rule,
-  scratchFolders,
-  term,
-} from '../../../../../tests/support/drafts';
+import { search } from '@avregs/edition/search';
+import { storeAndDevice } from '../../support/device';
+import { glossary, paragraph, regulations, rule, scratchFolders, term } from '../../support/drafts';
 
 const newFolder = scratchFolders();
 const ids = async (db, query, filter) =>

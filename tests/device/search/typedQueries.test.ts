@@ -1,6 +1,6 @@
-import { findHits, findText, search } from '..';
-import { installStore, openDevice } from '../../../../../apps/backend/src/device';
-import { describeWithCorpus, fixtureStore } from '../../../../../tests/support/shared';
+import { findHits, findText, search } from '@avregs/edition/search';
+import { installStore, openDevice } from '../../../apps/backend/src/device';
+import { describeWithCorpus, fixtureStore } from '../../support/shared';
 
 it('takes ligatures and full-width letters as ordinary ones when finding in a text', () => {
   for (const find of [findHits, findText]) {

@@ -1,4 +1,4 @@
-import { manual, topic } from '../../../../../tests/support/drafts';
+import { manual, topic } from './drafts';
 
 export const TEXTS = {
   Kites: 'A kite is flown on a line from the ground, and its flier keeps well clear of wires.',

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { toBodyHtml } from '../../../../../apps/backend/src/markup/toBodyHtml';
-import { paragraph } from '../../../../../tests/support/drafts';
-import { readBlocks } from '../../markup';
-import { cutLeadIn, cutTo, cutToSentences } from '../cuts';
-import { quoteAt } from '../quote';
-import { excerptOf } from '../snippet';
+import { toBodyHtml } from '../../../apps/backend/src/markup/toBodyHtml';
+import { paragraph } from '../../support/drafts';
+import { readBlocks } from '@avregs/edition/markup';
+import { cutLeadIn, cutTo, cutToSentences } from '../../../packages/edition/src/search/cuts';
+import { quoteAt } from '../../../packages/edition/src/search/quote';
+import { excerptOf } from '../../../packages/edition/src/search/snippet';
 
 function quote(body, words) {
   const blocks = readBlocks(toBodyHtml(body));

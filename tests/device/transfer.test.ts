@@ -1,14 +1,9 @@
 import fc from 'fast-check';
 
-import {
-  highlight,
-  saveSection,
-  storeAndDevice,
-  userData,
-} from '../../../../../tests/support/device';
-import { regulations, rule, scratchFolders } from '../../../../../tests/support/drafts';
-import { manualOf } from '../../install/__tests__/texts';
-import { assertFileFits, gatherSaved, importSaved, readSavedFile } from '..';
+import { highlight, saveSection, storeAndDevice, userData } from '../support/device';
+import { regulations, rule, scratchFolders } from '../support/drafts';
+import { manualOf } from '../support/inventedManual';
+import { assertFileFits, gatherSaved, importSaved, readSavedFile } from '@avregs/edition/saved';
 
 const newFolder = scratchFolders();
 const NOTHING_NEW = { bookmarks: 0, highlights: 0, studied: 0 };

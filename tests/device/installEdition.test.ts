@@ -4,10 +4,15 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 
-import { openDevice } from '../../../../../apps/backend/src/device';
-import { activeContent, saveSection, storeAndDevice } from '../../../../../tests/support/device';
-import { regulations, rule, scratchFolders } from '../../../../../tests/support/drafts';
-import { activateReadyEditions, installEdition, listEditions, wantsEdition } from '..';
+import { openDevice } from '../../apps/backend/src/device';
+import { activeContent, saveSection, storeAndDevice } from '../support/device';
+import { regulations, rule, scratchFolders } from '../support/drafts';
+import {
+  activateReadyEditions,
+  installEdition,
+  listEditions,
+  wantsEdition,
+} from '@avregs/edition/install';
 
 const newFolder = scratchFolders();
 const kites = (day, feet) =>
