@@ -19,7 +19,8 @@ export function DisclaimerPage() {
             Aviation Regulations Reference
           </AppText>
           <AppText tone="muted">
-            All of 14 CFR, the AIM and the Pilot/Controller Glossary, with no signal needed.
+            All of 14 CFR, the NTSB’s and TSA’s rules for pilots, the AIM and the Pilot/Controller
+            Glossary, with no signal needed.
           </AppText>
           <Panel>
             <AppText kind="overline" tone="accent">
