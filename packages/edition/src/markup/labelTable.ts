@@ -8,6 +8,7 @@ import {
 } from './readTable';
 import { isSum, readGroups } from './tableGroups';
 import { isBanner, isHeadingsOfGroup, readHeadings, type TableHeadings } from './tableHeadings';
+import { DITTO } from './vocabulary';
 
 export interface LabelledCell {
   /** It starts before its row where a merged cell, a blank or "Do." carries it down from above. */
@@ -35,7 +36,6 @@ export interface LabelledTable extends TableHeadings {
   rows: LabelledRow[];
 }
 
-const DITTO = /^\.*do\.?$/i;
 const ITEM_NUMBER = /^(?:\w{1,3}\.)+\w?$|^\(\w{1,4}\)$|^\d\d?$/;
 
 /** The row's cells, with what its leading blanks and its dittos repeat filled in from above. */

@@ -1,5 +1,6 @@
 import { toPlainText } from './plainText';
 import { readAttributes, type BodyBlock } from './readBlocks';
+import { unfoldTable } from './unfoldTable';
 
 /** Inline markup and the place of its text in `plainText`. */
 export interface HtmlSpan {
@@ -34,7 +35,7 @@ export interface Grid {
 
 const PART = /<(thead|tbody|tfoot|tr)>|<(caption|th|td)(?: [^>]*)?>(.*?)<\/\2>/g;
 
-/** Places each cell of a table block in its row and column, as a browser would. */
+/** Places each cell of a table block in its row and column, as a browser would, and unfolds it. */
 export function readTable(block: BodyBlock): Grid {
   const grid: Grid = { rows: [], cells: [], columnCount: 0 };
   let group: GridRow['group'] = 'tbody';
@@ -70,7 +71,7 @@ export function readTable(block: BodyBlock): Grid {
       grid.columnCount = Math.max(grid.columnCount, column);
     }
   }
-  return grid;
+  return unfoldTable(grid);
 }
 
 function placedCell(passage: HtmlSpan, element: string, row: number, column: number): GridCell {

@@ -34,3 +34,6 @@ export type SpanClass =
   | 'counted'
   /** Words that are ours and not the government's, such as a missing figure's placeholder. */
   | 'aside';
+
+/** A table cell that stands for the one above it. */
+export const DITTO = /^\.*do\.?$/i;

@@ -127,3 +127,27 @@ test('every cell with words is a title, a heading or in its own row, in any tabl
     { seed: 27, numRuns: 500 },
   );
 });
+
+test('where the headings repeat side by side, each half of a row has its own label', () => {
+  const head = 'Limits{6}\nKite{/2}|Wind{2}|Kite{/2}|Wind{2}\nLeast|Most|Least|Most';
+  const body = '|||Delta|3|4\nBox|1|2|Sled|5|6\nIn knots.{6}';
+  expect(said(head, body)).toEqual([
+    'Kite: Delta / Wind, Least: 3 / Wind, Most: 4',
+    'Kite: Box / Wind, Least: 1 / Wind, Most: 2',
+    'Kite: Sled / Wind, Least: 5 / Wind, Most: 6',
+  ]);
+  for (const { row, labels } of table(head, body).rows)
+    expect(labels.map(({ cell }) => cell.start)).toEqual([row.start]);
+});
+
+test('repeated headings that are left in the body are given once', () => {
+  const body = 'Over|Up to|Paces|Over|Up to|Paces\n1|2|10|3|4|20';
+  expect(said('Wind{2}|Line|Wind{2}|Line', body)).toEqual([
+    'Wind, Over: 1 / Wind, Up to: 2 / Line, Paces: 10',
+    'Wind, Over: 3 / Wind, Up to: 4 / Line, Paces: 20',
+  ]);
+});
+
+test('a ditto never takes its value from the other half', () => {
+  expect(said('A|B|A|B', 'Box|1|Sled|2\nCone|Do.|Star|3')[1]).toMatch(/^A: Cone \/ B: 1/);
+});
