@@ -56,7 +56,8 @@ export class Targets {
   /** Lands on the paragraph, or else on its nearest ancestor, or else on the section. */
   section(id: string | undefined, path = ''): (LinkTarget & { kind: 'section' }) | undefined {
     if (!id || !this.paths.has(id)) return undefined;
-    const nearest = lineageOf(path).find((candidate) => this.pathsOf(id).has(candidate));
+    // The path of a glossary's item is its name, which has no steps.
+    const nearest = [path, ...lineageOf(path)].find((candidate) => this.pathsOf(id).has(candidate));
     return nearest ? { kind: 'section', id, path: nearest } : { kind: 'section', id };
   }
 

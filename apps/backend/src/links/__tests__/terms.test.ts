@@ -75,3 +75,10 @@ it('names the item that a term means', () => {
   const [{ runs }] = linked('AIM-4-2-1', 'Class B airspace').blocks;
   expect(runs[0].link).toEqual({ kind: 'term', id: 'PCG:BUSY AIRSPACE', item: 'CLASS B' });
 });
+
+it("keeps the item that a glossary entry's pointer leads to", () => {
+  const link = { kind: 'section', id: 'PCG:BUSY AIRSPACE', path: 'CLASS B' };
+  expect(linked('PCG:CLASS B AIRSPACE', ofRuns({ text: 'BUSY AIRSPACE', link })).text).toBe(
+    '[BUSY AIRSPACE|PCG:BUSY AIRSPACE#CLASS B]',
+  );
+});
