@@ -97,6 +97,7 @@ it.each([
     ['East Time=1', 'Mid Time=2', 'West Time=3', 'Far Time=4'],
   ],
   ['A<br>B<br>C', 'Arch<br>Box', undefined],
+  ['Big Red<br>Box<br>Kite', 'Long<br>Silk<br>Line', undefined],
   ['<b>A<br>B</b><br>C', 'Arch<br>Box<br>Cone', undefined],
 ])('pairs the lines of %s with those of %s', (left, right, expected) => {
   const pairs = pairedLines(span(left), span(right), true);
@@ -143,5 +144,24 @@ describe('a copy', () => {
     expect(copy('these', 'behind')).toBe(
       'these:\nBox kites:\nKite: Small\nFlyer: Under 12\nDistance: 5 paces ahead\n2 paces behind',
     );
+  });
+});
+
+describe('a copy of packed rows', () => {
+  const html = table('Code|Kite', 'A<br>B<br>C|Arch<br>Box<br>(square)<br>Cone');
+  const whole = { start: 0, end: 99 };
+
+  it('gives a pair a line', () => {
+    expect(quotedText(readBlocks(html), whole)).toBe(
+      'Code: A; Kite: Arch\nCode: B; Kite: Box (square)\nCode: C; Kite: Cone',
+    );
+    expect(quotedText(readBlocks(html.replace(/<thead>.*<\/thead>/, '')), whole)).toBe(
+      'A: Arch\nB: Box (square)\nC: Cone',
+    );
+  });
+
+  it('gives one value only the line beside it', () => {
+    const start = toPlainText(html).indexOf('Cone');
+    expect(quotedText(readBlocks(html), { start, end: start + 4 })).toBe('Code: C; Kite: Cone');
   });
 });

@@ -4,27 +4,63 @@ import {
   rowLines,
   type BodyBlock,
   type HtmlSpan,
+  type LabelledCell,
+  type LabelledRow,
 } from '@avregs/edition/markup';
 import type { TextRange } from '@avregs/edition/search';
 
+import { pairedLines } from '../table/pairedLines';
 import { headsRows, isCarried, recordsOf, valuesByRow, type TableRecord } from '../table/records';
 
 const within = ({ text, start }: HtmlSpan, range: TextRange) =>
   text.slice(Math.max(0, range.start - start), Math.max(0, range.end - start));
+
+/** A line a cell, or a line a pair where two cells pack several rows. Labels are given whole. */
+function quotedRow(row: LabelledRow, range: TextRange): string[] {
+  const cells = [...row.labels, ...row.values];
+  const named = ({ cell, headings }: LabelledCell, text: string) => {
+    const values = text ? [{ cell: { ...cell, text }, headings }] : [];
+    return rowLines({ ...row, groups: [], labels: [], values });
+  };
+  const taken = ({ cell }: LabelledCell, part: HtmlSpan = cell) =>
+    isCarried(cell, row) ? part.text : within(part, range);
+
+  const lines = rowLines({ ...row, labels: [], values: [] });
+  let paired: LabelledCell | undefined;
+  for (const [index, left] of cells.entries()) {
+    if (left === paired) continue;
+    const right = cells[index + 1];
+    const isLabel = index < row.labels.length;
+    const pairs = pairedLines(left.cell, right?.cell, isLabel);
+    if (!right || !pairs) {
+      lines.push(...named(left, isLabel ? left.cell.text : taken(left)));
+      continue;
+    }
+    paired = right;
+    for (const [key, meaning] of pairs) {
+      const value = taken(right, meaning);
+      if (!value && !taken(left, key)) continue;
+      const gap = right.headings.length > 0 ? '; ' : ': ';
+      const pair = [...named(left, key.text.replace(/:$/, '')), ...named(right, value)];
+      lines.push(pair.join(gap).replaceAll('\n', ' '));
+    }
+  }
+  return lines;
+}
 
 function quotedRecord(record: TableRecord, range: TextRange): string[] {
   const [first, ...rest] = record.filter(
     ({ row }) => row.start < range.end && row.end > range.start,
   );
   if (!first) return [];
-  const touched: TableRecord = [first, ...rest];
-  const values = valuesByRow(touched).flatMap((own, index) =>
-    own.map(({ cell, headings }) => {
-      const text = isCarried(cell, touched[index] ?? first) ? cell.text : within(cell, range);
-      return { cell: { ...cell, text }, headings };
-    }),
-  );
-  return [rowLines({ ...first, values: values.filter(({ cell }) => cell.text) }).join('\n')];
+  const [, ...added] = valuesByRow([first, ...rest]);
+  const later = rest.map(({ row }, at) => ({
+    row,
+    groups: [],
+    labels: [],
+    values: added[at] ?? [],
+  }));
+  return [[first, ...later].flatMap((row) => quotedRow(row, range)).join('\n')];
 }
 
 function quotedTable(block: BodyBlock, range: TextRange): string {

@@ -21,6 +21,9 @@ function itemsOf({ html, start }: HtmlSpan): HtmlSpan[] {
 const isBalanced = ({ html }: HtmlSpan) =>
   html.split(/<(?!br|img|\/)/).length === html.split('</').length;
 
+/** "New York⏎Kennedy⏎Airport" is one name, wrapped by hand. */
+const isWrapped = ({ text }: HtmlSpan) => /^.*(?:\n[A-Z][a-z]+)+$/.test(text);
+
 /**
  * Some tables pack several rows into one, a line each: "A⏎B⏎C" beside their three meanings. Drawn
  * as two cells, one wrapped line would put every later meaning beside the wrong letter. Two lines
@@ -28,6 +31,7 @@ const isBalanced = ({ html }: HtmlSpan) =>
  */
 export function pairedLines(left: HtmlSpan, right: HtmlSpan | undefined, isLabel: boolean) {
   if (!right || !left.html.includes('<br>')) return undefined;
+  if (isWrapped(left) && isWrapped(right)) return undefined;
   const [keys, meanings] = [itemsOf(left), itemsOf(right)];
   const pairs =
     keys.length === meanings.length &&
