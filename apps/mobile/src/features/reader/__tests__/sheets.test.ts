@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { shortened } from '../html/shownText';
 import { citedBlocks } from '../sheets/citedBlocks';
-import { letterIndexOf, outlineOf } from '../sheets/outline';
+import { hasOutline, letterIndexOf, outlineOf } from '../sheets/outline';
 
 function item(path, words) {
   const steps = path.match(/\(.*?\)/g);
@@ -52,6 +52,36 @@ it('outlines a list of definitions by its terms, and indexes them by letter', ()
   const entries = outlineOf(blocksOf(...lines), 0);
   expect(entries.map(({ text }) => text)).toEqual(terms);
   expect(letterIndexOf(entries)[1]).toEqual(['B', entries[2]]);
+});
+
+it('indexes labelled definitions only where they are many and alphabetical', () => {
+  const indexOf = (initials) => {
+    const lines = [...initials].map((letter, at) =>
+      item(`(${String.fromCharCode(97 + at)})`, `<i>${letter}ail</i> means this.`),
+    );
+    return letterIndexOf(outlineOf(blocksOf(...lines), 0));
+  };
+  expect(indexOf('AACDFEGHKMPT')[1]).toMatchObject(['C', { label: '(c)', text: 'Cail' }]);
+  expect(indexOf('TACPFEMHKGAD')).toEqual([]);
+  expect(indexOf('ACDEFG')).toEqual([]);
+});
+
+it('outlines a long alphabetical table by the first row of each letter', () => {
+  const tableOf = (initials) => {
+    const rows = [...initials].flatMap((letter) =>
+      [...'ABCDEFGHIJ'].map(
+        (next) => `<tr><td>${letter}${next}</td><td>Some kind of kite</td></tr>`,
+      ),
+    );
+    return blocksOf(`<table><tbody>${rows.join('')}</tbody></table>`);
+  };
+  const blocks = tableOf('ABCDEFGHIJKL');
+  expect(hasOutline(blocks)).toBe(true);
+  expect(letterIndexOf(outlineOf(blocks, 0))[2]).toMatchObject([
+    'C',
+    { offset: blocks[0].text.indexOf('CA') },
+  ]);
+  expect(hasOutline(tableOf('123456789012'))).toBe(false);
 });
 
 it('gives a very long outline its second level only where the reader stands', () => {

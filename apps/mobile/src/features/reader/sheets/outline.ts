@@ -1,6 +1,7 @@
 import { leadInsOf, stepsOf, type BodyBlock } from '@avregs/edition/markup';
 
 import { shortened, shownText } from '../html/shownText';
+import { FEWEST_INDEXED_TERMS, initialOf, labelledTerms, rowsByLetter } from './alphabetical';
 
 export interface OutlineEntry {
   /** A paragraph's own label, such as "(b)". */
@@ -8,7 +9,7 @@ export interface OutlineEntry {
   text: string;
   offset: number;
   level: 0 | 1;
-  /** Set on a defined term: its first letter. */
+  /** Set on a defined term, or on a table's rows that start alike: the first letter. */
   letter?: string;
 }
 
@@ -16,7 +17,6 @@ const SHORTEST_WITH_OUTLINE = 2000;
 const LONGEST_TEXT = 72;
 /** The sheet draws them all at once. */
 const MOST_ENTRIES = 400;
-const FEWEST_INDEXED_TERMS = 12;
 
 const LABELLED = /^<span class="label">(.*?)<\/span> ?/;
 const RUN_IN_HEADING = /^<([bi])>(?:(?!<\/\1>).){4,}?(?:[.:—]<\/\1>|<\/\1>[.:—])/;
@@ -57,24 +57,27 @@ function termOf(block: BodyBlock): string | undefined {
 function entryOf(block: BodyBlock, next: BodyBlock | undefined, level: 0 | 1): OutlineEntry {
   const offset = block.start;
   const term = termOf(block);
-  if (term)
-    return {
-      label: '',
-      text: term,
-      offset,
-      level,
-      letter: /[a-z]/i.exec(term.charAt(0))?.[0].toUpperCase(),
-    };
+  if (term) return { label: '', text: term, offset, level, letter: initialOf(term) };
   const inner = innerOf(block);
   // A label with no words of its own is followed at once by its first item.
   const text = openingWordsOf(block) || openingWordsOf(next);
   return { label: shown(LABELLED.exec(inner)?.[1]), text, offset, level };
 }
 
+const letterEntries = (block: BodyBlock, level: 0 | 1): OutlineEntry[] =>
+  rowsByLetter(block).map(([letter, labels]) => ({
+    label: letter,
+    text: shortened(labels.map(({ html }) => shown(html)).join(', '), LONGEST_TEXT),
+    offset: labels[0].start,
+    level,
+    letter,
+  }));
+
 export function hasOutline(blocks: BodyBlock[]): boolean {
   const last = blocks.at(-1);
   const isLong = !!last && last.start + last.text.length >= SHORTEST_WITH_OUTLINE;
-  return isLong && blocks.filter(isLandmark).length > 1;
+  const hasLetters = (block: BodyBlock) => rowsByLetter(block).length > 0;
+  return isLong && (blocks.filter(isLandmark).length > 1 || blocks.some(hasLetters));
 }
 
 /**
@@ -83,12 +86,17 @@ export function hasOutline(blocks: BodyBlock[]): boolean {
  */
 export function outlineOf(blocks: BodyBlock[], offset: number): OutlineEntry[] {
   const leadIns = leadInsOf(blocks);
+  const terms = labelledTerms(blocks);
   const entries = blocks.flatMap((block, index) => {
-    if (!isLandmark(block)) return [];
     const above = leadIns[index]?.filter(isLandmark) ?? [];
-    const isNamed = block.tag !== 'p' || !!termOf(block);
+    const level = above.length === 0 ? 0 : 1;
+    if (!isLandmark(block)) return letterEntries(block, level);
+    const term = terms.get(block);
+    const isNamed = block.tag !== 'p' || !!(term ?? termOf(block));
     if (!isNamed && (above.length > 1 || above.some(termOf))) return [];
-    return entryOf(block, blocks[index + 1], above.length === 0 ? 0 : 1);
+    const entry = entryOf(block, blocks[index + 1], level);
+    if (term) return { ...entry, text: term, letter: initialOf(term) };
+    return [entry, ...letterEntries(block, 1)];
   });
   if (entries.length <= MOST_ENTRIES) return entries;
 
