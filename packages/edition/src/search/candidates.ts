@@ -86,8 +86,9 @@ function shortlist(
 
 /** The rare words of the query pick the sections; the common ones are then sought in those alone. */
 export async function findCandidates(sql: Sql, plan: Plan, scope: SearchOptions) {
+  const isScoped = (scope.filter ?? 'ALL') !== 'ALL' || !!scope.divisionId || !!scope.within;
   async function probe(index: SearchIndex) {
-    const probes = probesOf(plan, index.list);
+    const probes = probesOf(plan, index.list, isScoped);
     const rare = await runProbes(
       sql,
       index,

@@ -1,4 +1,4 @@
-import { foldCase, STOP_WORDS, tokenize, type Form } from './words';
+import { foldCase, stem, STOP_WORDS, tokenize, type Form } from './words';
 
 export interface QueryWord {
   /** Lower case, without a possessive or thousands separators: `pilot`, `14500`, `29 92`. */
@@ -94,10 +94,11 @@ function pairsAround(word: QueryWord, words: QueryWord[]): [Form, Form][] {
   return pairs;
 }
 
-/** `take off` as `takeoff`, but not `in formation` as `information`. */
+/** `take off` as `takeoff`, but not `in formation` as `information`, nor `class e` as `class`. */
 export function joinedForms(word: QueryWord, words: QueryWord[]): Form[] {
   return pairsAround(word, words)
     .filter(([first, second]) => /^[a-z]+$/.test(first + second) && canJoin(first, second))
+    .filter(([first, second]) => stem(first + second) !== stem(first))
     .map((pair) => pair.join(''));
 }
 

@@ -28,20 +28,24 @@ export const sentenceStrength = ({ sentence: [form = ''] }: Plan) =>
 export const anyOf = (forms: Form[]) =>
   `(${forms.map((form) => `"${form.split(' ', LONGEST_PHRASE).join(' ')}"`).join(' OR ')})`;
 
-/** The rarest term, as many of the next as the budget allows, and every quoted phrase. */
-function rarestOf(terms: QueryTerm[], rows: SearchIndex['list']): QueryTerm[] {
+/** As many of the rarest terms as the budget allows, and every quoted phrase. */
+function rarestOf(terms: QueryTerm[], rows: SearchIndex['list'], isScoped: boolean): QueryTerm[] {
   let spent = 0;
   return [...terms]
     .sort((a, b) => a[rows] - b[rows])
-    .filter(
-      (term) => (spent += term[rows]) <= BUDGET[rows] || spent === term[rows] || term.required,
-    );
+    .filter((term) => {
+      // The rarest may break the budget, unless its phrases will fill the shortlist by themselves.
+      const isNeeded =
+        spent === 0 && (rows === 'phrases' || isScoped || term.phrases < BUDGET.plenty);
+      spent += term[rows];
+      return spent <= BUDGET[rows] || isNeeded || term.required;
+    });
 }
 
 /** What to ask of the index of `rows`. */
-export function probesOf(plan: Plan, rows: SearchIndex['list']): Probe[] {
+export function probesOf(plan: Plan, rows: SearchIndex['list'], isScoped: boolean): Probe[] {
   const sought = plan.terms.filter((term) => term.inText || rows === 'phrases');
-  const rarest = rarestOf(sought, rows);
+  const rarest = rarestOf(sought, rows, isScoped);
   const mass = rows === 'phrases' ? plan.terms.reduce((sum, term) => sum + term.mass, 0) : 0;
   const probes = plan.terms.flatMap((term, i): Probe[] => {
     const pull = rarest.includes(term) ? term.weight : 0;
@@ -56,7 +60,7 @@ export function probesOf(plan: Plan, rows: SearchIndex['list']): Probe[] {
     return term.loose.length > 0 ? [exact, loose] : [exact];
   });
   const whole = plan.terms.reduce((sum, { weight }) => sum + weight, 0);
-  if (rarest.length < sought.length && sought.length <= FEW_TERMS) {
+  if (rarest.length < sought.length && sought.length > 1 && sought.length <= FEW_TERMS) {
     const match = sought.map(({ exact }) => anyOf(exact)).join(' AND ');
     probes.push({ match, mask: 0, pull: whole });
   }

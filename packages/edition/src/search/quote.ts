@@ -1,4 +1,4 @@
-import { leadInsOf, owningPaths, type BodyBlock } from '../markup';
+import { exhibitName, leadInsOf, owningPaths, type BodyBlock } from '../markup';
 import { CUT_MARK, cutLeadIn, cutToSentences, lengthOf } from './cuts';
 import { tableLines } from './quoteTable';
 import type { Quotation } from './results';
@@ -13,6 +13,13 @@ const SHORT_LIST = 16;
 const addsMeaning = ({ box, text }: BodyBlock) => box !== 'reference' && text !== '';
 
 const isLabelled = ({ html }: BodyBlock) => /^<p[^>]*><span class="label">/.test(html);
+
+/** The manual sets some numbered tables and figures after a paragraph on another subject. */
+const standsApart = ({ path = '' }: BodyBlock, host?: BodyBlock) =>
+  exhibitName(path) &&
+  host &&
+  host.text.length > 100 &&
+  !/:$|\b(?:TBL|FIG|table|figure|following|below)/i.test(host.text);
 
 /** The block from the sentence or row at `offset` on. A paragraph that fits is whole. */
 function blockText(block: BodyBlock, offset: number, room: number): string {
@@ -60,7 +67,8 @@ export function quoteAt(allBlocks: BodyBlock[], offset: number): Quotation {
     offset < block.start + block.text.length ? Math.max(offset, block.start) : block.start;
   const blocks = allBlocks.slice(0, at + MOST_BLOCKS);
   const allLeadIns = leadInsOf(blocks);
-  const leadIns = allLeadIns[at] ?? [];
+  const above = allLeadIns[at] ?? [];
+  const leadIns = standsApart(block, above.at(-1)) ? [] : above;
   const under = (leadIn: BodyBlock) =>
     blocks.filter((one, index) => allLeadIns[index]?.includes(leadIn) && addsMeaning(one));
 

@@ -7,6 +7,8 @@ import type { Ranked } from './rank';
 const CLOSE_SECOND = Math.log(5);
 /** A quotation with this much of a passage's start is taken to show it. */
 const RECOGNISABLE = 30;
+/** The share of the query that a table's row must add to its lead-in to be quoted in its place. */
+const MORE_TO_SAY = 0.2;
 
 /** Quotes a section's best passage, under `path` if given, and finds a close second not shown in it. */
 export function quoteBest(section: Ranked, body: { html: string; passages: string }, path = '') {
@@ -28,7 +30,15 @@ export function quoteBest(section: Ranked, body: { html: string; passages: strin
       return stepsOf(path).every((step, depth) => steps?.[depth] === step);
     });
   }
-  const [best] = ranked;
+  // The quotation of a row shows its lead-in too, while that of the lead-in shows only the first rows.
+  const [top] = ranked;
+  const isTellingRow = ({ index, signals }: Ranked['passages'][number]) =>
+    top &&
+    index > top.index &&
+    index <= top.index + (passages[top.index]?.[4] ?? 0) &&
+    signals.withLeadIns > top.signals.withLeadIns + MORE_TO_SAY &&
+    textOf(index).includes('\t');
+  const best = ranked.find(isTellingRow) ?? top;
   if (!best)
     return { first: quoteAt(blocks, blocks.find((block) => block.path === path)?.start ?? 0) };
 

@@ -112,10 +112,11 @@ export function wordTerm(word: QueryWord, { words, openWord }: ParsedQuery, know
 
   const term = termOf((finished[0] ?? word.text).split(' '), exact, loose, usageOf);
   const isAside = ASKING_WORDS.has(word.text) || FILLER_WORDS.has(word.text);
-  // A lone letter is sought with each neighbour, so `class d airspace` would count three times over.
+  // A lone letter is sought with each neighbour, which then says little more: `class` in `class d`.
   const at = words.indexOf(word);
-  const isInName = words.slice(Math.max(0, at - 1), at + 2).some(isLoneLetter);
-  const weight = term.weight * (isAside || isInName ? TUNING.minorWord : 1);
+  const takesLetter = isLoneLetter(words[at + 1]) && !isLoneLetter(word);
+  const discounts = takesLetter ? 2 : Number(isAside || isLoneLetter(words[at - 1]));
+  const weight = term.weight * TUNING.minorWord ** discounts;
   const standsAlone = /^[^\d ]{2,}$/.test(word.text) && others.length + loose.length === 0;
   return {
     word,

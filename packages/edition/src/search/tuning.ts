@@ -18,8 +18,10 @@ export const TUNING = {
 export const BUDGET = {
   /** The rarest words pick the shortlist, up to this many rows of each index between them. */
   phrases: 4000,
-  passages: 1500,
-  /** A word in more rows than this is not sought there, unless it is the query's rarest. */
+  passages: 700,
+  /** A word in this many phrases finds enough sections through them. */
+  plenty: 100,
+  /** A word in more rows than this is not sought there, unless it picks the shortlist. */
   commonest: 8000,
   /** How many sections are scored, and how many of those the phrases may pick. */
   shortlist: 32,

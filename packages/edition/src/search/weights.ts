@@ -3,8 +3,8 @@
 /** What each signal adds to the score of a passage, and to that of a section. */
 export const WEIGHTS = {
   passage: {
-    ownText: 1.4,
-    withLeadIns: 4.1,
+    ownText: 1.3,
+    withLeadIns: 4.2,
     withTerms: 4.4,
     own: 1.4,
     termFit: 2.1,
@@ -15,20 +15,20 @@ export const WEIGHTS = {
     deep: -1.6,
   },
   section: {
-    passage: 9.7,
+    passage: 9.8,
     anywhere: 4.8,
-    about: 5.9,
-    phraseFit: 2.3,
-    samePhrase: 3.9,
-    support: 5.7,
+    about: 6,
+    phraseFit: 2,
+    samePhrase: 4,
+    support: 5.8,
     wordForWord: 6.2,
     defined: 5,
     named: 2.1,
     use: 2.3,
     niche: -0.7,
-    rule: 0.8,
+    rule: 0.9,
     glossary: -1.9,
     manyTerms: -3.3,
-    longText: -2.1,
+    longText: -2.2,
   },
 };

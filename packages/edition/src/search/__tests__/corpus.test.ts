@@ -80,6 +80,7 @@ describeWithCorpus('search of the corpus', () => {
     ['how fast can I fly in a holding pattern', 'AIM-5-3-8', 'j2', '\t230'],
     ['what counts as cross country time', '14CFR-61.1', '(b)(Cross-country time)', 'a landing'],
     ['class g night visibility', '14CFR-91.155', '(a)', 'other than helicopters:\nNight'],
+    ['cloud clearance class E', '14CFR-91.155', '(a)', '…\nClass E:'],
     ['flashing red light gun', '14CFR-91.125', '', 'do not land'],
     ['minimum safe altitudes', '14CFR-91.119', '', '(a) Anywhere'],
     ['medical duration', '14CFR-61.23', '(d)', 'expires'],
