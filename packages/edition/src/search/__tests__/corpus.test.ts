@@ -31,6 +31,7 @@ describeWithCorpus('search of the corpus', () => {
 
   it('prefers the much-used rule unless the query names another audience', async () => {
     expect(await top('cloud clearance', 3)).toContain('14CFR-91.155');
+    expect(await top('vfr visibility')).toEqual(['14CFR-91.155']);
     expect(await top('ultralight visibility')).toEqual(['14CFR-103.23']);
     expect((await top('135 rest'))[0]).toMatch(/^14CFR-135\./);
   });
