@@ -1,10 +1,10 @@
 import { readBlocks } from '@avregs/edition/markup';
 import fc from 'fast-check';
 
-import { findHits, search } from '..';
-import { installStore, openDevice } from '../../../../../apps/backend/src/device';
-import { describeWithCorpus, fixtureStore } from '../../../../../tests/support/shared';
-import { quoteAt } from '../quote';
+import { findHits, search } from '@avregs/edition/search';
+import { installStore, openDevice } from '../../../apps/backend/src/device';
+import { describeWithCorpus, fixtureStore } from '../../support/shared';
+import { quoteAt } from '../../../packages/edition/src/search/quote';
 
 describeWithCorpus('search of the corpus', () => {
   let db;
