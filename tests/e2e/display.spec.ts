@@ -85,7 +85,7 @@ for (const colorScheme of ['light', 'dark']) {
     await app.openSection('14CFR-91.103');
     await page.getByRole('link', { name: 'pilot in command' }).click();
     await check('definition', page.getByRole('dialog'));
-    await app.openSection('AIM-2-1-2', { path: 'a3' });
+    await app.openSection('AIM-2-1-2', { path: 'FIG-2-1-1' });
     await check('manual', app.button(/Open full screen/));
     await app.button(/Open full screen/).click();
     await check('figure', app.button('Zoom in'));
