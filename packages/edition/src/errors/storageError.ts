@@ -42,6 +42,8 @@ export function explainStorage(error: unknown): unknown {
   return kind ? new StorageError(kind, error) : error;
 }
 
-/** No book holds these characters, and an erased or scrambled page is full of them. */
-export const looksOverwritten = (text: string) =>
-  text.includes('\0') || text.includes('\uFFFD\uFFFD\uFFFD');
+// eslint-disable-next-line no-control-regex
+const NO_TEXT = /[\0-\x08]|\uFFFD{16}/g;
+
+/** A misprint may leave one of these in a book. An erased or scrambled page is full of them. */
+export const looksOverwritten = (text: string) => (text.match(NO_TEXT)?.length ?? 0) > 2;
