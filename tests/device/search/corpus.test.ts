@@ -150,6 +150,17 @@ describeWithCorpus('search of the corpus', () => {
     expect((await search(db, 'a'.repeat(1001))).message).toMatch(/1,?000 characters/);
   });
 
+  it.each(['first', 'second', 'third'])('quotes the %s-class row for either age', async (name) => {
+    for (const [side, row] of [
+      ['over', 'Age 40 or older'],
+      ['under', 'Under age 40'],
+    ]) {
+      const [{ snippet }] = await results(`${name} class medical ${side} 40`);
+      expect(snippet.text).toContain(`A ${name}-class`);
+      expect(snippet.text).toContain(row);
+    }
+  });
+
   it('takes any input as text, and keeps bold ranges inside the snippet', async () => {
     const syntax = `91.103 pilot's AND OR NOT NEAR( " “ * ^ : - ( ) { ' ; % \\ \0 ½ İ 😀 ́ x b the far part 135 how`;
     const pieces = fc.array(fc.constantFrom(' ', ' ', ...syntax.split(' ')), { maxLength: 25 });

@@ -6,6 +6,7 @@ import {
   readTable,
   sentencesOf,
   type BodyBlock,
+  type LabelledRow,
 } from '@avregs/edition/markup';
 import { PASSAGE_INDEX, passageLimit } from '@avregs/edition/search';
 
@@ -27,18 +28,36 @@ function sentenceOpenings({ text, start }: BodyBlock): Opening[] {
   return offsets.map((offset) => ({ start: start + offset, leadIns: offset > 0 ? [start] : [] }));
 }
 
-/** The caption and column headings are one passage, which leads into every row. */
+/** The labels that a row takes from above, if it adds one of its own and so is no mere continuation. */
+function sharedLabels({ row, labels }: LabelledRow) {
+  const inherited = labels.map(({ cell }) => cell).filter(({ start }) => start < row.start);
+  return inherited.length < labels.length ? inherited : [];
+}
+
+/**
+ * The caption and column headings are one passage, which leads into every row. A label that several
+ * rows share is another, which leads into each of them.
+ */
 function rowOpenings(table: BodyBlock): Opening[] {
   const rows = labelTable(readTable(table)).rows.filter(({ row }) => row.end > row.start);
-  const rowAt = (offset: number) => rows.findLast(({ row }) => row.start <= offset)?.row.start ?? 0;
+  const shared = new Set(rows.flatMap(sharedLabels).map(({ start }) => start));
   const head = rows[0]?.row.start === table.start ? [] : [table.start];
-  return [
-    ...head.map((start) => ({ start, leadIns: [] })),
-    ...rows.map(({ row, groups }) => ({
-      start: row.start,
-      leadIns: [...head, ...groups.map(({ start }) => rowAt(start))],
-    })),
-  ];
+  const openings: Opening[] = head.map((start) => ({ start, leadIns: [] }));
+  const holding = (span: { start: number }) =>
+    openings.findLast(({ start }) => start <= span.start)?.start ?? 0;
+  for (const labelled of rows) {
+    const { row, groups, labels } = labelled;
+    const leadIns = [...head, ...[...groups, ...sharedLabels(labelled)].map(holding)];
+    const afterShared = labels
+      .filter(({ cell }) => shared.has(cell.start))
+      .map(({ cell }) => cell.start + cell.text.length + 1)
+      .filter((start) => row.start < start && start < row.end);
+    for (const start of new Set([row.start, ...afterShared])) {
+      openings.push({ start, leadIns: [...leadIns] });
+      leadIns.push(start);
+    }
+  }
+  return openings;
 }
 
 export function passagesOf(blocks: BodyBlock[]): Passage[] {

@@ -50,11 +50,14 @@ export function subjectPhrases(section: SectionText): SectionPhrase[] {
   });
 }
 
+/** `(ii)` is not in `(iii)`, but a word may follow the number of its footnote. */
+const WORD_START = String.raw`(?<![a-z]|\d(?=\d))`;
+
 function offsetOf({ blocks, plain }: SectionText, { path, words }: WrittenPlace) {
   const start = path === '' ? 0 : blocks.find((block) => block.path === path)?.start;
   if (words === '') return start;
   // The words outlive a change of labels, so they are sought even where the path has gone.
-  const pattern = new RegExp(tokenize(words).join('[^a-z0-9]+'), 'gi');
+  const pattern = new RegExp(WORD_START + tokenize(words).join('[^a-z0-9]+'), 'gi');
   pattern.lastIndex = start ?? 0;
   return pattern.exec(plain)?.index;
 }

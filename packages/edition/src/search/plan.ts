@@ -1,4 +1,5 @@
 import type { Sql } from '../sql';
+import { boundForms } from './bounds';
 import { intentOf, type Intent } from './intent';
 import { parseQuery, quotesIn, spellings, type QueryWord } from './parseQuery';
 import { lookUp, phraseTerm, wordTerm, type QueryTerm, type Respellings } from './terms';
@@ -60,6 +61,7 @@ export async function planQuery(sql: Sql, query: string, respellings?: Respellin
       .filter(({ isUnknown }) => !isUnknown)
       .map(({ word, term }) => ({
         ...term,
+        exact: (!partNumbers.includes(word) && boundForms(word, parsed.words)) || term.exact,
         weight: term.weight * fading ** fromQuestion(word.start),
         inText: term.inText && !partNumbers.includes(word),
       })),
