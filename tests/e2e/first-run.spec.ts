@@ -1,4 +1,5 @@
 import { BACKEND_PATH } from './support/builds';
+import { replaceInStorage } from './support/storage';
 import { expect, test } from './support/test';
 
 test('check 1: offline first run', async ({ freshApp: app, page, context }) => {
@@ -59,6 +60,27 @@ test('an install that is killed again and again ends with whole books', async ({
 test.describe('on the sample', () => {
   test.use({ build: 'sample' });
 
+  test('text altered in storage is never shown, and a repair keeps the bookmark', async ({
+    app,
+  }) => {
+    await app.openSection('14CFR-9000.21');
+    await app.button('Bookmark').click();
+    await expect(app.button('Remove bookmark')).toBeVisible();
+
+    await app.launch('/sqlite/worker.mjs');
+    await expect(() =>
+      app.page.evaluate(replaceInStorage, ['Tap a result', 'Tap a rebuke']),
+    ).toPass();
+    await app.launch('/section/14CFR-9000.21');
+    await expect(app.text('The library is damaged')).toBeVisible();
+    await app.button('Repair').click();
+    await expect(app.text('Everything that you saved was carried over.')).toBeVisible();
+    await app.button('Continue').click();
+    await expect(app.text(/Tap a result/)).toBeVisible();
+    await app.openSection('14CFR-9000.21');
+    await expect(app.button('Remove bookmark')).toBeVisible();
+  });
+
   test('a failed install offers recovery, and a second tab cannot harm the first', async ({
     freshApp: app,
     context,
@@ -68,7 +90,8 @@ test.describe('on the sample', () => {
     await app.button('I understand').click();
     await expect(app.text('The library could not be opened')).toBeVisible();
     await context.unrouteAll();
-    await app.button('Reinstall content').click();
+    await expect(app.button('Repair')).toHaveCount(0);
+    await app.button('Try again').click();
     await expect(app.button(/^Regulations/)).toBeVisible();
 
     const second = await context.newPage();
