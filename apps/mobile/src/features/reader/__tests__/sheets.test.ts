@@ -81,7 +81,9 @@ it('outlines a long alphabetical table by the first row of each letter', () => {
     'C',
     { offset: blocks[0].text.indexOf('CA') },
   ]);
-  expect(hasOutline(tableOf('123456789012'))).toBe(false);
+  const unordered = outlineOf(tableOf('123456789012'), 0);
+  expect(unordered.length).toBeGreaterThan(4);
+  expect(letterIndexOf(unordered)).toEqual([]);
 });
 
 it('gives a very long outline its second level only where the reader stands', () => {

@@ -4,6 +4,7 @@ import { shownText } from '../html/shownText';
 
 export const FEWEST_INDEXED_TERMS = 12;
 const FEWEST_INDEXED_ROWS = 100;
+const ROWS_IN_A_RUN = 20;
 const FEWEST_LETTERS = 6;
 /** The publishers misplace a term now and then. */
 const SHARE_OUT_OF_ORDER = 0.1;
@@ -22,10 +23,10 @@ function isAlphabetical(terms: string[]): boolean {
   );
 }
 
-function groupedBy<Item>(items: Item[], keyOf: (item: Item) => string | undefined) {
+function groupedBy<Item>(items: Item[], keyOf: (item: Item, index: number) => string | undefined) {
   const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
+  for (const [index, item] of items.entries()) {
+    const key = keyOf(item, index);
     if (key === undefined) continue;
     const group = groups.get(key);
     if (group) group.push(item);
@@ -46,10 +47,20 @@ export function labelledTerms(blocks: BodyBlock[]): Map<BodyBlock, string> {
   );
 }
 
-/** The row labels of a long, alphabetical table under each letter. Any other block has none. */
-export function rowsByLetter(block: BodyBlock) {
-  if (block.tag !== 'table' || block.html.split('<tr>').length <= FEWEST_INDEXED_ROWS) return [];
-  const labels = labelTable(readTable(block)).rows.flatMap((row) => row.labels[0]?.cell ?? []);
-  if (!isAlphabetical(labels.map(({ text }) => text))) return [];
-  return groupedBy([...new Set(labels)], ({ text }) => initialOf(text));
+/** Asked as a section opens, so it does not read the table. */
+export const isLongTable = ({ tag, html }: BodyBlock) =>
+  tag === 'table' && html.split('<tr>').length > FEWEST_INDEXED_ROWS;
+
+/** A long table's row labels: under each letter if it is alphabetical, or else in even runs. */
+export function runsOfRows(block: BodyBlock) {
+  if (!isLongTable(block)) return [];
+  const { rows } = labelTable(readTable(block));
+  const all = [
+    ...new Set(rows.flatMap(({ labels, values }) => (labels[0] ?? values[0])?.cell ?? [])),
+  ];
+  const hasLetters = isAlphabetical(all.map(({ text }) => text));
+  const runs = groupedBy(all, ({ text }, index) =>
+    hasLetters ? initialOf(text) : String(Math.floor(index / ROWS_IN_A_RUN)),
+  );
+  return runs.map(([key, labels]) => ({ letter: hasLetters ? key : undefined, labels }));
 }

@@ -1,7 +1,13 @@
 import { leadInsOf, stepsOf, type BodyBlock } from '@avregs/edition/markup';
 
 import { shortened, shownText } from '../html/shownText';
-import { FEWEST_INDEXED_TERMS, initialOf, labelledTerms, rowsByLetter } from './alphabetical';
+import {
+  FEWEST_INDEXED_TERMS,
+  initialOf,
+  isLongTable,
+  labelledTerms,
+  runsOfRows,
+} from './alphabetical';
 
 export interface OutlineEntry {
   /** A paragraph's own label, such as "(b)". */
@@ -64,9 +70,9 @@ function entryOf(block: BodyBlock, next: BodyBlock | undefined, level: 0 | 1): O
   return { label: shown(LABELLED.exec(inner)?.[1]), text, offset, level };
 }
 
-const letterEntries = (block: BodyBlock, level: 0 | 1): OutlineEntry[] =>
-  rowsByLetter(block).map(([letter, labels]) => ({
-    label: letter,
+const rowEntries = (block: BodyBlock, level: 0 | 1): OutlineEntry[] =>
+  runsOfRows(block).map(({ letter, labels }) => ({
+    label: letter ?? '',
     text: shortened(labels.map(({ html }) => shown(html)).join(', '), LONGEST_TEXT),
     offset: labels[0].start,
     level,
@@ -76,8 +82,7 @@ const letterEntries = (block: BodyBlock, level: 0 | 1): OutlineEntry[] =>
 export function hasOutline(blocks: BodyBlock[]): boolean {
   const last = blocks.at(-1);
   const isLong = !!last && last.start + last.text.length >= SHORTEST_WITH_OUTLINE;
-  const hasLetters = (block: BodyBlock) => rowsByLetter(block).length > 0;
-  return isLong && (blocks.filter(isLandmark).length > 1 || blocks.some(hasLetters));
+  return isLong && (blocks.filter(isLandmark).length > 1 || blocks.some(isLongTable));
 }
 
 /**
@@ -90,13 +95,13 @@ export function outlineOf(blocks: BodyBlock[], offset: number): OutlineEntry[] {
   const entries = blocks.flatMap((block, index) => {
     const above = leadIns[index]?.filter(isLandmark) ?? [];
     const level = above.length === 0 ? 0 : 1;
-    if (!isLandmark(block)) return letterEntries(block, level);
+    if (!isLandmark(block)) return rowEntries(block, level);
     const term = terms.get(block);
     const isNamed = block.tag !== 'p' || !!(term ?? termOf(block));
     if (!isNamed && (above.length > 1 || above.some(termOf))) return [];
     const entry = entryOf(block, blocks[index + 1], level);
     if (term) return { ...entry, text: term, letter: initialOf(term) };
-    return [entry, ...letterEntries(block, 1)];
+    return [entry, ...rowEntries(block, 1)];
   });
   if (entries.length <= MOST_ENTRIES) return entries;
 
