@@ -30,7 +30,7 @@ test('links land on their paragraph, and Back returns to the same spot', async (
   await expect(heading(page, '§ 61.57(b)')).toBeVisible();
 
   await app.button('Back').click();
-  await app.button(/^§ 61\.57/).click();
+  await app.button(/^Continue.*§ 61\.57/).click();
   await expect(heading(page, '§ 61.57(b)')).toBeVisible();
 
   await app.button('Next section').click();

@@ -39,7 +39,7 @@ test('Night asks for the dark keyboard, and the screen stays awake only in a sec
   await app.choose('Night');
   expect(setScheme).toHaveBeenLastCalledWith('dark');
   expect(phone.wakeLocks.size).toBe(0);
-  const toggle = await app.find('switch', { name: 'Keep screen awake' });
+  const toggle = await app.labelled('Keep screen awake');
   await app.perform(() => toggle.props.onChange({ nativeEvent: { value: true } }));
   expect(phone.wakeLocks.size).toBe(1);
 

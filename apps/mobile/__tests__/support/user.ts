@@ -39,6 +39,8 @@ export function openApp(link = undefined, launch = launchApp) {
     see: async (text) => (await screen.findAllByText(text))[0],
     isShown: (text) => screen.queryAllByText(text).length > 0,
     find: (role, options) => screen.findByRole(role, options),
+    /** Testing Library gives Android's switch no role. */
+    labelled: (label) => screen.findByLabelText(label),
     type: async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text),
   };
 }
