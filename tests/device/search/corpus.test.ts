@@ -161,6 +161,16 @@ describeWithCorpus('search of the corpus', () => {
     }
   });
 
+  it.each(['14 CFR 91.103(a)', '49 CFR 830.5', 'title 14 part 91 subpart B', 'AIM chapter 5'])(
+    'has a snippet to print for every result while %s is typed',
+    async (query) => {
+      for (let length = 2; length <= query.length; length += 1) {
+        const found = await results(query.slice(0, length));
+        expect(found.filter(({ snippet }) => typeof snippet.text !== 'string')).toEqual([]);
+      }
+    },
+  );
+
   it('takes any input as text, and keeps bold ranges inside the snippet', async () => {
     const syntax = `91.103 pilot's AND OR NOT NEAR( " “ * ^ : - ( ) { ' ; % \\ \0 ½ İ 😀 ́ x b the far part 135 how`;
     const pieces = fc.array(fc.constantFrom(' ', ' ', ...syntax.split(' ')), { maxLength: 25 });

@@ -18,7 +18,7 @@ interface SectionRow {
 
 function sectionsWhere(sql: Sql, scope: SearchScope, condition: string, params: SqlValue[]) {
   return sql.all<SectionRow>(
-    `SELECT id, book, citation, heading, 
+    `SELECT id, book, citation, heading,
        ifnull((SELECT ${passageText('plain', 'value')} ${OPENING_PASSAGE}), '') AS opening
      FROM (SELECT * FROM section s WHERE ${condition} AND ${inScope('s', scope)}
            ORDER BY order_key LIMIT ${MAX_RESULTS}) JOIN body ON hash = body_hash
@@ -68,7 +68,7 @@ async function rangeHolding(sql: Sql, scope: SearchScope, id: string) {
 async function tocResult(sql: Sql, scope: SearchScope, id: string): Promise<SearchResult[]> {
   const rows = await sql.all<Omit<SectionRow, 'opening'> & { within: string }>(
     `SELECT t.id, t.book, t.label AS citation, t.title AS heading,
-       (SELECT trim(label || ' ' || title) FROM toc WHERE id = t.parent_id) AS within
+       ifnull((SELECT trim(label || ' ' || title) FROM toc WHERE id = t.parent_id), '') AS within
      FROM toc t WHERE t.id = ? AND ${inScope('t', { filter: scope.filter })}`,
     [id],
   );
