@@ -3,7 +3,7 @@ import { exhibitPath, type LinkTarget } from '@avregs/edition/markup';
 
 import { mentionsIn } from '../sources/aim/captions';
 import { LIST_JOINT, matchAt, OTHER_DOCUMENT, sentenceBefore, textAfter } from './context';
-import type { Place, Span } from './spans';
+import type { Place, LinkSpan } from './spans';
 import type { Targets } from './targets';
 
 const BRACKETED = '(?:\\(\\w{1,2}\\)|\\[\\w{1,2}\\])';
@@ -79,7 +79,12 @@ function readPaths(text: string, keywordStart: number, firstStart: number) {
 }
 
 /** `subparagraphs a and b`, of this paragraph or of the one that the sentence has just named. */
-function subparagraphs(text: string, place: Place, numbered: Numbered[], targets: Targets): Span[] {
+function subparagraphs(
+  text: string,
+  place: Place,
+  numbered: Numbered[],
+  targets: Targets,
+): LinkSpan[] {
   let passed = 0;
   return Array.from(text.matchAll(RELATIVE_KEYWORD)).flatMap(({ index, 0: keyword }) => {
     while ((numbered[passed]?.end ?? Infinity) <= index) passed++;
@@ -112,7 +117,7 @@ const NOT_THE_MANUAL = new RegExp(
 );
 
 /** `Chapter 5, Section 6` and `Appendix 4`. */
-function divisions(text: string, place: Place, targets: Targets): Span[] {
+function divisions(text: string, place: Place, targets: Targets): LinkSpan[] {
   return Array.from(text.matchAll(DIVISION)).flatMap((match) => {
     const [written, chapter, section, appendix] = match;
     const [start, end] = [match.index, match.index + written.length];
@@ -131,7 +136,7 @@ function divisions(text: string, place: Place, targets: Targets): Span[] {
 const LEADS_INTO_ITS_EXHIBIT = /[,\d] $/;
 
 /** `FIG 4-3-2` and `Appendix 4, TBL 4-2`, but not `FAA Order JO 7110.65, TBL 5-5-1`. */
-function exhibits(text: string, place: Place, targets: Targets): Span[] {
+function exhibits(text: string, place: Place, targets: Targets): LinkSpan[] {
   return mentionsIn(text).flatMap(({ kind, number, start, end }) => {
     const before = sentenceBefore(text, start);
     const isAboutTheManual = bookOf(place.id) === 'AIM' || THIS_MANUAL.test(before);
@@ -145,7 +150,7 @@ function exhibits(text: string, place: Place, targets: Targets): Span[] {
 }
 
 /** References to the manual, in a text of the manual or the glossary. */
-export function findManualReferences(text: string, place: Place, targets: Targets): Span[] {
+export function findManualReferences(text: string, place: Place, targets: Targets): LinkSpan[] {
   const numbered = numberedParagraphs(text, targets);
   return [
     ...exhibits(text, place, targets),

@@ -1,4 +1,4 @@
-import { coverOf, type Place, type Span } from './spans';
+import { coverOf, type Place, type LinkSpan } from './spans';
 import type { Targets } from './targets';
 
 /** The FAA's links to these lead only to the top of a paragraph, so their words decide. */
@@ -9,15 +9,15 @@ const FIGURE_OR_TABLE = /^\s*(?:FIG|TBL)\b/;
  * but only the words can name a subparagraph.
  */
 export function checkPublisherLinks(
-  given: Span[],
-  found: Span[],
+  given: LinkSpan[],
+  found: LinkSpan[],
   text: string,
   place: Place,
   targets: Targets,
-): Span[] {
+): LinkSpan[] {
   if (given.length === 0) return [];
   const foundAt = coverOf(text.length, found);
-  return given.flatMap((span): Span | [] => {
+  return given.flatMap((span): LinkSpan | [] => {
     const { link, start, end } = span;
     if (FIGURE_OR_TABLE.test(text.slice(start, end))) return [];
     if (link.kind === 'toc') return targets.toc(link.id) ? span : [];

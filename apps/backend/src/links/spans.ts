@@ -1,7 +1,7 @@
 import { foldDashes } from '@avregs/edition/format';
 import type { LinkTarget } from '@avregs/edition/markup';
 
-import { isText, type Mark, type Run } from '../markup/blocks';
+import { isText, type RunStyle, type Run } from '../markup/blocks';
 import { textOf } from '../sources/parsing/runs';
 
 export interface Stretch {
@@ -9,7 +9,7 @@ export interface Stretch {
   end: number;
 }
 
-export interface Span extends Stretch {
+export interface LinkSpan extends Stretch {
   link: LinkTarget;
 }
 
@@ -23,7 +23,7 @@ export interface Place {
 
 const MASK = '\ufffc';
 /** Footnote 1 after § 91.3 must not read as § 91.31. */
-const MASKED_MARKS: readonly Mark[] = ['sup', 'sub', 'fraction', 'aside'];
+const MASKED_MARKS: readonly RunStyle[] = ['sup', 'sub', 'fraction', 'aside'];
 
 export const lengthOf = (run: Run) => textOf([run]).length;
 
@@ -37,8 +37,8 @@ export function matchableText(runs: Run[]): string {
   return foldDashes(pieces.join('')).replace(/[^\S\n]/g, ' ');
 }
 
-export function spansOf(runs: Run[]): Span[] {
-  const spans: Span[] = [];
+export function spansOf(runs: Run[]): LinkSpan[] {
+  const spans: LinkSpan[] = [];
   let end = 0;
   for (const run of runs) {
     const start = end;
@@ -52,8 +52,8 @@ export function spansOf(runs: Run[]): Span[] {
 }
 
 /** For each character of a text, the span that covers it. The first span to claim one keeps it. */
-export function coverOf(length: number, spans: Span[]): (Span | undefined)[] {
-  const cover = new Array<Span | undefined>(length).fill(undefined);
+export function coverOf(length: number, spans: LinkSpan[]): (LinkSpan | undefined)[] {
+  const cover = new Array<LinkSpan | undefined>(length).fill(undefined);
   for (const span of spans) {
     if (!cover.slice(span.start, span.end).some(Boolean)) cover.fill(span, span.start, span.end);
   }
@@ -61,7 +61,7 @@ export function coverOf(length: number, spans: Span[]): (Span | undefined)[] {
 }
 
 /** Rewrites the runs in place so that these are their only links. Text and marks stay. */
-export function setLinks(runs: Run[], spans: Span[]): void {
+export function setLinks(runs: Run[], spans: LinkSpan[]): void {
   const cover = coverOf(textOf(runs).length, spans);
   let offset = 0;
   for (const run of runs.splice(0)) {

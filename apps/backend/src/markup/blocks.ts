@@ -1,11 +1,11 @@
 import type { LinkTarget, Placement, SpanClass } from '@avregs/edition/markup';
 
-export type Mark = 'b' | 'i' | 'sub' | 'sup' | Exclude<SpanClass, 'label'>;
+export type RunStyle = 'b' | 'i' | 'sub' | 'sup' | Exclude<SpanClass, 'label'>;
 
 /** A stretch of text in one style. A newline in `text` is a line break. */
 export interface TextRun {
   text: string;
-  marks?: readonly Mark[];
+  marks?: readonly RunStyle[];
   link?: LinkTarget;
   /** Not in the source's text, such as a list label that its style sheet draws. */
   supplied?: boolean;

@@ -6,7 +6,7 @@ import {
   placeholderOf,
   type Block,
   type Cell,
-  type Mark,
+  type RunStyle,
   type Picture,
   type Run,
 } from './blocks';
@@ -23,9 +23,9 @@ function openTag(name: string, attributes: Attributes): string {
 const element = (name: string, attributes: Attributes, inner: string) =>
   `${openTag(name, attributes)}${inner}</${name}>`;
 
-const TAG_MARKS: readonly Mark[] = ['b', 'i', 'sub', 'sup'];
+const TAG_MARKS: readonly RunStyle[] = ['b', 'i', 'sub', 'sup'];
 
-const marked = (html: string, mark: Mark) =>
+const marked = (html: string, mark: RunStyle) =>
   TAG_MARKS.includes(mark) ? element(mark, {}, html) : element('span', { class: mark }, html);
 
 function pictureHtml(picture: Picture): string {

@@ -7,7 +7,7 @@ import { readAudiences } from './searchData';
 import { sectionFinder } from './sectionFinder';
 import { headingPhrases, indexPhrases, subjectPhrases, type SectionPhrase } from './sectionPhrases';
 
-export interface Entry {
+export interface SearchEntry {
   section: SectionText;
   use: number;
   niche: number;
@@ -48,7 +48,7 @@ export function textEntries(
   toc: BookRows['toc'],
   written: IndexTerms[],
   report: Reporter,
-): Entry[] {
+): SearchEntry[] {
   const termsOf = termsBySection(sections, written, report);
   const ancestorsOf = ancestorsIn(toc);
   const audiences = new Map(readAudiences().flatMap((one) => one.ids.map((id) => [id, one])));
@@ -77,7 +77,7 @@ export function glossaryEntries(
   sections: SectionText[],
   written: IndexTerms[],
   report: Reporter,
-): Entry[] {
+): SearchEntry[] {
   const termsOf = termsBySection(sections, written, report);
   const entries = new Map(
     sections.map((section) => {

@@ -8,7 +8,7 @@ import {
   tokenize,
 } from '@avregs/edition/search';
 
-import type { Entry } from './entries';
+import type { SearchEntry } from './entries';
 import type { IndexTerms } from './indexTerms';
 
 const MAX_PHRASES = 2 ** (PHRASE_CODE.bits - PHRASE_CODE.slotShift);
@@ -32,7 +32,7 @@ export function countIndexed(written: IndexTerms[]): Map<string, number> {
 }
 
 export function entryRows(
-  entries: Entry[],
+  entries: SearchEntry[],
   counts: Map<string, number>,
 ): EditionRows['search_entry'] {
   const massOf = (text: string) => {

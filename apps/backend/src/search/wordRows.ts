@@ -1,7 +1,7 @@
 import { PHRASE_KINDS, type EditionRows } from '@avregs/edition/format';
 import { canJoin, foldCase, stem, tokenize } from '@avregs/edition/search';
 
-import type { Entry } from './entries';
+import type { SearchEntry } from './entries';
 
 interface Tally {
   words: string[];
@@ -21,7 +21,7 @@ const rounded = (count: number, floor: number) =>
   count &&
   Math.round(floor * 1.5 ** Math.round(Math.log(Math.max(1, count / floor)) / Math.log(1.5)));
 
-function tallyWords(entries: Entry[], extraWords: string[]): Map<string, Tally> {
+function tallyWords(entries: SearchEntry[], extraWords: string[]): Map<string, Tally> {
   const byStem = new Map<string, Tally>();
   const byWord = new Map<string, Tally>();
   const tallyOf = (word: string) => {
@@ -76,7 +76,7 @@ function splitForms(texts: string[], known: Map<string, unknown>): [split: strin
 
 /** `extraWords` are in no text, but can be completed and repaired to, as they have equivalents. */
 export function wordRows(
-  entries: Entry[],
+  entries: SearchEntry[],
   extraWords: string[],
   counts: Map<string, number>,
 ): EditionRows['search_word'] {

@@ -3,7 +3,7 @@ import type { Sql } from '../sql';
 import { anchorIn, type Anchor } from './anchorAt';
 import { carrier } from './carry';
 import { fold, type Span } from './foldedText';
-import { follower, recogniser, type Found } from './relocate';
+import { follower, recogniser, type FoundQuote } from './relocate';
 
 /** How much text marks a reading place. */
 const PLACE_LENGTH = 40;
@@ -33,7 +33,7 @@ export function finderOf(from: string | undefined, to: string, extent?: SectionS
   let recognise: ReturnType<typeof recogniser> | undefined;
   let carry: ReturnType<typeof carrier> | undefined;
   return {
-    highlight(highlight: StoredHighlight): (Span & Partial<Found>) | undefined {
+    highlight(highlight: StoredHighlight): (Span & Partial<FoundQuote>) | undefined {
       if (from === undefined || highlight.orphaned)
         return (recognise ??= recogniser(to))(highlight);
       const found = (following ??= follower(from, to)).follow(highlight);

@@ -21,7 +21,7 @@ const SAME_SENTENCE = { likeness: 0.7, words: 4 };
 /** A rewritten paragraph need only be this alike, if it alone has a quote of this length. */
 const REWRITTEN = { likeness: 0.3, words: 3 };
 
-export interface Found extends Span {
+export interface FoundQuote extends Span {
   /** The words are the same, but the sentence around them is not. */
   isReworded: boolean;
 }
@@ -84,9 +84,9 @@ export function follower(from: string, to: string) {
     return paragraphs.likenessOfRest(own.start, now.start) >= needed ? now : undefined;
   }
 
-  function follow(span: Span): Found | undefined {
+  function follow(span: Span): FoundQuote | undefined {
     const [exact, byWords] = folds.map(([old, now]) => searchQuote(span, old, now));
-    let reworded: Found | undefined;
+    let reworded: FoundQuote | undefined;
     for (const look of [inOwnParagraph, elsewhere]) {
       for (const search of [exact, byWords]) {
         const now = search && look(search);
@@ -115,7 +115,7 @@ export function recogniser(to: string) {
   return ({ textBefore, quote, textAfter, start }: Anchor & { start: number }) => {
     const stored = textBefore + quote + textAfter;
     const span = { start: textBefore.length, end: textBefore.length + quote.length };
-    const found = folds.flatMap(([foldBy, text]): Found | [] => {
+    const found = folds.flatMap(([foldBy, text]): FoundQuote | [] => {
       const context = foldBy(stored);
       const search = searchQuote(span, context, text);
       if (!search) return [];

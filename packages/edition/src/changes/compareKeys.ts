@@ -4,7 +4,7 @@ import { diffArrays } from 'diff';
 const MOST_EDITS = 600;
 
 /** Stretches that alternate between equal and different. The ends are exclusive. */
-export interface Stretch {
+export interface KeyRun {
   equal: boolean;
   before: [start: number, end: number];
   after: [start: number, end: number];
@@ -45,13 +45,13 @@ function exactMatches(before: string[], after: string[]): Match[] | undefined {
   });
 }
 
-export function compareKeys(before: string[], after: string[]): Stretch[] {
+export function compareKeys(before: string[], after: string[]): KeyRun[] {
   // What stands on one side only can't match, and leaving it out keeps the edit count small.
   const [olds, news] = [sharedIndexes(before, after), sharedIndexes(after, before)];
   const shared = [olds.map((at) => before[at] ?? ''), news.map((at) => after[at] ?? '')] as const;
   const matches = exactMatches(...shared) ?? greedyMatches(...shared);
 
-  const stretches: Stretch[] = [];
+  const stretches: KeyRun[] = [];
   let [old, now] = [0, 0];
   const extendTo = (equal: boolean, oldEnd: number, newEnd: number) => {
     if (oldEnd === old && newEnd === now) return;

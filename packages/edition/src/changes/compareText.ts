@@ -10,7 +10,7 @@ import {
   withoutRestored,
 } from './supplied';
 
-export interface SectionText {
+export interface ComparedText {
   heading: string;
   html: string;
 }
@@ -54,7 +54,7 @@ export function saysTheSame(before: { html: string }[], after: { html: string }[
  * Whether the rule's words differ, only the publisher's notes or its numbers for exhibits do, or
  * nothing a reader would see. `digestRecords` goes on to find which `text` is only style.
  */
-export function compareText(before: SectionText, after: SectionText, book: Book) {
+export function compareText(before: ComparedText, after: ComparedText, book: Book) {
   if (normalise(before.heading) !== normalise(after.heading)) return 'text';
   const [old, now] = [comparedBlocks(before.html), comparedBlocks(after.html)];
   if (!saysTheSame(old, now, book)) {

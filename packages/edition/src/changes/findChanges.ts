@@ -1,6 +1,6 @@
 import { BOOK_TRAITS, CFR_TITLES, cfrTitleOf, type Book } from '../format';
 import { inBatches, type Sql } from '../sql';
-import { compareText, type SectionText } from './compareText';
+import { compareText, type ComparedText } from './compareText';
 import type { Versions } from './lineUp';
 import { normalise, wordingOf } from './normalise';
 import { describeSection, pairSections, type Likeness } from './pairSections';
@@ -34,7 +34,7 @@ export interface Change extends Versions<Version> {
   kind: ChangeKind;
   extent: ChangeExtent;
   /** The old text as the record is to hold it, if not as it was stored. */
-  oldText?: SectionText;
+  oldText?: ComparedText;
 }
 
 function readVersions(sql: Sql, book: Book, edge: 'since' | 'until', generation: number) {

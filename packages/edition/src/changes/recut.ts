@@ -1,11 +1,11 @@
-import type { SectionText } from './compareText';
+import type { ComparedText } from './compareText';
 import { foldPunctuation, wordingOf, wordsOf } from './normalise';
 
 /**
  * A glossary entry is printed as "TERM- Definition", and we choose the dash at which to cut it. Gives
  * the entry cut at a later dash, if that makes `term` its term.
  */
-export function recut({ heading, html }: SectionText, term: string): SectionText | undefined {
+export function recut({ heading, html }: ComparedText, term: string): ComparedText | undefined {
   if (term.length <= heading.length) return undefined;
   const wanted = wordsOf(term).join();
   const [opening = ''] = foldPunctuation(html).split('\n', 1);

@@ -20,10 +20,10 @@ export async function saveInventory(sql: Sql, { id, book }: Edition): Promise<vo
   await sql.run(
     `INSERT OR REPLACE INTO edition_outline
      SELECT ?, ?, 1, json_group_array(json_array(s.id, s.citation, s.heading,
-       iif(s.book = 'AIM', coalesce((SELECT title FROM toc WHERE id = s.parent_id), ''), ''),
+       iif(?, coalesce((SELECT title FROM toc WHERE id = s.parent_id), ''), ''),
        substr(s.body_hash, 1, 16)))
      FROM section s WHERE +s.book = ?`,
-    [id, book, book],
+    [id, book, Number(BOOK_TRAITS[book].reusesNumbers), book],
   );
 }
 

@@ -2,7 +2,7 @@ import { sectionIds } from '@avregs/edition/format';
 import { stepsOf } from '@avregs/edition/markup';
 
 import type { Targets } from '../targets';
-import type { Clause, Item } from './clauses';
+import type { Clause, ClauseItem } from './clauses';
 import { completeLabels, toPath } from './labelLists';
 import { isPiece, type Scoped } from './scopes';
 
@@ -19,7 +19,7 @@ export function codedAppendixId({ items }: Clause): string | undefined {
 }
 
 /** The steps that an item may stand for: `section 4` is printed as `Section 4.` or as `4.`. */
-function readingsOfItem({ keyword }: Clause, { number: written, labels }: Item): string[][] {
+function readingsOfItem({ keyword }: Clause, { number: written, labels }: ClauseItem): string[][] {
   if (!written) return [labels];
   const number = written.replace('No. ', '');
   if (/^attachment/i.test(keyword)) return [[`Attachment ${number}`, ...labels]];
@@ -28,7 +28,7 @@ function readingsOfItem({ keyword }: Clause, { number: written, labels }: Item):
 }
 
 /** With the steps of the divisions that it is said to stand in. */
-function fullReadings(clause: Scoped, item: Item): string[][] {
+function fullReadings(clause: Scoped, item: ClauseItem): string[][] {
   const own = readingsOfItem(clause, item);
   const { outer } = clause;
   if (!outer || !isPiece(outer) || CODED.test(item.number)) return own;
@@ -53,7 +53,7 @@ function startingPoints({ within }: Scoped, from: string): string[][][] {
  */
 export function linksIntoAppendix(clause: Scoped, id: string, from: string, targets: Targets) {
   const paths = targets.pathsOf(id);
-  const locate = (item: Item) => {
+  const locate = (item: ClauseItem) => {
     const readings = fullReadings(clause, item);
     const found = startingPoints(clause, from)
       .map((starts) => starts.flatMap((start) => readings.map((steps) => [...start, ...steps])))

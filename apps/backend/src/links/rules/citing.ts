@@ -3,7 +3,7 @@ import { CFR_TITLES, cfrTitleOf, tocIds, type CfrTitle } from '@avregs/edition/f
 import { OTHER_DOCUMENT, sentenceBefore, textAfter } from '../context';
 import type { Place } from '../spans';
 import { partOf, type Targets } from '../targets';
-import type { Clause, Item } from './clauses';
+import type { Clause, ClauseItem } from './clauses';
 import { isPiece, type Scoped } from './scopes';
 
 /** NASA's chapter cites the acquisition and grant rules as plain "part 31" or "FAR 31.205". */
@@ -20,7 +20,7 @@ export interface Citing extends Place {
   foreignParts: Set<string>;
 }
 
-export const partNumberOf = ({ number }: Item) => number.split('.')[0] ?? '';
+export const partNumberOf = ({ number }: ClauseItem) => number.split('.')[0] ?? '';
 
 /** Title 14 has no part 830, so there a `part 830` is Title 49's, even when called `14 CFR`. */
 export function titleHolding(
@@ -33,7 +33,7 @@ export function titleHolding(
   return CFR_TITLES.find((title) => targets.toc(tocIds.part(part, title))) ?? stated;
 }
 
-export function isOurs(item: Item, clause: Scoped, citing: Citing): boolean {
+export function isOurs(item: ClauseItem, clause: Scoped, citing: Citing): boolean {
   const { within } = clause;
   if (within !== 'unsaid') return within !== 'elsewhere';
   const part = partNumberOf(item);

@@ -6,7 +6,7 @@ import type { Stretch } from '../spans';
 export type Kind =
   'paragraph' | 'division' | 'section' | 'appendix' | 'table' | 'sfar' | 'subpart' | 'part';
 
-export interface Item extends Stretch {
+export interface ClauseItem extends Stretch {
   /** `91.103`, `121` or `B`. Empty in an item that is only labels. */
   number: string;
   labels: string[];
@@ -19,7 +19,7 @@ export interface Clause extends Stretch {
   keyword: string;
   /** The title of the CFR that is named before the keyword. */
   title?: string;
-  items: Item[];
+  items: ClauseItem[];
 }
 
 const KEYWORDS: [Kind, string][] = [
@@ -71,9 +71,9 @@ const READINGS: Partial<Record<Kind, Kind[]>> = {
   part: ['section', 'part', 'division'],
 };
 
-function readItem(kind: Kind, text: string, start: number): Item | undefined {
+function readItem(kind: Kind, text: string, start: number): ClauseItem | undefined {
   const number = kind === 'paragraph' ? '' : (matchAt(NUMBERS[kind], text, start)?.[0] ?? '');
-  const item: Item = { start, end: start + number.length, number, labels: [] };
+  const item: ClauseItem = { start, end: start + number.length, number, labels: [] };
   while (WITH_LABELS.includes(kind) && item.labels.length < MAX_LABELS) {
     const pattern = kind === 'division' ? DIVISION_LABEL : LABEL;
     const [written = '', bracketed, label = bracketed ?? ''] =
@@ -85,7 +85,7 @@ function readItem(kind: Kind, text: string, start: number): Item | undefined {
   return item.end > start ? item : undefined;
 }
 
-function readList(kind: Kind, text: string, first: Item): Item[] {
+function readList(kind: Kind, text: string, first: ClauseItem): ClauseItem[] {
   const items = [first];
   for (let last = first; ;) {
     const joint = matchAt(LIST_JOINT, text, last.end)?.[0];

@@ -2,7 +2,7 @@ import { sectionIds, tocIds } from '@avregs/edition/format';
 import type { LinkTarget } from '@avregs/edition/markup';
 
 import { textAfter } from '../context';
-import type { Place, Span } from '../spans';
+import type { Place, LinkSpan } from '../spans';
 import { lineageOf, type Targets } from '../targets';
 import { codedAppendixId, IS_APPENDIX, linksIntoAppendix } from './appendixPieces';
 import {
@@ -13,7 +13,7 @@ import {
   titleHolding,
   type Citing,
 } from './citing';
-import { readClauses, type Clause, type Item } from './clauses';
+import { readClauses, type Clause, type ClauseItem } from './clauses';
 import { completeLabels, toPath } from './labelLists';
 import { chainOf, isAppendix, isPiece, withScopes, type Scoped } from './scopes';
 
@@ -27,7 +27,7 @@ const IS_RULE_SECTION = /^\d+CFR-\w+\./;
 function paragraphLinks(
   clause: Clause,
   citing: Citing,
-  sectionOf: (item: Item) => string | undefined,
+  sectionOf: (item: ClauseItem) => string | undefined,
   home?: string,
 ) {
   const { targets } = citing;
@@ -49,7 +49,7 @@ function paragraphLinks(
   });
 }
 
-function sectionIdOf(item: Item, clause: Scoped, citing: Citing) {
+function sectionIdOf(item: ClauseItem, clause: Scoped, citing: Citing) {
   const isInAppendix = clause.outer && !['part', 'subpart'].includes(clause.outer.kind);
   if (isInAppendix || !isOurs(item, clause, citing)) return undefined;
   return citing.targets.ruleId(item.number, titleHolding(partNumberOf(item), clause, citing));
@@ -111,7 +111,7 @@ function linksOf(clause: Scoped, citing: Citing): (LinkTarget | undefined)[] {
     return paragraphLinks(clause, citing, () => id, id);
   }
   if (clause.kind === 'part') {
-    const isLinked = (item: Item) => !outer && isOurs(item, clause, citing);
+    const isLinked = (item: ClauseItem) => !outer && isOurs(item, clause, citing);
     return clause.items.map((item) =>
       isLinked(item)
         ? targets.toc(tocIds.part(item.number, titleHolding(item.number, clause, citing)))
@@ -150,7 +150,7 @@ function aimAtPieces(links: Map<Scoped, (LinkTarget | undefined)[]>) {
 /** Makes a finder of references to the CFR, to be given one section's texts in reading order. */
 export function ruleReferenceFinder(targets: Targets) {
   const foreignParts = new Set<string>();
-  return (text: string, place: Place): Span[] => {
+  return (text: string, place: Place): LinkSpan[] => {
     const citing = { ...place, text, targets, foreignParts };
     const links = new Map<Scoped, (LinkTarget | undefined)[]>();
     for (const clause of withScopes(readClauses(text), text)) {

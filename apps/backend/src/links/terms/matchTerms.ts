@@ -1,14 +1,14 @@
 import type { Stretch } from '../spans';
 import type { DefinedTerm } from './dictionary';
 
-export interface Vocabulary {
+export interface TermNames {
   phrases: Map<string, DefinedTerm>;
   /** Every run of words that a phrase starts with. */
   openings: Set<string>;
   abbreviation(written: string): DefinedTerm | undefined;
 }
 
-export interface Mention extends Stretch {
+export interface TermMention extends Stretch {
   term: DefinedTerm;
   isAbbreviation: boolean;
 }
@@ -29,14 +29,14 @@ export function openingsOf(phrases: Map<string, DefinedTerm>): Set<string> {
 /** The longest term at each place in a text, left to right. */
 export function matchTerms(
   text: string,
-  { phrases, openings, abbreviation }: Vocabulary,
-): Mention[] {
+  { phrases, openings, abbreviation }: TermNames,
+): TermMention[] {
   const words = Array.from(text.matchAll(WORD), ({ index, 0: written }) => ({
     start: index,
     end: index + written.length,
     key: written.toLowerCase().replaceAll('-', ' '),
   }));
-  const abbreviationAt = (start: number, end: number): Mention | undefined => {
+  const abbreviationAt = (start: number, end: number): TermMention | undefined => {
     const term = abbreviation(text.slice(start, end).replace(/s$/, ''));
     return term && { start, end, term, isAbbreviation: true };
   };
@@ -54,7 +54,7 @@ export function matchTerms(
       .some((joined) => openings.has(joined) || phraseNamed(joined));
   };
 
-  const mentions: Mention[] = [];
+  const mentions: TermMention[] = [];
   for (const [first, { start, end }] of words.entries()) {
     if (start < (mentions.at(-1)?.end ?? 0)) continue;
     // "ADS-B Out" is an abbreviation of its own.

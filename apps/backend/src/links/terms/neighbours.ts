@@ -1,5 +1,5 @@
 import { expansionsIn } from './expansions';
-import type { Mention } from './matchTerms';
+import type { TermMention } from './matchTerms';
 import { SET_PHRASES } from './stopLists';
 
 const WINDOW = 80;
@@ -44,7 +44,7 @@ function isInSetPhrase({ before, written, after }: Setting): boolean {
 }
 
 /** Whether the words around a mention let it be the term, and not something spelled like it. */
-export function fitsNeighbours(text: string, { start, end, isAbbreviation }: Mention): boolean {
+export function fitsNeighbours(text: string, { start, end, isAbbreviation }: TermMention): boolean {
   const setting = {
     before: text.slice(Math.max(start - WINDOW, 0), start),
     written: text.slice(start, end),

@@ -3,11 +3,11 @@ import { toPlainText, type LinkTarget } from '@avregs/edition/markup';
 
 import type { Block } from '../../markup/blocks';
 import { toBodyHtml } from '../../markup/toBodyHtml';
-import { coverOf, type Place, type Span } from '../spans';
+import { coverOf, type Place, type LinkSpan } from '../spans';
 import { partOf, type Linkable, type Targets } from '../targets';
 import { meaningsIn, senseFinder } from './abbreviationSenses';
 import { buildDictionary, isEveryday, keyOf, type DefinedTerm } from './dictionary';
-import { matchTerms, openingsOf, type Mention } from './matchTerms';
+import { matchTerms, openingsOf, type TermMention } from './matchTerms';
 import { fitsNeighbours } from './neighbours';
 import { NARROW_FIELDS, NOT_ATC_IN_RULES, NOT_IN_DESIGN_RULES } from './stopLists';
 
@@ -55,7 +55,7 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
     );
   const [inRules, inManual] = [meaningsOf(true), meaningsOf(false)];
 
-  function linkInRule({ term, isAbbreviation }: Mention, place: Place): LinkTarget | undefined {
+  function linkInRule({ term, isAbbreviation }: TermMention, place: Place): LinkTarget | undefined {
     const part = partOf(place.id) ?? '';
     if (redefined.has(`${part} ${term.name}`)) return undefined;
     if (isAmong(DESIGN_RULES, parseInt(part)) && NOT_IN_DESIGN_RULES.has(term.name))
@@ -78,9 +78,9 @@ export function createTermFinders(linkable: Linkable, targets: Targets) {
     const abbreviation = senseFinder(dictionary, isRule ? inRules : inManual, sectionText);
     const otherFields = NARROW_FIELDS.filter((field) => !field.test(`${sectionId} ${sectionText}`));
     const linked = new Set<string>();
-    return (text: string, from: number, place: Place, references: Span[]): Span[] => {
+    return (text: string, from: number, place: Place, references: LinkSpan[]): LinkSpan[] => {
       const taken = coverOf(text.length, references);
-      const spans: Span[] = [];
+      const spans: LinkSpan[] = [];
       for (const mention of matchTerms(text, { phrases, openings, abbreviation })) {
         const { start, end, term, isAbbreviation } = mention;
         if (spans.length === MAX_PER_PARAGRAPH) break;

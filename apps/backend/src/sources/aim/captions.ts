@@ -29,7 +29,7 @@ const NEXT_IN_LIST = /(,? (?:and|or|and\/or|through|thru) |, )(\d{1,2}(?:-\d{1,3
 /** The `4-3` of `4-3-2`: the section or appendix through which an exhibit is counted. */
 export const seriesOf = (number: string) => number.replace(/-?\d+$/, '');
 
-export interface Mention {
+export interface ExhibitMention {
   kind: ExhibitKind;
   number: string;
   start: number;
@@ -37,12 +37,12 @@ export interface Mention {
 }
 
 /** `FIG 4-3-2` and `Tables 4-2 and 4-3`, in a text whose dashes are folded. */
-export function mentionsIn(text: string): Mention[] {
+export function mentionsIn(text: string): ExhibitMention[] {
   return Array.from(text.matchAll(MENTION)).flatMap((match) => {
     const [written, figure, number = ''] = match;
     const kind = figure ? 'FIG' : 'TBL';
     let end = match.index + written.length;
-    const mentions: Mention[] = [{ kind, number, start: match.index, end }];
+    const mentions: ExhibitMention[] = [{ kind, number, start: match.index, end }];
     for (;;) {
       NEXT_IN_LIST.lastIndex = end;
       const [, joint = '', next] = NEXT_IN_LIST.exec(text) ?? [];

@@ -2,7 +2,7 @@ import type { Marker } from './inferDepths';
 import { readingsOf } from './numbering';
 
 /** A marker at the depth that was inferred for it. */
-export interface Item extends Marker {
+export interface NestedMarker extends Marker {
   depth: number;
 }
 
@@ -21,18 +21,18 @@ function stepBetween(earlier: Marker, later: Marker): number {
 }
 
 /** A lone `(i)` may as well be a stray letter as the first numeral. */
-const isStray = (item: Item, next?: Item) =>
+const isStray = (item: NestedMarker, next?: NestedMarker) =>
   readingsOf(item.label).length > 1 && (next?.depth ?? -1) < item.depth;
 
-const opensSurely = (item: Item, next?: Item) =>
+const opensSurely = (item: NestedMarker, next?: NestedMarker) =>
   item.form === 'term' || (isFirstLabel(item.label) && !isStray(item, next));
 
 /** `A.` outranks `(3)`, so unless announced it may as well follow that list as stand inside it. */
-const outranks = (item: Item, parent?: Item) =>
+const outranks = (item: NestedMarker, parent?: NestedMarker) =>
   item.form === 'dotted' && !!parent && !parent.form && item.follows !== 'leadIn';
 
 /** For each item, whether the numbering around it leaves its place in doubt. */
-export function findDoubts(items: Item[]): boolean[] {
+export function findDoubts(items: NestedMarker[]): boolean[] {
   const doubts: boolean[] = [];
   /** The index of the last item of each open list. */
   const open: number[] = [];

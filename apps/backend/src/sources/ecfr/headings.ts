@@ -1,7 +1,7 @@
 import { foldDashes, sectionIds, type CfrTitle } from '@avregs/edition/format';
 
 /** A `HEAD` cut in two; `lead + heading` is all of it. */
-export interface SectionName {
+export interface SplitHead {
   id: string;
   citation: string;
   lead: string;
@@ -13,12 +13,7 @@ const SECTION_LEAD = /^(?:§§?|Sections?|Secs?\.)? ?(\d[\w.()]*(?: ?[-–—] ?
 /** `91.27-91.99` is a range; `1250.103-1` is one section. */
 const isRange = (number: string) => /^(\w+)\..*-\1\./.test(number);
 
-export function nameSection(
-  n: string,
-  head: string,
-  part: string,
-  cfrTitle: CfrTitle,
-): SectionName {
+export function nameSection(n: string, head: string, part: string, cfrTitle: CfrTitle): SplitHead {
   const [lead = '', written = ''] = SECTION_LEAD.exec(head) ?? [];
   const number = foldDashes(n || written).replace(/[§\s]/g, '');
   const heading = head.slice(lead.length);
@@ -35,12 +30,7 @@ export function nameSection(
 const APPENDIX_LEAD =
   /^(.{1,120}?)(?: ?(?:—|--)(?![A-Z](?: \[| to |$)) ?| [-–] (?=\w\w)| (?=\[)|$)/;
 
-export function nameAppendix(
-  n: string,
-  head: string,
-  part: string,
-  cfrTitle: CfrTitle,
-): SectionName {
+export function nameAppendix(n: string, head: string, part: string, cfrTitle: CfrTitle): SplitHead {
   const [lead = '', designation = n] = APPENDIX_LEAD.exec(head) ?? [];
   const name = foldDashes(designation)
     .replace(/ (?:to|of) Part \S+$/i, '')

@@ -8,13 +8,13 @@ import { findAll, linkedPages, loadContent, loadPage } from '../faa/loadPage';
 import { SourceError, type BookReader } from '../source';
 import { linkPointers } from './linkPointers';
 import { nameItems } from './nameItems';
-import { readLetter, type Entry } from './readLetter';
+import { readLetter, type GlossaryEntry } from './readLetter';
 
 const GLOSSARY_URL = `${PUBLICATIONS_URL}atpubs/pcg_html/`;
 const INDEX_URL = `${GLOSSARY_URL}index.html`;
 
 /** The sections of the entries that are new. A term defined twice keeps both definitions. */
-function addEntries(entries: Entry[], sections: Map<string, DraftSection>): DraftSection[] {
+function addEntries(entries: GlossaryEntry[], sections: Map<string, DraftSection>): DraftSection[] {
   return entries.flatMap(({ term, blocks }) => {
     const id = sectionIds.glossary(term.replace(/[#~]/g, ''));
     const earlier = sections.get(id);

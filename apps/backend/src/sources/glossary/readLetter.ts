@@ -15,7 +15,7 @@ import { sliceRuns, textOf, tidyRuns, trimRuns } from '../parsing/runs';
 import { SourceError } from '../source';
 import { splitTerm } from './splitTerm';
 
-export interface Entry {
+export interface GlossaryEntry {
   term: string;
   /** The term and its dash, as written. */
   lead: string;
@@ -35,7 +35,7 @@ function removeIcons(article: Element): void {
   }
 }
 
-function openEntry(node: AnyNode, dialect: Dialect): Entry | undefined {
+function openEntry(node: AnyNode, dialect: Dialect): GlossaryEntry | undefined {
   if (!isTag(node) || node.name !== 'p' || hasClass(node, 'glossary-cross-reference')) return;
   const dfn = findOne('dfn', node);
   // A few entries have lost their class, but still open with capitals and a dash.
@@ -109,7 +109,7 @@ export function readLetter(article: Element, dialect: Dialect) {
   const heading = article.children.find((node) => lineOf(node) !== '');
   const letter = heading && /^[A-Z]$/.test(lineOf(heading)) ? heading : undefined;
   const start = { term: 'the opening text', lead: lineOf(letter ?? []), blocks: [] };
-  const pieces: { entry: Entry; nodes: AnyNode[] }[] = [{ entry: start, nodes: [] }];
+  const pieces: { entry: GlossaryEntry; nodes: AnyNode[] }[] = [{ entry: start, nodes: [] }];
   for (const node of article.children.filter((child) => child !== letter)) {
     const entry = openEntry(node, dialect);
     if (entry) pieces.push({ entry, nodes: [] });

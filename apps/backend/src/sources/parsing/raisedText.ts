@@ -1,10 +1,10 @@
-import { isText, type Mark, type Run, type TextRun } from '../../markup/blocks';
+import { isText, type RunStyle, type Run, type TextRun } from '../../markup/blocks';
 import { hasMark, textOf } from './runs';
 
 const FRACTION = /^(\d+)[/⁄](\d+)(.*)$/s;
 
 /** The run's style on the line, with other text. */
-function levelled(run: TextRun, text: string, ...added: Mark[]): TextRun {
+function levelled(run: TextRun, text: string, ...added: RunStyle[]): TextRun {
   const kept = run.marks?.filter((mark) => mark !== 'sup' && mark !== 'sub') ?? [];
   return { ...run, text, marks: [...new Set([...kept, ...added])].sort() };
 }

@@ -1,4 +1,4 @@
-import { isText, type Block, type Mark, type Run, type TextRun } from '../../markup/blocks';
+import { isText, type Block, type RunStyle, type Run, type TextRun } from '../../markup/blocks';
 
 /** A picture counts as one character, so that offsets into the text are offsets into the runs. */
 const PICTURE = '\ufffc';
@@ -9,7 +9,7 @@ export const textOf = (runs: Run[]) =>
 /** The text of a paragraph or heading, less its label. */
 export const wordsIn = (block: Block) => ('runs' in block ? textOf(block.runs) : '');
 
-export const hasMark = (run: Run | undefined, mark: Mark) =>
+export const hasMark = (run: Run | undefined, mark: RunStyle) =>
   run !== undefined && isText(run) && (run.marks?.includes(mark) ?? false);
 
 export function sliceRuns<Kind extends Run>(runs: Kind[], start: number, end = Infinity): Kind[] {

@@ -9,14 +9,14 @@ import { HighlightEditor } from './HighlightEditor';
 import { HighlightForm } from './HighlightForm';
 import { useSectionHighlights } from './useSectionHighlights';
 
-interface Passage {
+interface SelectedWords {
   sectionId: string;
   plainText: string;
   start: number;
   end: number;
 }
 
-export type HighlightSubject = { highlightId: string } | Passage;
+export type HighlightSubject = { highlightId: string } | SelectedWords;
 
 function PassageSheet({
   sectionId,
@@ -24,7 +24,7 @@ function PassageSheet({
   start,
   end,
   onClose,
-}: Passage & { onClose(): void }) {
+}: SelectedWords & { onClose(): void }) {
   const highlights = useSectionHighlights(sectionId);
   const [existing] = useState(highlights.find((each) => each.start === start && each.end === end));
   const [id] = useState(() => randomUUID());

@@ -27,7 +27,7 @@ type List = Pick<
 >;
 
 /** A scroll position that stays true while the rows above are measured and change in height. */
-export interface Anchor {
+export interface ScrollAnchor {
   index: number;
   /** How far into that row the list's top edge lies. */
   edge: number;
@@ -102,13 +102,13 @@ export function listGeometry(list: List, rows: TextRow[], drawn: DrawnRows, plac
       return found < 0 ? undefined : positionOf(first + found);
     },
 
-    scrollFor({ index, edge }: Anchor, height = listHeight) {
+    scrollFor({ index, edge }: ScrollAnchor, height = listHeight) {
       const furthest = list.getChildContainerDimensions().height - height;
       return Math.max(0, Math.min(boxOf(index).y + edge, furthest));
     },
 
     /** Undefined until the goal's line can be measured. */
-    anchorFor(goal: Goal): Anchor | undefined {
+    anchorFor(goal: Goal): ScrollAnchor | undefined {
       const index = indexAt(rows, goal.offset);
       const row = rows[index];
       const lines = row && drawn.get(row)?.();

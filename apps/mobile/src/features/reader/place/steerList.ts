@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 
 import {
   listGeometry,
-  type Anchor,
+  type ScrollAnchor,
   type DrawnRows,
   type RowPosition,
   type TextRow,
@@ -35,7 +35,7 @@ export function steerList<Row>({ list, rows, place, shift, onInView, onOutOfReac
   const measure = () => list.current && listGeometry(list.current, rows, drawnRows, place);
 
   let held = place.getState().wayBack;
-  let anchor: Anchor | undefined;
+  let anchor: ScrollAnchor | undefined;
   /** The row that must not move on screen, and where in the list it last was. */
   let stillRow: RowPosition | undefined;
   let nextFrame: ReturnType<typeof setTimeout> | undefined;
