@@ -1,7 +1,11 @@
 import { traitsOf } from '@avregs/edition/format';
 import { useQuery } from '@tanstack/react-query';
 
-import { listRecentlyRead, type ReadingPlace } from '../../db/readingPlaceRepository';
+import {
+  findReadingOffset,
+  listRecentlyRead,
+  type ReadingPlace,
+} from '../../db/readingPlaceRepository';
 import { useTextBeside } from '../../navigation/panes';
 import { useOpen } from '../../navigation/routes';
 import { EntryRow } from '../../ui/EntryRow';
@@ -22,6 +26,9 @@ function useRecentlyRead() {
 function PlaceRow({ place, isLatest }: { place: ReadingPlace; isLatest?: boolean }) {
   const { id, citation, heading, offset } = place;
   const open = useOpen();
+  // Just after Back, this row can be older than the place that the reader has stored.
+  const resume = async () =>
+    open('Reader', { id, offset: await findReadingOffset(id).catch(() => offset) });
   return (
     <EntryRow
       icon={isLatest ? 'time' : undefined}
@@ -29,7 +36,7 @@ function PlaceRow({ place, isLatest }: { place: ReadingPlace; isLatest?: boolean
       title={heading}
       titleLines={2}
       selected={useTextBeside()?.id === id}
-      onPress={() => open('Reader', { id, offset })}
+      onPress={resume}
     />
   );
 }
